@@ -1,0 +1,44 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@noble',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'p-limit',
+  'react-error-boundary',
+  'uuid',
+  'yocto-queue',
+];
+
+const transformOptions = {
+  transform: { ...androidPreset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  modulePathIgnorePatterns: ['<rootDir>/server/.venv', '<rootDir>/artifacts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...transformOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+    },
+    {
+      ...transformOptions,
+      displayName: 'screens',
+      preset: 'jest-expo/android',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/screen-test-setup.ts'],
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+    },
+  ],
+};

@@ -1,0 +1,54 @@
+import type { AppLifecycle } from './app-lifecycle';
+import type { BinaryCodec } from './binary-codec';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { DocumentPicker } from './document-picker';
+import type { FileSystem } from './file-system';
+import type { HttpTransport } from './http-transport';
+import type { InstalledApps } from './installed-apps';
+import type { KeyValueStore } from './key-value-store';
+import type { Logger } from './logger';
+import type { Permissions } from './permissions';
+import type { SharedStorage } from './shared-storage';
+import type { Sqlite } from './sqlite';
+
+/** Values fixed at build time. */
+export interface BuildConfiguration {
+  apiUrl: string;
+  /** Hex-encoded Ed25519 keys. A threat database payload must be signed by one of them. */
+  threatDbPublicKeys: readonly string[];
+  appVersion: string;
+}
+
+export interface DeviceInfo {
+  name: string;
+  kind: 'phone' | 'tv';
+}
+
+/** Existing app-private directories, excluded from backups. */
+export interface PrivateDirectories {
+  quarantine: string;
+  /** The system may delete its content at any time. */
+  cache: string;
+}
+
+/** Every device capability that the services use. Entry points supply the implementation. */
+export interface Platform {
+  configuration: BuildConfiguration;
+  device: DeviceInfo;
+  privateDirectories: PrivateDirectories;
+  apps: InstalledApps;
+  clipboard: Clipboard;
+  clock: Clock;
+  codec: BinaryCodec;
+  documentPicker: DocumentPicker;
+  files: FileSystem;
+  http: HttpTransport;
+  keyValueStore: KeyValueStore;
+  lifecycle: AppLifecycle;
+  logger: Logger;
+  permissions: Permissions;
+  secureStore: KeyValueStore;
+  sharedStorage: SharedStorage;
+  sqlite: Sqlite;
+}
