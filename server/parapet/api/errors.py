@@ -1,0 +1,84 @@
+"""Maps every failure to a `{code, message}` response."""
+
+import logging
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from parapet.api.schemas import ErrorResponse
+from parapet.errors import ErrorCode, ServiceError
+
+logger = logging.getLogger(__name__)
+
+STATUS_BY_CODE = {
+    ErrorCode.INVALID_CODE: HTTPStatus.BAD_REQUEST,
+    ErrorCode.UNAUTHORIZED: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
+    ErrorCode.DEVICE_LIMIT_REACHED: HTTPStatus.CONFLICT,
+    ErrorCode.INVALID_REQUEST: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
+    ErrorCode.SERVICE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
+}
+
+# Starlette raises HTTPException for routing failures, and FastAPI for an undecodable body.
+CODE_BY_ROUTING_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
+}
+
+
+def describe_errors(
+    *codes: ErrorCode, model: type[object] = ErrorResponse
+) -> dict[int | str, dict[str, Any]]:
+    """Returns the OpenAPI `responses` of `codes`, which must have distinct statuses."""
+    return {
+        STATUS_BY_CODE[code].value: {"model": model, "description": f"`{code}`"} for code in codes
+    }
+
+
+def create_error_response(code: ErrorCode, message: str) -> JSONResponse:
+    return JSONResponse(
+        ErrorResponse(code=code, message=message).model_dump(mode="json"),
+        status_code=STATUS_BY_CODE[code],
+        headers={"WWW-Authenticate": "Bearer"} if code is ErrorCode.UNAUTHORIZED else None,
+    )
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ServiceError)
+    async def handle_service_error(_request: Request, error: ServiceError) -> JSONResponse:
+        return create_error_response(error.code, error.message)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        message = "; ".join(
+            f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in error.errors()
+        )
+        return create_error_response(ErrorCode.INVALID_REQUEST, message)
+
+    @app.exception_handler(HTTPException)
+    async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+        code = CODE_BY_ROUTING_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
+        response = create_error_response(code, error.detail)
+        response.headers.update(error.headers or {})
+        return response
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("PostgreSQL is unavailable: %s", error)
+        return create_error_response(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable")
+
+    # Starlette raises the exception again after this handler, so the server logs its traceback.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        return create_error_response(ErrorCode.INTERNAL_ERROR, "Internal server error")

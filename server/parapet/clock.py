@@ -1,0 +1,9 @@
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
+"""Returns the current time, timezone-aware."""
+
+
+def get_system_time() -> datetime:
+    return datetime.now(UTC)
