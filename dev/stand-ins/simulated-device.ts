@@ -1,0 +1,140 @@
+import signingKey from '../../server/dev/signing-key.json';
+import type { HttpTransport } from '../../src/platform/http-transport';
+import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
+import type { DeviceInfo, Platform } from '../../src/platform/platform';
+import { createLifecycle, type SimulatedLifecycle } from './app-lifecycle';
+import { portableCodec } from './binary-codec';
+import { createClipboard, type SimulatedClipboard } from './clipboard';
+import { createManualClock, type SimulatedClock } from './clock';
+import { createDocumentPicker, type SimulatedDocumentPicker } from './document-picker';
+import { createEmitter } from './emitter';
+import { InMemoryFileSystem } from './file-system';
+import { createDirectoryNode, type DirectoryNode } from './file-tree';
+import {
+  type AppRecords,
+  createInstalledApps,
+  type SimulatedInstalledApps,
+} from './installed-apps';
+import { createKeyValueStore, type InMemoryKeyValueStore } from './key-value-store';
+import { createLogger, type RecordingLogger } from './logger';
+import {
+  DOWNLOADS_PATH,
+  isWithinDirectory,
+  PRIVATE_DIRECTORIES,
+  SHARED_STORAGE_ROOT,
+} from './paths';
+import { createPermissions, type SimulatedPermissions } from './permissions';
+import { createSharedStorage, type SimulatedSharedStorage } from './shared-storage';
+import { createSqlite, type InMemorySqlite } from './sqlite';
+
+export { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from './paths';
+
+/** What a device keeps while it is switched off. It can be passed to `structuredClone`. */
+export interface DeviceState {
+  rootDirectory: DirectoryNode;
+  apps: AppRecords;
+  permissions: Map<PermissionName, PermissionStatus>;
+  keyValueItems: Map<string, string>;
+  secureItems: Map<string, string>;
+  databaseImages: Map<string, Uint8Array>;
+}
+
+export interface SimulatedDevice extends Platform {
+  apps: SimulatedInstalledApps;
+  clipboard: SimulatedClipboard;
+  clock: SimulatedClock;
+  documentPicker: SimulatedDocumentPicker;
+  files: InMemoryFileSystem;
+  keyValueStore: InMemoryKeyValueStore;
+  lifecycle: SimulatedLifecycle;
+  logger: RecordingLogger;
+  permissions: SimulatedPermissions;
+  secureStore: InMemoryKeyValueStore;
+  sharedStorage: SimulatedSharedStorage;
+  sqlite: InMemorySqlite;
+  /** Ends the app's process: drops its connections, timers and listeners. Stored data stays. */
+  restart(): void;
+  getState(): DeviceState;
+  /** Returns a function that removes the listener. */
+  onChange(listener: () => void): () => void;
+}
+
+export interface SimulatedDeviceOptions {
+  http: HttpTransport;
+  /** Default: a manual clock. */
+  clock?: SimulatedClock;
+  apiUrl?: string;
+  kind?: DeviceInfo['kind'];
+  name?: string;
+  /** Default: empty storage, no apps and no permissions. */
+  state?: DeviceState;
+}
+
+const DEFAULT_NAMES = { phone: 'Simulated phone', tv: 'Simulated TV' };
+
+function createEmptyState(): DeviceState {
+  return {
+    rootDirectory: createDirectoryNode(0),
+    apps: new Map(),
+    permissions: new Map(),
+    keyValueItems: new Map(),
+    secureItems: new Map(),
+    databaseImages: new Map(),
+  };
+}
+
+export async function createSimulatedDevice({
+  http,
+  clock = createManualClock(),
+  apiUrl = 'https://api.parapet.test',
+  kind = 'phone',
+  name = DEFAULT_NAMES[kind],
+  state = createEmptyState(),
+}: SimulatedDeviceOptions): Promise<SimulatedDevice> {
+  const changes = createEmitter();
+  const onChange = changes.emit;
+  const lifecycle = createLifecycle();
+  const permissions = createPermissions(state.permissions, onChange);
+  const sqlite = await createSqlite(state.databaseImages, onChange);
+  const files = new InMemoryFileSystem({
+    root: state.rootDirectory,
+    clock,
+    isAccessible: (path) =>
+      !isWithinDirectory(path, SHARED_STORAGE_ROOT) ||
+      permissions.readStatus('storage') === 'granted',
+    onChange,
+  });
+  for (const directory of [DOWNLOADS_PATH, ...Object.values(PRIVATE_DIRECTORIES)]) {
+    files.createDirectory(directory);
+  }
+
+  return {
+    configuration: { apiUrl, threatDbPublicKeys: [signingKey.publicKey], appVersion: '0.0.0-dev' },
+    device: { name, kind },
+    privateDirectories: PRIVATE_DIRECTORIES,
+    apps: createInstalledApps({ records: state.apps, files, clock, onChange }),
+    clipboard: createClipboard(onChange),
+    clock,
+    codec: portableCodec,
+    documentPicker: createDocumentPicker(files),
+    files,
+    http,
+    keyValueStore: createKeyValueStore(state.keyValueItems, onChange),
+    lifecycle,
+    logger: createLogger(onChange),
+    permissions,
+    secureStore: createKeyValueStore(state.secureItems, onChange),
+    sharedStorage: createSharedStorage(files, permissions),
+    sqlite,
+    restart() {
+      clock.cancelTimers();
+      lifecycle.removeListeners();
+      sqlite.dropConnections();
+    },
+    getState() {
+      sqlite.updateImages();
+      return state;
+    },
+    onChange: changes.subscribe,
+  };
+}

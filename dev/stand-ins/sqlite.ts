@@ -1,0 +1,125 @@
+import type { Database, SqlJsStatic } from 'sql.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+import type { Sqlite, SqliteConnection, SqlValue } from '../../src/platform/sqlite';
+
+export interface InMemorySqlite extends Sqlite {
+  listDatabaseNames(): string[];
+  /** Makes each statement that needs a new page fail with SQLITE_FULL. */
+  setDiskFull(isDiskFull: boolean): void;
+  /** Closes every connection as the end of a process does: open transactions roll back. */
+  dropConnections(): void;
+  /** Copies each open database to its image. One in a transaction keeps its previous image. */
+  updateImages(): void;
+}
+
+const DEFAULT_MAX_PAGE_COUNT = 0xfffffffe;
+
+/** `images` holds the content of each database file by name, and is updated in place. */
+export async function createSqlite(
+  images: Map<string, Uint8Array>,
+  onChange: () => void,
+): Promise<InMemorySqlite> {
+  const sqlJs = await initSqlJs();
+  const openDatabases = new Map<string, Database>();
+  let isDiskFull = false;
+
+  function applyPageLimit(database: Database): void {
+    // SQLite raises a limit below the current size to that size.
+    database.run(`PRAGMA max_page_count = ${isDiskFull ? 1 : DEFAULT_MAX_PAGE_COUNT}`);
+  }
+
+  function closeDatabase(database: Database, name: string): void {
+    images.set(name, database.export());
+    database.close();
+    openDatabases.delete(name);
+  }
+
+  function assertClosed(name: string): void {
+    if (openDatabases.has(name)) {
+      throw new Error(`Database "${name}" already has an open connection`);
+    }
+  }
+
+  function createConnection(database: Database, name: string): SqliteConnection {
+    async function useDatabase<Result>(action: () => Result): Promise<Result> {
+      if (openDatabases.get(name) !== database) {
+        throw new Error(`The connection to database "${name}" is closed`);
+      }
+      const result = action();
+      onChange();
+      return result;
+    }
+
+    return {
+      execute: (sql) => useDatabase(() => void database.exec(sql)),
+      query: <Row>(sql: string, parameters: readonly SqlValue[]) =>
+        useDatabase(() => queryRows<Row>(database, sql, parameters)),
+      close: () => useDatabase(() => closeDatabase(database, name)),
+    };
+  }
+
+  return {
+    async openDatabase(name) {
+      assertClosed(name);
+      const database = new sqlJs.Database(images.get(name));
+      openDatabases.set(name, database);
+      if (isDiskFull) {
+        applyPageLimit(database);
+      }
+      return createConnection(database, name);
+    },
+    async deleteDatabase(name) {
+      assertClosed(name);
+      images.delete(name);
+      onChange();
+    },
+    listDatabaseNames: () => [...new Set([...images.keys(), ...openDatabases.keys()])].sort(),
+    setDiskFull(isFull) {
+      isDiskFull = isFull;
+      openDatabases.forEach(applyPageLimit);
+    },
+    dropConnections: () => openDatabases.forEach(closeDatabase),
+    updateImages() {
+      for (const [name, database] of openDatabases) {
+        if (!isInTransaction(database)) {
+          images.set(name, copyImage(sqlJs, database));
+        }
+      }
+    },
+  };
+}
+
+function queryRows<Row>(database: Database, sql: string, parameters: readonly SqlValue[]): Row[] {
+  const statement = database.prepare(sql, [...parameters]);
+  try {
+    const rows: Row[] = [];
+    while (statement.step()) {
+      rows.push(statement.getAsObject() as Row);
+    }
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
+
+/** sql.js has no `sqlite3_get_autocommit`. `BEGIN` fails exactly when a transaction is open. */
+function isInTransaction(database: Database): boolean {
+  try {
+    database.run('BEGIN; COMMIT');
+    return false;
+  } catch {
+    return true;
+  }
+}
+
+/** `Database.export` reopens the connection, which resets its pragmas and temporary tables. */
+function copyImage(sqlJs: SqlJsStatic, database: Database): Uint8Array {
+  const copy = new sqlJs.Database() as Database & { filename: string };
+  try {
+    database.run('VACUUM INTO ?', [copy.filename]);
+    return copy.export();
+  } finally {
+    copy.close();
+  }
+}
