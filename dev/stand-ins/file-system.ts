@@ -13,6 +13,7 @@ import {
   type FileWriter,
   type PathFailure,
 } from '../../src/platform/file-system';
+import { getFileName, getParentDirectory, joinPath } from '../../src/services/files/paths';
 import {
   createDirectoryNode,
   type DirectoryNode,
@@ -22,7 +23,6 @@ import {
   listFilePaths,
   splitPath,
 } from './file-tree';
-import { getFileName, getParentPath, joinPath } from './paths';
 
 interface FileSystemOptions {
   root: DirectoryNode;
@@ -47,7 +47,7 @@ export class InMemoryFileSystem implements FileSystem {
   /** Creates missing parent directories. */
   writeFile(path: string, content: Uint8Array | string, modifiedAt = this.getTime()): void {
     const bytes = typeof content === 'string' ? strToU8(content) : content.slice();
-    this.createDirectory(getParentPath(path));
+    this.createDirectory(getParentDirectory(path));
     this.setNode(path, { type: 'file', bytes, modifiedAt });
   }
 
@@ -74,7 +74,7 @@ export class InMemoryFileSystem implements FileSystem {
   }
 
   createLink(path: string, target: string): void {
-    this.createDirectory(getParentPath(path));
+    this.createDirectory(getParentDirectory(path));
     this.setNode(path, { type: 'link', target, modifiedAt: this.getTime() });
   }
 
@@ -244,7 +244,7 @@ export class InMemoryFileSystem implements FileSystem {
 
   private findParent(path: string): DirectoryNode | undefined {
     const { root } = this.options;
-    const parent = findNode(root, getCanonicalPath(root, getParentPath(path)));
+    const parent = findNode(root, getCanonicalPath(root, getParentDirectory(path)));
     return parent?.type === 'directory' ? parent : undefined;
   }
 

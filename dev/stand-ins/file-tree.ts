@@ -1,5 +1,5 @@
 import { FileError } from '../../src/platform/file-system';
-import { getParentPath, joinPath } from './paths';
+import { getParentDirectory, joinPath } from '../../src/services/files/paths';
 
 export type FileNode = { modifiedAt: number } & (
   | { type: 'file'; bytes: Uint8Array }
@@ -34,7 +34,8 @@ export function getCanonicalPath(root: DirectoryNode, path: string): string {
   let canonicalPath = '/';
   let linkCount = 0;
   for (let name = pendingNames.shift(); name !== undefined; name = pendingNames.shift()) {
-    const childPath = name === '..' ? getParentPath(canonicalPath) : joinPath(canonicalPath, name);
+    const childPath =
+      name === '..' ? getParentDirectory(canonicalPath) : joinPath(canonicalPath, name);
     const node = findNode(root, childPath);
     if (node?.type !== 'link') {
       canonicalPath = childPath;

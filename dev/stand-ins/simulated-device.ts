@@ -2,6 +2,7 @@ import signingKey from '../../server/dev/signing-key.json';
 import type { HttpTransport } from '../../src/platform/http-transport';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
 import type { DeviceInfo, Platform } from '../../src/platform/platform';
+import { containsPath } from '../../src/services/files/paths';
 import { createLifecycle, type SimulatedLifecycle } from './app-lifecycle';
 import { portableCodec } from './binary-codec';
 import { createClipboard, type SimulatedClipboard } from './clipboard';
@@ -17,12 +18,7 @@ import {
 } from './installed-apps';
 import { createKeyValueStore, type InMemoryKeyValueStore } from './key-value-store';
 import { createLogger, type RecordingLogger } from './logger';
-import {
-  DOWNLOADS_PATH,
-  isWithinDirectory,
-  PRIVATE_DIRECTORIES,
-  SHARED_STORAGE_ROOT,
-} from './paths';
+import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES, SHARED_STORAGE_ROOT } from './paths';
 import { createPermissions, type SimulatedPermissions } from './permissions';
 import { createSharedStorage, type SimulatedSharedStorage } from './shared-storage';
 import { createSqlite, type InMemorySqlite } from './sqlite';
@@ -100,8 +96,7 @@ export async function createSimulatedDevice({
     root: state.rootDirectory,
     clock,
     isAccessible: (path) =>
-      !isWithinDirectory(path, SHARED_STORAGE_ROOT) ||
-      permissions.readStatus('storage') === 'granted',
+      !containsPath(SHARED_STORAGE_ROOT, path) || permissions.readStatus('storage') === 'granted',
     onChange,
   });
   for (const directory of [DOWNLOADS_PATH, ...Object.values(PRIVATE_DIRECTORIES)]) {

@@ -1,4 +1,4 @@
-import type { Database, SqlJsStatic } from 'sql.js';
+import type { Database } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { Sqlite, SqliteConnection, SqlValue } from '../../src/platform/sqlite';
@@ -30,6 +30,9 @@ export async function createSqlite(
   }
 
   function closeDatabase(database: Database, name: string): void {
+    if (isInTransaction(database)) {
+      database.run('ROLLBACK');
+    }
     images.set(name, database.export());
     database.close();
     openDatabases.delete(name);
@@ -42,7 +45,7 @@ export async function createSqlite(
   }
 
   function createConnection(database: Database, name: string): SqliteConnection {
-    async function useDatabase<Result>(action: () => Result): Promise<Result> {
+    async function runOperation<Result>(action: () => Result): Promise<Result> {
       if (openDatabases.get(name) !== database) {
         throw new Error(`The connection to database "${name}" is closed`);
       }
@@ -52,10 +55,10 @@ export async function createSqlite(
     }
 
     return {
-      execute: (sql) => useDatabase(() => void database.exec(sql)),
+      execute: (sql) => runOperation(() => void database.exec(sql)),
       query: <Row>(sql: string, parameters: readonly SqlValue[]) =>
-        useDatabase(() => queryRows<Row>(database, sql, parameters)),
-      close: () => useDatabase(() => closeDatabase(database, name)),
+        runOperation(() => queryRows<Row>(database, sql, parameters)),
+      close: () => runOperation(() => closeDatabase(database, name)),
     };
   }
 
@@ -83,7 +86,7 @@ export async function createSqlite(
     updateImages() {
       for (const [name, database] of openDatabases) {
         if (!isInTransaction(database)) {
-          images.set(name, copyImage(sqlJs, database));
+          images.set(name, database.export());
         }
       }
     },
@@ -110,16 +113,5 @@ function isInTransaction(database: Database): boolean {
     return false;
   } catch {
     return true;
-  }
-}
-
-/** `Database.export` reopens the connection, which resets its pragmas and temporary tables. */
-function copyImage(sqlJs: SqlJsStatic, database: Database): Uint8Array {
-  const copy = new sqlJs.Database() as Database & { filename: string };
-  try {
-    database.run('VACUUM INTO ?', [copy.filename]);
-    return copy.export();
-  } finally {
-    copy.close();
   }
 }
