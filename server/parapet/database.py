@@ -42,7 +42,7 @@ def create_enum_type(enum_class: type[StrEnum]) -> Enum:
 
 def parse_database_url(text: str) -> URL:
     """Parses a PostgreSQL URL and selects the psycopg driver. Errors omit the URL's password."""
-    message = "DATABASE_URL must have the form postgresql://user:password@host:port/database"
+    message = "expected the form postgresql://user:password@host:port/database"
     try:
         url = make_url(text.strip())
     except (ArgumentError, ValueError):

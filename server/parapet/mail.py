@@ -1,10 +1,10 @@
 import logging
-from typing import Protocol
+from typing import Literal, Protocol
 
 from aiosmtplib import SMTPException, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
-from pydantic import NameEmail
+from pydantic import NameEmail, SecretStr
 
 from parapet.errors import ErrorCode, ServiceError
 
@@ -15,6 +15,8 @@ SENDER_NAME = "Parapet"
 SMTP_TIMEOUT_SECONDS = 8
 MIN_PERMANENT_FAILURE_REPLY_CODE = 500
 
+SmtpSecurity = Literal["starttls", "tls", "none"]
+
 
 class Mailer(Protocol):
     async def send_mail(self, *, recipient: str, subject: str, text: str) -> None:
@@ -22,8 +24,30 @@ class Mailer(Protocol):
 
 
 class SmtpMailer:
-    def __init__(self, config: ConnectionConfig) -> None:
-        self._client = FastMail(config)
+    def __init__(
+        self,
+        *,
+        host: str,
+        port: int,
+        security: SmtpSecurity,
+        sender: str,
+        username: str = "",
+        password: str = "",
+    ) -> None:
+        self._client = FastMail(
+            ConnectionConfig(
+                MAIL_SERVER=host,
+                MAIL_PORT=port,
+                MAIL_STARTTLS=security == "starttls",
+                MAIL_SSL_TLS=security == "tls",
+                MAIL_FROM=sender,
+                MAIL_FROM_NAME=SENDER_NAME,
+                USE_CREDENTIALS=bool(username),
+                MAIL_USERNAME=username,
+                MAIL_PASSWORD=SecretStr(password),
+                TIMEOUT=SMTP_TIMEOUT_SECONDS,
+            )
+        )
 
     async def send_mail(self, *, recipient: str, subject: str, text: str) -> None:
         message = MessageSchema(

@@ -1,0 +1,84 @@
+"""Development entry point: `poetry -C server run python -m dev`."""
+
+import asyncio
+import contextlib
+import os
+import signal
+from typing import Annotated
+
+import psycopg
+import typer
+import uvicorn
+from sqlalchemy import URL
+
+from dev.app import create_dev_app
+from dev.database import (
+    DEFAULT_DATABASE_URL,
+    create_database_if_missing,
+    drop_database,
+    migrate_database,
+)
+from dev.mail_sink import MailSink, serve_mail_sink
+from dev.seed import seed_database
+from parapet.database import parse_database_url
+
+SHUTDOWN_TIMEOUT_SECONDS = 3
+
+app = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
+
+
+@app.command()
+def run_server(
+    host: Annotated[str, typer.Option(help="Address that the API listens on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(help="Port that the API listens on.")] = 8000,
+    database_name: Annotated[
+        str | None, typer.Option(help="Replaces the database name in DATABASE_URL.")
+    ] = None,
+    reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
+) -> None:
+    """Prepare the development database, then run the API and an SMTP sink."""
+    try:
+        database_url = parse_database_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    except ValueError as error:
+        raise SystemExit(f"Invalid DATABASE_URL: {error}") from None
+    if database_name:
+        database_url = database_url.set(database=database_name)
+
+    # Uvicorn raises the signal again after its shutdown. Both then become KeyboardInterrupt.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    with contextlib.suppress(KeyboardInterrupt):
+        _prepare_database(database_url, reset=reset)
+        asyncio.run(_serve(database_url, host, port))
+
+
+def _prepare_database(database_url: URL, *, reset: bool) -> None:
+    try:
+        if reset:
+            drop_database(database_url)
+        create_database_if_missing(database_url)
+    except psycopg.Error as error:
+        cause = str(error).splitlines()[0]
+        raise SystemExit(
+            f"Cannot use PostgreSQL database {database_url.database}: {cause}. "
+            "Start PostgreSQL, or set DATABASE_URL."
+        ) from None
+    migrate_database(database_url)
+    seed_database(database_url)
+
+
+async def _serve(database_url: URL, host: str, port: int) -> None:
+    sink = MailSink()
+    async with serve_mail_sink(sink) as mailer:
+        config = uvicorn.Config(
+            create_dev_app(database_url, mailer, sink),
+            host=host,
+            port=port,
+            # The preview polls /dev/mail, which would fill the console.
+            access_log=False,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        )
+        await uvicorn.Server(config).serve()
+
+
+if __name__ == "__main__":
+    app()

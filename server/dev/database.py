@@ -1,0 +1,50 @@
+"""Creates, migrates and drops the databases of development and tests."""
+
+from pathlib import Path
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from psycopg import sql
+from sqlalchemy import URL
+
+from parapet.database import CONNECT_TIMEOUT_SECONDS
+
+DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/parapet_dev"
+PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+
+
+def create_database_if_missing(database_url: URL) -> None:
+    with _connect_to_maintenance_database(database_url) as connection:
+        query = "SELECT 1 FROM pg_database WHERE datname = %s"
+        if connection.execute(query, [database_url.database]).fetchone() is None:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(_quote_name(database_url)))
+
+
+def drop_database(database_url: URL) -> None:
+    with _connect_to_maintenance_database(database_url) as connection:
+        connection.execute(
+            sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(_quote_name(database_url))
+        )
+
+
+def create_alembic_config(database_url: URL) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: URL) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+def _quote_name(database_url: URL) -> sql.Identifier:
+    return sql.Identifier(str(database_url.database))
+
+
+def _connect_to_maintenance_database(database_url: URL) -> psycopg.Connection:
+    url = database_url.set(drivername="postgresql", database="postgres")
+    return psycopg.connect(
+        url.set(password="").render_as_string(hide_password=False),
+        password=url.password,
+        autocommit=True,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+    )

@@ -1,0 +1,14 @@
+"""The operator's `parapet` command. Each feature's commands are a module of this package."""
+
+import typer
+
+from parapet.cli import signing_key
+
+# Local variables in a traceback would include secrets.
+app = typer.Typer(
+    help="Operate a Parapet server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.add_typer(signing_key.app)

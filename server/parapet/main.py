@@ -1,0 +1,25 @@
+"""Production entry point: `uvicorn --factory parapet.main:create_production_app`."""
+
+from fastapi import FastAPI
+
+from parapet.api.app import create_app
+from parapet.clock import get_system_time
+from parapet.mail import SmtpMailer
+from parapet.settings import ServerSettings, load_settings
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings(ServerSettings)
+    return create_app(
+        database_url=settings.database_url,
+        mailer=SmtpMailer(
+            host=settings.smtp_host,
+            port=settings.smtp_port,
+            security=settings.smtp_security,
+            sender=settings.smtp_sender,
+            username=settings.smtp_username,
+            password=settings.smtp_password.get_secret_value(),
+        ),
+        clock=get_system_time,
+        secret_key=settings.secret_key.get_secret_value(),
+    )

@@ -1,0 +1,158 @@
+"""The versioned entries. PostgreSQL computes every difference; Python only streams the rows."""
+
+from collections.abc import Iterator, Mapping
+
+from pydantic import JsonValue
+from sqlalchemy import (
+    Column,
+    Connection,
+    MetaData,
+    SelectBase,
+    Table,
+    Text,
+    bindparam,
+    insert,
+    text,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+
+from parapet.threatdb.encoding import MAX_CHUNK_ROWS, Operation
+from parapet.threatdb.models import TableName
+
+_STAGED_ENTRY = Table(
+    "staged_entry",
+    MetaData(),
+    Column("table_name", Text, nullable=False),
+    Column("key", Text(collation="C"), nullable=False),
+    Column("value", JSONB, nullable=False),
+    prefixes=["TEMPORARY"],
+)
+
+_REMOVE_ENTRIES = text("""
+    UPDATE published_entry AS entry SET removed_version = :version
+    WHERE removed_version IS NULL AND NOT EXISTS (
+        SELECT FROM staged_entry AS staged
+        WHERE (staged.table_name, staged.key, staged.value)
+            = (entry.table_name, entry.key, entry.value)
+    )
+""")
+
+# Inserting in key order lets a snapshot read the heap almost sequentially.
+_ADD_ENTRIES = text("""
+    INSERT INTO published_entry (table_name, key, value, added_version)
+    SELECT table_name, key, value, :version FROM staged_entry AS staged
+    WHERE NOT EXISTS (
+        SELECT FROM published_entry AS entry
+        WHERE (entry.table_name, entry.key) = (staged.table_name, staged.key)
+            AND entry.removed_version IS NULL
+    )
+    ORDER BY table_name, key
+""")
+
+_SELECT_SNAPSHOT_ROWS = text("""
+    SELECT to_json(key)::text || ':' || value::text FROM published_entry
+    WHERE table_name = :table_name AND removed_version IS NULL
+    ORDER BY key
+""")
+
+_SELECT_DELTA_ROWS = {
+    # Current entries that `from_version` lacks, or has with another value.
+    Operation.UPSERT: text("""
+        SELECT to_json(key)::text || ':' || value::text FROM published_entry AS entry
+        WHERE table_name = :table_name AND removed_version IS NULL
+            AND added_version > :from_version
+            AND NOT EXISTS (
+                SELECT FROM published_entry AS previous
+                WHERE (previous.table_name, previous.key, previous.value)
+                        = (entry.table_name, entry.key, entry.value)
+                    AND previous.added_version <= :from_version
+                    AND previous.removed_version > :from_version
+            )
+        ORDER BY key
+    """),
+    # Keys of `from_version` that have no current entry.
+    Operation.DELETE: text("""
+        SELECT to_json(key)::text FROM published_entry AS previous
+        WHERE table_name = :table_name
+            AND added_version <= :from_version AND removed_version > :from_version
+            AND NOT EXISTS (
+                SELECT FROM published_entry AS entry
+                WHERE (entry.table_name, entry.key) = (previous.table_name, previous.key)
+                    AND entry.removed_version IS NULL
+            )
+        ORDER BY key
+    """),
+}
+
+
+def select_literal_entries(tables: Mapping[str, Mapping[str, JsonValue]]) -> SelectBase:
+    """Returns an entries query for a small in-memory `{table name: {key: value}}`."""
+    document = {TableName(name).value: entries for name, entries in tables.items()}
+    return (
+        text("""
+            SELECT tables.key, entries.key, entries.value
+            FROM jsonb_each(:document) AS tables, jsonb_each(tables.value) AS entries
+        """)
+        .bindparams(bindparam("document", document, type_=JSONB))
+        .columns(*(Column(column.name, column.type) for column in _STAGED_ENTRY.columns))
+    )
+
+
+def replace_entries(connection: Connection, entries: SelectBase, version: int) -> int:
+    """Makes `entries` the content of `version`, and returns the number of rows that changed."""
+    _STAGED_ENTRY.create(connection)
+    connection.execute(insert(_STAGED_ENTRY).from_select(_STAGED_ENTRY.columns.keys(), entries))
+    # Autovacuum sees neither temporary tables nor uncommitted rows. Without statistics the planner
+    # can choose a quadratic nested loop.
+    connection.execute(text("ANALYZE staged_entry"))
+    removed_count = connection.execute(_REMOVE_ENTRIES, {"version": version}).rowcount
+    added_count = connection.execute(_ADD_ENTRIES, {"version": version}).rowcount
+    connection.execute(text("ANALYZE published_entry"))
+    _STAGED_ENTRY.drop(connection)
+    return removed_count + added_count
+
+
+def count_entries(connection: Connection) -> dict[TableName, int]:
+    rows = connection.execute(
+        text("""
+            SELECT table_name, count(*) FROM published_entry
+            WHERE removed_version IS NULL GROUP BY table_name
+        """)
+    )
+    return {TableName(table_name): entry_count for table_name, entry_count in rows}
+
+
+def count_changes(connection: Connection, from_version: int) -> int:
+    """Returns an upper bound of the row count of the delta since `from_version`."""
+    change_count: int = connection.execute(
+        text("""
+            SELECT count(*) FROM published_entry
+            WHERE (added_version > :from_version AND removed_version IS NULL)
+                OR (added_version <= :from_version AND removed_version > :from_version)
+        """),
+        {"from_version": from_version},
+    ).scalar_one()
+    return change_count
+
+
+def stream_rows(
+    connection: Connection, table_name: TableName, operation: Operation, from_version: int | None
+) -> Iterator[bytes]:
+    """Yields the JSON rows of a delta, or of the snapshot if `from_version` is None, by key."""
+    if from_version is None and operation is Operation.DELETE:
+        return
+    with connection.execute(
+        _SELECT_SNAPSHOT_ROWS if from_version is None else _SELECT_DELTA_ROWS[operation],
+        {"table_name": table_name.value, "from_version": from_version},
+        execution_options={"yield_per": MAX_CHUNK_ROWS},
+    ) as result:
+        for rows in result.scalars().partitions():
+            yield from map(str.encode, rows)
+
+
+def prune_entries(connection: Connection, oldest_version: int) -> None:
+    """Deletes the rows that belong only to versions before `oldest_version`."""
+    connection.execute(
+        text("DELETE FROM published_entry WHERE removed_version <= :oldest_version"),
+        {"oldest_version": oldest_version},
+    )

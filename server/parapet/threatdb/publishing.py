@@ -1,0 +1,121 @@
+"""Creates a version and stores every payload that the API serves for it."""
+
+from collections.abc import Mapping
+from datetime import datetime, timedelta
+
+from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
+from sqlalchemy import SelectBase
+from sqlmodel import Session, col, delete, func, insert, select
+
+from parapet.threatdb.encoding import (
+    MAX_CHUNK_ROWS,
+    ChunkDescriptor,
+    Operation,
+    encode_chunks,
+    encode_header,
+)
+from parapet.threatdb.entries import (
+    count_changes,
+    count_entries,
+    prune_entries,
+    replace_entries,
+    stream_rows,
+)
+from parapet.threatdb.models import Payload, PayloadPart, TableName, ThreatDb
+
+# At one version every 6 hours, a client that was offline for a week still receives a delta.
+MAX_DELTA_VERSIONS = 30
+# A download that began before its version was superseded has this long to finish.
+SUPERSEDED_PAYLOAD_RETENTION = timedelta(hours=24)
+PUBLISH_LOCK_ID = int.from_bytes(b"PTDB")
+
+
+def publish_version(
+    database: Session, entries: SelectBase, *, signing_key: Ed25519PrivateKey, now: datetime
+) -> ThreatDb | None:
+    """Publishes `entries` as the next version, or returns None if they equal the newest version.
+
+    `entries` selects the complete content as `(table_name text, key text, value jsonb)`, one row
+    per table and key. The caller commits, which makes the version and its payloads visible at once.
+    """
+    database.exec(select(func.pg_advisory_xact_lock(PUBLISH_LOCK_ID)))
+    connection = database.connection()
+    previous_version = get_newest_version(database)
+    version = (previous_version or 0) + 1
+    if replace_entries(connection, entries, version) == 0 and previous_version is not None:
+        return None
+
+    entry_counts = count_entries(connection)
+    signature_count = sum(entry_counts.values()) - entry_counts.get(TableName.SOURCES, 0)
+    release = ThreatDb(
+        version=version, released_at=now, signature_count=signature_count, size_bytes=0
+    )
+    database.add(release)
+    database.flush()
+    snapshot = _store_payload(database, release, None, entry_counts, signing_key)
+    release.size_bytes = snapshot.size_bytes
+
+    oldest_version = max(1, version - MAX_DELTA_VERSIONS)
+    # A larger delta saves little over the snapshot, and each later version would rebuild it.
+    max_change_count = max(MAX_CHUNK_ROWS, signature_count // 2)
+    for from_version in range(oldest_version, version):
+        if count_changes(connection, from_version) <= max_change_count:
+            _store_payload(database, release, from_version, entry_counts, signing_key)
+
+    prune_entries(connection, oldest_version)
+    _prune_payloads(database, now)
+    return release
+
+
+def get_newest_version(database: Session) -> int | None:
+    return database.exec(select(func.max(ThreatDb.version))).one()
+
+
+def _store_payload(
+    database: Session,
+    release: ThreatDb,
+    from_version: int | None,
+    entry_counts: Mapping[TableName, int],
+    signing_key: Ed25519PrivateKey,
+) -> Payload:
+    """Builds a payload with one chunk in memory at a time."""
+    payload = Payload(
+        version=release.version, from_version=from_version, part_count=0, size_bytes=0
+    )
+    database.add(payload)
+    database.flush()
+
+    def store_part(part_index: int, content: bytes) -> None:
+        database.exec(
+            insert(PayloadPart),
+            params={"payload_id": payload.id, "part_index": part_index, "content": content},
+        )
+
+    chunks: list[ChunkDescriptor] = []
+    for table_name in TableName:
+        for operation in Operation:
+            rows = stream_rows(database.connection(), table_name, operation, from_version)
+            for chunk, content in encode_chunks(table_name, operation, rows):
+                chunks.append(chunk)
+                store_part(len(chunks), content)
+    header = encode_header(
+        from_version=from_version,
+        version=release.version,
+        released_at=release.released_at,
+        entry_counts=entry_counts,
+        chunks=chunks,
+        signing_key=signing_key,
+    )
+    store_part(0, header)
+    payload.part_count = len(chunks) + 1
+    payload.size_bytes = len(header) + sum(chunk.size_bytes for chunk in chunks)
+    return payload
+
+
+def _prune_payloads(database: Session, now: datetime) -> None:
+    oldest_retained_version = select(func.max(ThreatDb.version)).where(
+        ThreatDb.released_at <= now - SUPERSEDED_PAYLOAD_RETENTION
+    )
+    database.exec(
+        delete(Payload).where(col(Payload.version) < oldest_retained_version.scalar_subquery())
+    )
