@@ -1,0 +1,88 @@
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { ApiError, isApiError } from '../../api/api-error';
+import type { ServiceContext } from '../service-context';
+
+const TOKEN_KEY = 'session-token';
+
+export type SessionState =
+  | { status: 'signed_out' }
+  | { status: 'signed_in'; email: string }
+  /** The server refused the token. Protection continues; updates need a new sign-in. */
+  | { status: 'expired'; email: string };
+
+export interface Session {
+  state: StoreApi<SessionState>;
+  loadSession(): Promise<void>;
+  /** Identifies this installation to the server. It is random, and stable across sign-ins. */
+  getInstallationId(): Promise<string>;
+  saveSession(token: string, email: string): Promise<void>;
+  /** Runs `operation` with the session token. A 401 expires the session and is rethrown. */
+  runAuthorized<Result>(operation: (token: string) => Promise<Result>): Promise<Result>;
+}
+
+export function createSession({ platform, documents }: ServiceContext): Session {
+  const { secureStore, logger } = platform;
+  const state = createStore<SessionState>(() => ({ status: 'signed_out' }));
+  const account = documents.openDocument({
+    key: 'account',
+    version: 1,
+    schema: z.object({ installationId: z.string(), email: z.string().nullable() }),
+    createDefault: () => ({ installationId: createUuid(), email: null }),
+  });
+  let currentToken: string | null = null;
+
+  async function expireSession(refusedToken: string): Promise<void> {
+    const session = state.getState();
+    // A request that started before a new sign-in must not end the new session.
+    if (refusedToken === currentToken && session.status === 'signed_in') {
+      currentToken = null;
+      state.setState({ status: 'expired', email: session.email }, true);
+      await secureStore.removeItem(TOKEN_KEY);
+    }
+  }
+
+  return {
+    state,
+
+    async loadSession() {
+      const { email } = await account.read();
+      if (email === null) {
+        return;
+      }
+      currentToken = await secureStore.getItem(TOKEN_KEY).catch((error: unknown) => {
+        // The Keystore can lose its key, for example when the screen lock is reset.
+        logger.logError('Cannot read the session token', error);
+        return null;
+      });
+      state.setState({ status: currentToken === null ? 'expired' : 'signed_in', email }, true);
+    },
+
+    // The update stores a newly generated id before the server sees it.
+    getInstallationId: async () => (await account.update((value) => value)).installationId,
+
+    async saveSession(token, email) {
+      await secureStore.setItem(TOKEN_KEY, token);
+      await account.update((value) => ({ ...value, email }));
+      currentToken = token;
+      state.setState({ status: 'signed_in', email }, true);
+    },
+
+    async runAuthorized(operation) {
+      const token = currentToken;
+      if (token === null) {
+        throw new ApiError('unauthorized');
+      }
+      try {
+        return await operation(token);
+      } catch (error) {
+        if (isApiError(error, 'unauthorized')) {
+          await expireSession(token);
+        }
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import type { LimitFunction } from 'p-limit';
+
+import type { Exclusions } from '../exclusions/exclusions';
+import { compareContent } from '../files/file-checks';
+import type { ServiceContext } from '../service-context';
+import type { Detection } from './detection';
+import type { DetectionRepository } from './detection-repository';
+import { type RefusalReason, verifyDetectedFile } from './verify-detected-file';
+
+export interface ThreatActions {
+  /** Deletes the file only if it still has the detected hash. Rejects if it cannot be read or deleted. */
+  deleteFile(detectionId: string): Promise<'deleted' | RefusalReason>;
+  /** Excludes this content at this path from later scans. */
+  ignoreDetection(detectionId: string): Promise<void>;
+  undoIgnore(detectionId: string): Promise<void>;
+  /** Opens the uninstall dialog, or App info for a system app, and reports what the user did there. */
+  uninstallApp(detectionId: string): Promise<'uninstalled' | 'still_installed'>;
+  /** Resolves the pending detections whose file was removed or replaced outside Parapet. */
+  resolveStaleDetections(): Promise<void>;
+}
+
+interface Dependencies {
+  detections: DetectionRepository;
+  exclusions: Exclusions;
+  /** Shared with quarantine, so that two actions never interleave on one file. */
+  enqueueAction: LimitFunction;
+}
+
+export function createThreatActions(
+  { platform }: ServiceContext,
+  { detections, exclusions, enqueueAction }: Dependencies,
+): ThreatActions {
+  const { apps, files, permissions } = platform;
+
+  async function resolveIfStale(detectionId: string): Promise<void> {
+    const { path, sha256, action } = await detections.getDetection(detectionId);
+    if (action === 'pending' && (await compareContent(files, path, sha256)) !== 'unchanged') {
+      await detections.setAction(detectionId, 'gone');
+    }
+  }
+
+  async function resolveStaleDetections(): Promise<void> {
+    // Without the permission, Android reports an existing file in shared storage as missing.
+    const canReadStorage = (await permissions.getStatus('storage')) === 'granted';
+    const isCheckable = ({ subject }: Detection): boolean =>
+      subject.type === 'app' || (subject.type === 'file' && canReadStorage);
+    const pending = (await detections.listPendingDetections()).filter(isCheckable);
+    const hashes = await files.hashFiles(pending.map(({ path }) => path));
+
+    for (const [index, hash] of hashes.entries()) {
+      const detection = pending[index];
+      const isStale =
+        'error' in hash ? hash.error === 'not_found' : hash.sha256 !== detection?.sha256;
+      if (isStale && detection !== undefined) {
+        await enqueueAction(() => resolveIfStale(detection.id));
+      }
+    }
+  }
+
+  return {
+    resolveStaleDetections,
+
+    deleteFile: (detectionId) =>
+      enqueueAction(async () => {
+        const detection = await detections.getDetection(detectionId);
+        const refusalReason = await verifyDetectedFile(platform, detections, detection);
+        if (refusalReason !== null) {
+          return refusalReason;
+        }
+        await files.deleteFile(detection.path);
+        await detections.setAction(detectionId, 'deleted');
+        return 'deleted';
+      }),
+
+    ignoreDetection: (detectionId) =>
+      enqueueAction(async () => {
+        const detection = await detections.getDetection(detectionId);
+        if (detection.action !== 'pending') {
+          return;
+        }
+        if (detection.subject.type !== 'document') {
+          await exclusions.addExclusion(detection);
+        }
+        await detections.setAction(detectionId, 'ignored');
+      }),
+
+    undoIgnore: (detectionId) =>
+      enqueueAction(async () => {
+        const detection = await detections.getDetection(detectionId);
+        if (detection.action === 'ignored') {
+          await exclusions.removeExclusion(detection);
+          await detections.reopenDetection(detectionId, detection.path);
+        }
+      }),
+
+    async uninstallApp(detectionId) {
+      const { subject } = await detections.getDetection(detectionId);
+      if (subject.type !== 'app') {
+        throw new Error(`Detection "${detectionId}" has subject "${subject.type}", expected "app"`);
+      }
+      await (subject.isSystem
+        ? apps.openAppSettings(subject.packageName)
+        : apps.requestUninstall(subject.packageName));
+      if ((await apps.findApp(subject.packageName)) !== null) {
+        return 'still_installed';
+      }
+      await enqueueAction(() => detections.setAction(detectionId, 'deleted'));
+      // Detections in the app's other APKs went with it.
+      await resolveStaleDetections();
+      return 'uninstalled';
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import {
+  FileError,
+  type FileInfo,
+  type FileSystem,
+  type PathFailure,
+} from '../../platform/file-system';
+
+export type ContentState = 'unchanged' | 'changed' | 'missing';
+
+/** Unwraps the result of a batch of one path: null if it does not exist, a `FileError` for other failures. */
+export function unwrapResult<Result extends object>(
+  path: string,
+  [result]: (Result | PathFailure)[],
+): Result | null {
+  if (result !== undefined && !('error' in result)) {
+    return result;
+  }
+  if (result?.error === 'not_found') {
+    return null;
+  }
+  throw new FileError(result?.error ?? 'io_error', path);
+}
+
+export async function findFile(files: FileSystem, path: string): Promise<FileInfo | null> {
+  return unwrapResult<FileInfo>(path, await files.resolvePaths([path]));
+}
+
+/** Hashes the file at `path` now. Rejects if it exists but cannot be read. */
+export async function compareContent(
+  files: FileSystem,
+  path: string,
+  expectedSha256: string,
+): Promise<ContentState> {
+  const hash = unwrapResult<{ sha256: string }>(path, await files.hashFiles([path]));
+  if (hash === null) {
+    return 'missing';
+  }
+  return hash.sha256 === expectedSha256 ? 'unchanged' : 'changed';
+}
+
+/** Copies a file and reads the copy back. The caller removes `targetPath` if this rejects. */
+export async function copyAndVerify(
+  files: FileSystem,
+  sourcePath: string,
+  targetPath: string,
+  expectedSha256: string,
+): Promise<void> {
+  await files.copyFile(sourcePath, targetPath);
+  if ((await compareContent(files, targetPath, expectedSha256)) !== 'unchanged') {
+    const cause = new Error(`The copy does not have SHA-256 ${expectedSha256}`);
+    throw new FileError('io_error', targetPath, { cause });
+  }
+}

@@ -1,0 +1,12 @@
+import type { Platform } from '../platform/platform';
+import type { Database } from '../storage/database';
+import type { DocumentStore } from '../storage/document-store';
+import type { ChangeFeed } from './change-feed';
+
+/** What every service is built on. */
+export interface ServiceContext {
+  platform: Platform;
+  database: Database;
+  documents: DocumentStore;
+  changes: ChangeFeed;
+}

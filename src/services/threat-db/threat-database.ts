@@ -1,0 +1,159 @@
+import {
+  createDatabase,
+  type Database,
+  getSchemaVersion,
+  isCorruptionSqlError,
+} from '../../storage/database';
+import type { ServiceContext } from '../service-context';
+import { applyPayload, getManifestInfo, type ThreatDbInfo } from './apply-payload';
+import { InvalidPayloadError, type Payload } from './payload';
+import { buildKeySql, CREATE_SCHEMA_SQL, SCHEMA_VERSION, type TableName } from './threat-db-schema';
+
+/** A snapshot is built in the unused file, so lookups continue meanwhile and its commit is the switch. */
+const FILE_NAMES = ['threats-a.db', 'threats-b.db'] as const;
+
+export class NoThreatDatabaseError extends Error {
+  override name = 'NoThreatDatabaseError';
+}
+
+export interface ThreatDatabase {
+  /** Opens the newest complete file and deletes the other. Call it before any other method. */
+  openDatabase(): Promise<void>;
+  /** Null until the first update, and after a corrupt file was discarded. */
+  getInfo(): ThreatDbInfo | null;
+  /** Returns the values of the `keys` that the table holds. Rejects with `NoThreatDatabaseError` without a database. */
+  findEntries<Value>(table: TableName, keys: readonly string[]): Promise<Map<string, Value>>;
+  /** Atomic: if it rejects, the previous version is still in use. */
+  installPayload(payload: Payload): Promise<ThreatDbInfo>;
+}
+
+interface DatabaseFile {
+  name: string;
+  database: Database;
+}
+
+type InstalledFile = DatabaseFile & { info: ThreatDbInfo };
+
+async function readInfo(database: Database): Promise<ThreatDbInfo | null> {
+  if ((await getSchemaVersion(database)) !== SCHEMA_VERSION) {
+    return null;
+  }
+  const [info] = await database.query<ThreatDbInfo>(
+    'SELECT version, released_at AS releasedAt, signature_count AS signatureCount FROM metadata',
+  );
+  return info ?? null;
+}
+
+export function createThreatDatabase({ platform, changes }: ServiceContext): ThreatDatabase {
+  const { sqlite, logger } = platform;
+  let installed: InstalledFile | null = null;
+
+  function createFile(name: string): DatabaseFile {
+    return { name, database: createDatabase(() => sqlite.openDatabase(name)) };
+  }
+
+  async function deleteFile({ name, database }: DatabaseFile): Promise<void> {
+    await database.close();
+    await sqlite.deleteDatabase(name);
+  }
+
+  /** Uses `file` from now on if it is complete and newer than the installed one, and deletes the loser. */
+  async function keepNewerFile(file: DatabaseFile): Promise<void> {
+    const info = await readInfo(file.database);
+    const previous = installed;
+    if (info === null || (previous !== null && info.version < previous.info.version)) {
+      return deleteFile(file);
+    }
+    installed = { ...file, info };
+    changes.publishChange('threat-db');
+    if (previous !== null && previous.name !== file.name) {
+      await deleteFile(previous);
+    }
+  }
+
+  async function discardIfCorrupt(file: DatabaseFile, error: unknown): Promise<void> {
+    if (!isCorruptionSqlError(error)) {
+      throw error;
+    }
+    logger.logError(`Threat database "${file.name}" is corrupt`, error);
+    if (installed?.database === file.database) {
+      installed = null;
+    }
+    await deleteFile(file);
+    changes.publishChange('threat-db');
+  }
+
+  async function runOnInstalledFile<Result>(
+    operation: (file: InstalledFile) => Promise<Result>,
+  ): Promise<Result> {
+    const file = installed;
+    if (file === null) {
+      throw new NoThreatDatabaseError('No threat database is installed');
+    }
+    try {
+      return await operation(file);
+    } catch (cause) {
+      await discardIfCorrupt(file, cause);
+      throw new NoThreatDatabaseError(`Threat database "${file.name}" was discarded`, { cause });
+    }
+  }
+
+  async function installSnapshot(payload: Payload): Promise<void> {
+    const file = createFile(FILE_NAMES[installed?.name === FILE_NAMES[0] ? 1 : 0]);
+    await deleteFile(file);
+    try {
+      await file.database.runTransaction(async (transaction) => {
+        await transaction.execute(CREATE_SCHEMA_SQL);
+        await applyPayload(transaction, payload);
+      });
+    } catch (error) {
+      await deleteFile(file);
+      throw error;
+    }
+    await keepNewerFile(file);
+  }
+
+  function installDelta(payload: Payload): Promise<void> {
+    return runOnInstalledFile(async (file) => {
+      await file.database.runTransaction((transaction) => applyPayload(transaction, payload));
+      await keepNewerFile(file);
+    });
+  }
+
+  return {
+    getInfo: () => installed?.info ?? null,
+
+    async openDatabase() {
+      for (const name of FILE_NAMES.filter((fileName) => fileName !== installed?.name)) {
+        const file = createFile(name);
+        await keepNewerFile(file).catch((error: unknown) => discardIfCorrupt(file, error));
+      }
+    },
+
+    findEntries: <Value>(table: TableName, keys: readonly string[]) =>
+      runOnInstalledFile(async ({ database }) => {
+        const rows = await database.query<{ key: string; value: string | number }>(
+          `SELECT requested.value AS key, entry.value FROM json_each(?) AS requested
+           CROSS JOIN ${table} AS entry ON entry.key = ${buildKeySql(table, 'requested.value')}`,
+          [JSON.stringify(keys)],
+        );
+        return new Map(rows.map(({ key, value }) => [key, JSON.parse(String(value)) as Value]));
+      }),
+
+    async installPayload(payload) {
+      const { fromVersion, version } = payload.manifest;
+      const installedVersion = installed?.info.version ?? 0;
+      if (version <= installedVersion) {
+        throw new InvalidPayloadError(`Version ${version} is not newer than ${installedVersion}`);
+      }
+      if (fromVersion === null) {
+        await installSnapshot(payload);
+      } else if (fromVersion === installedVersion) {
+        await installDelta(payload);
+      } else {
+        throw new InvalidPayloadError(`Delta is from ${fromVersion}, expected ${installedVersion}`);
+      }
+      return getManifestInfo(payload.manifest);
+    },
+  };
+}

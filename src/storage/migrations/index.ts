@@ -1,0 +1,4 @@
+import { DETECTIONS_MIGRATION } from './001-detections';
+
+/** Append only: a database's `user_version` is the number of migrations that it has run. */
+export const MIGRATIONS: readonly string[] = [DETECTIONS_MIGRATION];
