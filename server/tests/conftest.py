@@ -1,0 +1,137 @@
+import os
+import socket
+from contextlib import ExitStack, contextmanager
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+import pytest
+from anyio.from_thread import start_blocking_portal
+from fastapi.testclient import TestClient
+from sqlmodel import Session
+
+from dev.database import (
+    DEFAULT_DATABASE_URL,
+    create_database_if_missing,
+    drop_database,
+    migrate_database,
+)
+from dev.mail_sink import MailSink, serve_mail_sink
+from dev.seed import load_signing_key
+from parapet.api.app import create_app
+from parapet.database import create_sync_engine, parse_database_url
+from parapet.metadata import metadata
+from parapet.threatdb.entries import select_literal_entries
+from parapet.threatdb.publishing import publish_version
+from tests.support.api import Api
+
+
+class FakeClock:
+    def __init__(self):
+        self.now = datetime(2027, 1, 10, 6, tzinfo=UTC)
+
+    def __call__(self):
+        return self.now
+
+    def advance(self, **duration):
+        self.now += timedelta(**duration)
+
+
+@contextmanager
+def reserve_database_url():
+    """Yields a unique URL on the server of DATABASE_URL, and drops that database afterwards."""
+    server_url = parse_database_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    url = server_url.set(database=f"parapet_test_{uuid4().hex}")
+    try:
+        yield url
+    finally:
+        drop_database(url)
+
+
+@pytest.fixture
+def unused_database_url():
+    with reserve_database_url() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with reserve_database_url() as url:
+        create_database_if_missing(url)
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture
+def engine(database_url):
+    """An engine on the test database, whose tables are empty."""
+    engine = create_sync_engine(database_url)
+    with engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            connection.execute(table.delete())
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is bound and not listening, so that connections are refused."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def mail_sink():
+    return MailSink()
+
+
+@pytest.fixture
+def mailer(mail_sink):
+    with (
+        start_blocking_portal() as portal,
+        portal.wrap_async_context_manager(serve_mail_sink(mail_sink)) as mailer,
+    ):
+        yield mailer
+
+
+@pytest.fixture
+def create_api(engine, mailer, mail_sink, clock):
+    """Starts an application. Keyword arguments replace those of `create_app`."""
+    defaults = {"database_url": engine.url, "mailer": mailer, "clock": clock, "secret_key": "test"}
+    with ExitStack() as stack:
+
+        def create_api(**overrides):
+            client = stack.enter_context(TestClient(create_app(**defaults | overrides)))
+            return Api(client, mail_sink)
+
+        yield create_api
+
+
+@pytest.fixture
+def api(create_api):
+    return create_api()
+
+
+@pytest.fixture
+def device_headers(api):
+    """The headers of a session that has an active device."""
+    headers = api.sign_in()
+    api.activate_device(headers).raise_for_status()
+    return headers
+
+
+@pytest.fixture
+def publish_tables(engine, clock):
+    """Publishes `{table name: {key: value}}` and returns the new ThreatDb, or None."""
+
+    def publish_tables(tables):
+        with Session(engine, expire_on_commit=False) as database, database.begin():
+            entries = select_literal_entries(tables)
+            return publish_version(database, entries, signing_key=load_signing_key(), now=clock())
+
+    return publish_tables
