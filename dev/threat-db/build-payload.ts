@@ -4,17 +4,8 @@ import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import { gzipSync, strToU8 } from 'fflate';
 
 import signingKey from '../../server/dev/signing-key.json';
+import { TABLE_NAMES, type TableName } from '../../src/services/threat-db/threat-db-schema';
 
-export const TABLE_NAMES = [
-  'file_hashes',
-  'certificates',
-  'packages',
-  'domains',
-  'heuristic_rules',
-  'sources',
-] as const;
-
-export type TableName = (typeof TABLE_NAMES)[number];
 export type TableRows = Partial<Record<TableName, Record<string, unknown>>>;
 export type TableKeys = Partial<Record<TableName, readonly string[]>>;
 

@@ -1,7 +1,7 @@
+import { TABLE_NAMES } from '../../../src/services/threat-db/threat-db-schema';
 import {
   buildPayload,
   countEntries,
-  TABLE_NAMES,
   type TableKeys,
   type TableRows,
 } from '../../threat-db/build-payload';

@@ -1,0 +1,98 @@
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { createServices, type Services } from '../../src/services/create-services';
+import { InvalidPayloadError } from '../../src/services/threat-db/payload';
+import { createNodePlatform } from '../node-platform/node-platform';
+import { selectThreatDb } from '../node-platform/select-threat-db';
+import { CommandError, runCommand } from './run-command';
+
+const USAGE = 'Usage: npm run -s scan -- [--threatdb FILE] [--state-directory DIR] PATH...';
+const EXIT_CODES = { clean: 0, found: 1, error: 2 };
+
+interface ScanOptions {
+  paths: string[];
+  threatDbPath: string | undefined;
+  stateDirectory: string | undefined;
+}
+
+/** npm runs a script in the package's root and passes the caller's directory in INIT_CWD. */
+function resolvePath(path: string): string {
+  if (path === '') {
+    throw new CommandError(`A path is empty.\n${USAGE}`);
+  }
+  return resolve(process.env.INIT_CWD ?? '.', path);
+}
+
+function resolveExistingPath(path: string): string {
+  const absolutePath = resolvePath(path);
+  if (!existsSync(absolutePath)) {
+    throw new CommandError(`Path "${absolutePath}" does not exist or is not accessible.`);
+  }
+  return absolutePath;
+}
+
+function parseOptions(): ScanOptions {
+  try {
+    const { values, positionals } = parseArgs({
+      options: { threatdb: { type: 'string' }, 'state-directory': { type: 'string' } },
+      allowPositionals: true,
+    });
+    const { threatdb, 'state-directory': stateDirectory } = values;
+    if (positionals.length === 0) {
+      throw new CommandError(USAGE);
+    }
+    return {
+      paths: positionals.map(resolveExistingPath),
+      threatDbPath: threatdb === undefined ? undefined : resolveExistingPath(threatdb),
+      stateDirectory: stateDirectory === undefined ? undefined : resolvePath(stateDirectory),
+    };
+  } catch (error) {
+    throw error instanceof TypeError ? new CommandError(`${error.message}\n${USAGE}`) : error;
+  }
+}
+
+async function scanPaths({ scanner, detections }: Services, paths: string[]): Promise<number> {
+  const { finished } = scanner.startScan({ type: 'custom', paths });
+  process.once('SIGINT', scanner.cancelScan).once('SIGTERM', scanner.cancelScan);
+  const scan = await finished;
+  const found = await detections.listScanDetections(scan.id);
+  const report = {
+    filesChecked: scan.filesChecked,
+    detections: found.map(({ path, threatName, kind }) => ({ path, threatName, kind })),
+    skipped: await scanner.listSkippedFiles(scan.id),
+  };
+  console.log(JSON.stringify(report));
+  if (scan.state !== 'completed') {
+    throw new CommandError(`The scan did not complete: ${scan.failure ?? scan.state}.`);
+  }
+  return found.length > 0 ? EXIT_CODES.found : EXIT_CODES.clean;
+}
+
+async function runScan(options: ScanOptions, stateDirectory: string): Promise<number> {
+  const platform = createNodePlatform(stateDirectory);
+  process.prependOnceListener('exit', platform.sqlite.closeConnections);
+  try {
+    const installThreatDb = await selectThreatDb(platform, options.threatDbPath);
+    const services = createServices(platform);
+    await services.start();
+    await installThreatDb(services.threatDb);
+    return await scanPaths(services, options.paths);
+  } catch (error) {
+    throw error instanceof InvalidPayloadError
+      ? new CommandError(`Cannot use threat database "${options.threatDbPath}": ${error.message}.`)
+      : error;
+  }
+}
+
+runCommand(async () => {
+  const options = parseOptions();
+  if (options.stateDirectory !== undefined) {
+    return runScan(options, options.stateDirectory);
+  }
+  const temporaryDirectory = mkdtempSync(join(tmpdir(), 'parapet-scan-'));
+  process.once('exit', () => rmSync(temporaryDirectory, { recursive: true }));
+  return runScan(options, temporaryDirectory);
+}, EXIT_CODES.error);

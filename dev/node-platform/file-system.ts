@@ -1,0 +1,116 @@
+import { constants, lstatSync, readdirSync, realpathSync, type Stats } from 'node:fs';
+import { copyFile, type FileHandle, link, open, rm, stat, unlink, utimes } from 'node:fs/promises';
+import { dirname } from 'node:path';
+
+import type {
+  DirectoryListing,
+  FileInfo,
+  FileSystem,
+  PathFailure,
+} from '../../src/platform/file-system';
+import { joinPath } from '../../src/services/files/paths';
+import { getFileErrorCode, translateErrors } from './file-errors';
+import { createHashPool } from './hash-pool';
+
+function getFileType(stats: Stats): FileInfo['type'] {
+  if (stats.isFile()) {
+    return 'file';
+  }
+  if (stats.isDirectory()) {
+    return 'directory';
+  }
+  return stats.isSymbolicLink() ? 'link' : 'special';
+}
+
+function readFileInfo(path: string): FileInfo {
+  const stats = lstatSync(path);
+  const modifiedAt = Math.round(stats.mtimeMs);
+  return { path, type: getFileType(stats), sizeBytes: stats.size, modifiedAt };
+}
+
+function listDirectory(path: string): DirectoryListing {
+  const childPaths = readdirSync(path).map((name) => joinPath(path, name));
+  return { path, entries: mapPaths(childPaths, readFileInfo) };
+}
+
+/** Synchronous, because a round trip through libuv's pool costs more than the system call. */
+function mapPaths<Result>(
+  paths: readonly string[],
+  getResult: (path: string) => Result,
+): (Result | PathFailure)[] {
+  return paths.map((path) => {
+    try {
+      return getResult(path);
+    } catch (error) {
+      return { path, error: getFileErrorCode(error) };
+    }
+  });
+}
+
+async function runWithHandle<Result>(
+  path: string,
+  operation: (handle: FileHandle) => Promise<Result>,
+): Promise<Result> {
+  // Without O_NONBLOCK, opening a FIFO waits for a writer.
+  const handle = await open(path, constants.O_RDONLY | constants.O_NONBLOCK);
+  try {
+    return await operation(handle);
+  } finally {
+    await handle.close();
+  }
+}
+
+function syncPath(path: string): Promise<void> {
+  return runWithHandle(path, (handle) => handle.sync());
+}
+
+async function copyAndSync(sourcePath: string, targetPath: string): Promise<void> {
+  const { atime, mtime } = await stat(sourcePath);
+  await copyFile(sourcePath, targetPath, constants.COPYFILE_EXCL);
+  try {
+    await utimes(targetPath, atime, mtime);
+    await syncPath(targetPath);
+    await syncPath(dirname(targetPath));
+  } catch (error) {
+    await unlink(targetPath);
+    throw error;
+  }
+}
+
+export function createNodeFileSystem(): FileSystem {
+  return {
+    ...createHashPool(),
+    resolvePaths: async (paths) =>
+      mapPaths(paths, (path) => readFileInfo(realpathSync.native(path))),
+    listDirectories: async (paths) => mapPaths(paths, listDirectory),
+    readRange: (path, offset, length) =>
+      translateErrors(path, () =>
+        runWithHandle(path, async (handle) => {
+          const { buffer, bytesRead } = await handle.read(
+            new Uint8Array(length),
+            0,
+            length,
+            offset,
+          );
+          return buffer.subarray(0, bytesRead);
+        }),
+      ),
+    async openWriter(path) {
+      const handle = await translateErrors(path, () => open(path, 'w'));
+      return {
+        write: (bytes) => translateErrors(path, () => handle.appendFile(bytes)),
+        close: () => translateErrors(path, () => handle.close()),
+      };
+    },
+    copyFile: (sourcePath, targetPath) =>
+      translateErrors(targetPath, () => copyAndSync(sourcePath, targetPath)),
+    renameFile: (sourcePath, targetPath) =>
+      translateErrors(targetPath, async () => {
+        // Unlike `rename`, `link` fails if the target exists.
+        await link(sourcePath, targetPath);
+        await unlink(sourcePath);
+        await syncPath(dirname(targetPath));
+      }),
+    deleteFile: (path) => translateErrors(path, () => rm(path, { force: true })),
+  };
+}

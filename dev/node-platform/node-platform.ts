@@ -1,0 +1,78 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { homedir, hostname } from 'node:os';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import signingKey from '../../server/dev/signing-key.json';
+import type { BinaryCodec } from '../../src/platform/binary-codec';
+import type { InstalledApps } from '../../src/platform/installed-apps';
+import type { Platform } from '../../src/platform/platform';
+import { createLifecycle } from '../stand-ins/app-lifecycle';
+import { createClipboard } from '../stand-ins/clipboard';
+import { createRunningClock } from '../stand-ins/clock';
+import { createKeyValueStore } from '../stand-ins/key-value-store';
+import { createPermissions } from '../stand-ins/permissions';
+import { createNodeFileSystem } from './file-system';
+import { createFileStore } from './key-value-store';
+import { createNodeSqlite, type NodeSqlite } from './sqlite';
+
+export interface NodePlatform extends Platform {
+  sqlite: NodeSqlite;
+}
+
+const codec: BinaryCodec = {
+  computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+  decompressText: async (bytes, maxOutputLength) =>
+    gunzipSync(bytes, { maxOutputLength }).toString(),
+};
+
+const noApps: InstalledApps = {
+  listApps: async () => [],
+  findApp: async () => null,
+  getIconUri: async () => null,
+  requestUninstall: async () => {},
+  openAppSettings: async () => {},
+};
+
+function listPublicKeys(): string[] {
+  const configuredKeys = process.env.PARAPET_THREATDB_PUBLIC_KEYS?.match(/[^\s,]+/g);
+  return [signingKey.publicKey, ...(configuredKeys ?? [])];
+}
+
+/** This computer as a device: its real files, no apps and no network. */
+export function createNodePlatform(stateDirectory: string): NodePlatform {
+  // The subdirectory keeps the caller's own files in `stateDirectory` apart from ours.
+  function createDirectory(name: string): string {
+    const path = join(stateDirectory, 'parapet', name);
+    mkdirSync(path, { recursive: true });
+    return path;
+  }
+
+  return {
+    configuration: { apiUrl: '', threatDbPublicKeys: listPublicKeys(), appVersion: '0.0.0-dev' },
+    device: { name: hostname(), kind: 'phone' },
+    privateDirectories: {
+      quarantine: createDirectory('quarantine'),
+      cache: createDirectory('cache'),
+    },
+    apps: noApps,
+    clipboard: createClipboard(),
+    clock: createRunningClock(),
+    codec,
+    documentPicker: { pickDocuments: async () => [] },
+    files: createNodeFileSystem(),
+    http: { fetch: () => Promise.reject(new TypeError('The Node platform has no network')) },
+    keyValueStore: createFileStore(createDirectory('documents')),
+    lifecycle: createLifecycle(),
+    logger: { logError: (message, error) => console.error(message, error) },
+    permissions: createPermissions(new Map([['storage', 'granted']])),
+    secureStore: createKeyValueStore(),
+    sharedStorage: {
+      listVolumes: async () => [{ path: homedir(), label: 'Home', isRemovable: false }],
+      getDownloadsDirectory: async () => join(homedir(), 'Downloads'),
+      listMediaPaths: async () => [],
+    },
+    sqlite: createNodeSqlite(createDirectory('databases')),
+  };
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+
+import { getParentDirectory } from '../../../src/services/files/paths';
+import { createEicarBytes } from '../../stand-ins/eicar';
+import { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from '../../stand-ins/simulated-device';
+import { chooseFiles } from '../choose-files';
+import { Section, type SectionProps } from './Section';
+import { SelectField } from './SelectField';
+
+export function FilesSection({ session }: SectionProps): ReactElement {
+  const { files } = session.device;
+  const [directory, setDirectory] = useState(DOWNLOADS_PATH);
+  const allPaths = files.listFilePaths(INTERNAL_STORAGE_PATH);
+  const directories = [...new Set([directory, ...allPaths.map(getParentDirectory)])].sort();
+  const paths = allPaths.filter((path) => getParentDirectory(path) === directory);
+
+  async function addComputerFiles(): Promise<void> {
+    for (const { name, bytes } of await chooseFiles()) {
+      files.writeFile(`${directory}/${name}`, bytes);
+    }
+  }
+
+  return (
+    <Section title="Files">
+      <SelectField
+        label="Directory"
+        value={directory}
+        options={directories.map((path) => ({
+          value: path,
+          label: path.slice(INTERNAL_STORAGE_PATH.length) || '/',
+        }))}
+        onSelect={setDirectory}
+      />
+      <ul>
+        {paths
+          .map((path) => ({ path, name: path.slice(directory.length + 1) }))
+          .map(({ path, name }) => (
+            <li key={path} title={path}>
+              <span>{name}</span>
+              <button aria-label={`Delete ${name}`} onClick={() => files.removePath(path)}>
+                Delete
+              </button>
+            </li>
+          ))}
+      </ul>
+      <div className="buttons">
+        <button onClick={() => files.writeFile(`${directory}/eicar.com`, createEicarBytes())}>
+          Add test malware
+        </button>
+        <button onClick={() => void addComputerFiles()}>Add files…</button>
+      </div>
+    </Section>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { useSessionChanges } from '../useSessionChanges';
+import { AppsSection } from './AppsSection';
+import { DeviceSection } from './DeviceSection';
+import { FilesSection } from './FilesSection';
+import { LogSection } from './LogSection';
+import { MailSection } from './MailSection';
+import { NetworkSection } from './NetworkSection';
+import { PermissionsSection } from './PermissionsSection';
+import type { SectionProps } from './Section';
+import { TimeSection } from './TimeSection';
+
+export function Panel({ session }: SectionProps): ReactElement {
+  useSessionChanges(session);
+  return (
+    // Most controls change a stand-in that does not report its own changes.
+    <div className="panel" onClick={session.notifyChange} onChange={session.notifyChange}>
+      <DeviceSection session={session} />
+      <MailSection session={session} />
+      <FilesSection session={session} />
+      <AppsSection session={session} />
+      <PermissionsSection session={session} />
+      <NetworkSection session={session} />
+      <TimeSection session={session} />
+      <LogSection session={session} />
+    </div>
+  );
+}

@@ -1,0 +1,19 @@
+import { accountScenarios } from './account';
+import { protectionScenarios } from './protection';
+import { scannerScenarios } from './scanner';
+import type { Scenario, ScenarioContext } from './scenario';
+
+const SCENARIOS = new Map<string, Scenario>(
+  Object.entries({ ...accountScenarios, ...protectionScenarios, ...scannerScenarios }),
+);
+
+export const SCENARIO_NAMES = [...SCENARIOS.keys()];
+
+export async function runScenario(name: string, context: ScenarioContext): Promise<void> {
+  const scenario = SCENARIOS.get(name);
+  if (!scenario) {
+    throw new Error(`Unknown scenario "${name}". Expected one of: ${SCENARIO_NAMES.join(', ')}.`);
+  }
+  await context.services.start();
+  await scenario(context);
+}

@@ -1,0 +1,37 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { PERMISSION_NAMES } from '../../../src/platform/permissions';
+import { combineSteps, type Scenario } from './scenario';
+import {
+  addMalwareFile,
+  checkForUpdate,
+  completeOnboarding,
+  goOffline,
+  runQuickScan,
+  setUpDevice,
+  signIn,
+} from './steps';
+
+export const protectionScenarios: Record<string, Scenario> = {
+  'never-scanned': setUpDevice,
+  protected: combineSteps(setUpDevice, runQuickScan),
+  'at-risk': combineSteps(setUpDevice, addMalwareFile, runQuickScan),
+  outdated: combineSteps(
+    setUpDevice,
+    runQuickScan,
+    goOffline,
+    async ({ device }) => device.clock.skipTime(4 * millisecondsInDay),
+    checkForUpdate,
+  ),
+  'no-database': combineSteps(
+    completeOnboarding,
+    async ({ api }) => {
+      api.state.threatDbReleases = [];
+    },
+    signIn,
+    checkForUpdate,
+  ),
+  'no-permission': combineSteps(setUpDevice, async ({ device }) =>
+    PERMISSION_NAMES.forEach((name) => device.permissions.setStatus(name, 'denied')),
+  ),
+};
