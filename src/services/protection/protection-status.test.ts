@@ -1,0 +1,13 @@
+import { getProtectionStatus, MAX_DATABASE_AGE_MS } from './protection-status';
+
+const FACTS = { pendingThreatCount: 0, hasDatabase: true, lastCheckedAt: 0, currentTime: 0 };
+
+it.each([
+  ['protected', 'with a database checked 72 h ago', { currentTime: MAX_DATABASE_AGE_MS }],
+  ['database_outdated', 'after 72 h', { currentTime: MAX_DATABASE_AGE_MS + 1 }],
+  ['database_outdated', 'without a database', { hasDatabase: false }],
+  ['database_outdated', 'after the clock was set back', { currentTime: -MAX_DATABASE_AGE_MS }],
+  ['at_risk', 'with a threat and no database', { pendingThreatCount: 1, hasDatabase: false }],
+])('is %s %s', (expectedStatus, _description, facts) => {
+  expect(getProtectionStatus({ ...FACTS, ...facts })).toBe(expectedStatus);
+});

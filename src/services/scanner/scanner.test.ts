@@ -1,0 +1,227 @@
+import { createEicarBytes } from '../../../dev/stand-ins/eicar';
+import { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from '../../../dev/stand-ins/paths';
+import {
+  createFreshApp,
+  createProtectedApp,
+  restartApp,
+  runScan,
+  THREAT_PATH,
+} from '../../../dev/testing/test-app';
+
+const APP_PATH = '/data/app/test.threat/base.apk';
+const PHOTO_PATH = `${INTERNAL_STORAGE_PATH}/DCIM/photo.jpg`;
+const DOCUMENTS_PATH = `${INTERNAL_STORAGE_PATH}/Documents`;
+const DOCUMENT_PATH = `${DOCUMENTS_PATH}/report.pdf`;
+const CARD_PATH = '/storage/1A2B-3C4D/backup.bin';
+
+let app;
+beforeEach(async () => {
+  app = await createProtectedApp();
+});
+
+function addThreatsEverywhere() {
+  const { apps, files, sharedStorage } = app.device;
+  sharedStorage.mountVolume({ path: '/storage/1A2B-3C4D', label: 'SD card', isRemovable: true });
+  apps.installApp({ packageName: 'test.threat', apkBytes: createEicarBytes() });
+  for (const path of [CARD_PATH, DOCUMENT_PATH, PHOTO_PATH, THREAT_PATH]) {
+    files.writeFile(path, createEicarBytes());
+  }
+}
+
+function addCleanFiles(fileCount) {
+  for (let index = 0; index < fileCount; index += 1) {
+    app.device.files.writeFile(`${DOWNLOADS_PATH}/${index}.txt`, `content ${index}`);
+  }
+}
+
+async function listDetectedPaths(request) {
+  const scan = await runScan(app, request);
+  const detections = await app.services.detections.listScanDetections(scan.id);
+  return detections.map(({ path }) => path);
+}
+
+async function listSkippedFiles(request) {
+  return app.services.scanner.listSkippedFiles((await runScan(app, request)).id);
+}
+
+async function startSlowScan(fileCount) {
+  addCleanFiles(fileCount);
+  app.device.files.setHashDelay(10);
+  const handle = app.services.scanner.startScan({ type: 'quick' });
+  await app.device.clock.advance(0);
+  return handle;
+}
+
+describe('scope', () => {
+  beforeEach(addThreatsEverywhere);
+
+  it('of a quick scan is apps, then Downloads, then media', async () => {
+    expect(await listDetectedPaths({ type: 'quick' })).toEqual([APP_PATH, THREAT_PATH, PHOTO_PATH]);
+  });
+
+  it('of a full scan is apps, then Downloads, then every volume', async () => {
+    const [first, second, ...others] = await listDetectedPaths({ type: 'full' });
+
+    expect([first, second]).toEqual([APP_PATH, THREAT_PATH]);
+    expect(others.sort()).toEqual([CARD_PATH, PHOTO_PATH, DOCUMENT_PATH]);
+  });
+
+  it('of a custom scan is the picked paths', async () => {
+    const paths = await listDetectedPaths({ type: 'custom', paths: [DOCUMENTS_PATH] });
+
+    expect(paths).toEqual([DOCUMENT_PATH]);
+  });
+
+  it('holds a file once when picked paths overlap', async () => {
+    const scan = await runScan(app, { type: 'custom', paths: [DOCUMENTS_PATH, DOCUMENT_PATH] });
+
+    expect(scan.filesChecked).toBe(1);
+  });
+
+  it('omits an excluded directory', async () => {
+    await app.services.exclusions.addExclusion({ path: DOCUMENTS_PATH, sha256: null });
+
+    expect(await listDetectedPaths({ type: 'full' })).not.toContain(DOCUMENT_PATH);
+  });
+
+  it('keeps a path that only shares a prefix with an exclusion', async () => {
+    const path = `${INTERNAL_STORAGE_PATH}/Doc`;
+    await app.services.exclusions.addExclusion({ path, sha256: null });
+
+    expect(await listDetectedPaths({ type: 'full' })).toContain(DOCUMENT_PATH);
+  });
+
+  it('of a quick scan without the storage permission is apps only', async () => {
+    app.device.permissions.setStatus('storage', 'denied');
+
+    expect(await runScan(app)).toMatchObject({ isAppsOnly: true, filesChecked: 1 });
+  });
+});
+
+it('keeps one pending detection for a file that two scans find', async () => {
+  app.device.files.writeFile(THREAT_PATH, createEicarBytes());
+  await runScan(app);
+
+  expect(await listDetectedPaths({ type: 'full' })).toEqual([THREAT_PATH]);
+  expect(await app.services.detections.countPendingDetections()).toBe(1);
+});
+
+it('reports a name with quotes, a line break and emoji unchanged', async () => {
+  const path = `${DOWNLOADS_PATH}/"a'); --\n😀\\.apk`;
+  app.device.files.writeFile(path, createEicarBytes());
+
+  expect(await listDetectedPaths({ type: 'quick' })).toEqual([path]);
+});
+
+it('deletes the copy of a picked document after checking it', async () => {
+  app.device.documentPicker.setNextDocuments([{ name: 'mail.apk', bytes: createEicarBytes() }]);
+  const documents = await app.services.fileBrowser.pickDocuments();
+
+  const scan = await runScan(app, { type: 'custom', paths: [], documents });
+
+  expect(scan.threatsFound).toBe(1);
+  expect(app.device.files.readFile(documents[0].copyPath)).toBeNull();
+});
+
+describe('skipped files', () => {
+  beforeEach(() => addCleanFiles(1));
+
+  it.each([
+    ['permission_denied', 'unreadable'],
+    ['io_error', 'unreadable'],
+    ['not_found', 'vanished'],
+  ])('list a file that fails with %s as %s', async (errorCode, reason) => {
+    app.device.files.writeFile(THREAT_PATH, 'content');
+    app.device.files.setPathError(THREAT_PATH, errorCode);
+
+    expect(await listSkippedFiles({ type: 'quick' })).toEqual([{ path: THREAT_PATH, reason }]);
+  });
+
+  it("list other apps' data directory as restricted", async () => {
+    const path = `${INTERNAL_STORAGE_PATH}/Android/data`;
+    app.device.files.createDirectory(path);
+    app.device.files.setPathError(path, 'permission_denied');
+
+    expect(await listSkippedFiles({ type: 'full' })).toEqual([{ path, reason: 'restricted' }]);
+  });
+
+  it('list a link that forms a loop', async () => {
+    const path = `${DOWNLOADS_PATH}/loop`;
+    app.device.files.createLink(path, DOWNLOADS_PATH);
+
+    expect(await listSkippedFiles({ type: 'full' })).toEqual([{ path, reason: 'link' }]);
+  });
+});
+
+describe('state', () => {
+  it('is completed with the number of files checked', async () => {
+    addCleanFiles(300);
+
+    expect(await runScan(app)).toMatchObject({ state: 'completed', filesChecked: 300 });
+  });
+
+  it('is failed without a threat database', async () => {
+    const scan = await runScan(await createFreshApp());
+
+    expect(scan).toMatchObject({ state: 'failed', failure: 'no_database' });
+  });
+
+  it('is failed for a full scan without the storage permission', async () => {
+    app.device.permissions.setStatus('storage', 'denied');
+
+    expect((await runScan(app, { type: 'full' })).failure).toBe('storage_unreadable');
+  });
+
+  it('is failed when storage cannot be listed', async () => {
+    app.device.files.setPathError(INTERNAL_STORAGE_PATH, 'io_error');
+
+    expect((await runScan(app, { type: 'full' })).failure).toBe('storage_unreadable');
+  });
+
+  it('is failed, and readable, when the scan cannot be stored', async () => {
+    app.device.keyValueStore.setWriteError(new Error('database or disk is full'));
+
+    const { id } = await runScan(app);
+
+    expect(await app.services.scanner.findScan(id)).toMatchObject({ failure: 'disk_full' });
+  });
+
+  it('is cancelled, with no unfinished file counted', async () => {
+    const { finished } = await startSlowScan(10);
+
+    app.services.scanner.cancelScan();
+
+    expect(await finished).toMatchObject({ state: 'cancelled', filesChecked: 0, skippedCount: 0 });
+  });
+
+  it('is failed after a restart during the scan', async () => {
+    const { scanId } = await startSlowScan(10);
+
+    await restartApp(app);
+
+    expect(await app.services.scanner.findScan(scanId)).toMatchObject({
+      state: 'failed',
+      failure: 'interrupted',
+    });
+  });
+});
+
+describe('during a scan', () => {
+  it('progress has the files checked, the estimate and the current path', async () => {
+    await startSlowScan(300);
+
+    await app.device.clock.advance(800);
+
+    expect(app.services.scanner.progress.getState()).toMatchObject({
+      filesChecked: 256,
+      estimatedFileCount: 300,
+      currentPath: `${DOWNLOADS_PATH}/256.txt`,
+    });
+  });
+
+  it('startScan returns the running scan', async () => {
+    const { scanId } = await startSlowScan(10);
+
+    expect(app.services.scanner.startScan({ type: 'full' }).scanId).toBe(scanId);
+  });
+});
