@@ -23,6 +23,8 @@ export interface ThreatDatabase {
   getInfo(): ThreatDbInfo | null;
   /** Returns the values of the `keys` that the table holds. Rejects with `NoThreatDatabaseError` without a database. */
   findEntries<Value>(table: TableName, keys: readonly string[]): Promise<Map<string, Value>>;
+  /** Returns a whole table, which must be a small one with text keys. Rejects as `findEntries` does. */
+  listEntries<Value>(table: 'heuristic_rules' | 'sources'): Promise<Map<string, Value>>;
   /** Atomic: if it rejects, the previous version is still in use. */
   installPayload(payload: Payload): Promise<ThreatDbInfo>;
 }
@@ -98,6 +100,13 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
     }
   }
 
+  function selectEntries<Value>(sql: string, parameters: string[]): Promise<Map<string, Value>> {
+    return runOnInstalledFile(async ({ database }) => {
+      const rows = await database.query<{ key: string; value: string | number }>(sql, parameters);
+      return new Map(rows.map(({ key, value }) => [key, JSON.parse(String(value)) as Value]));
+    });
+  }
+
   async function installSnapshot(payload: Payload): Promise<void> {
     const file = createFile(FILE_NAMES[installed?.name === FILE_NAMES[0] ? 1 : 0]);
     await deleteFile(file);
@@ -130,15 +139,14 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
       }
     },
 
-    findEntries: <Value>(table: TableName, keys: readonly string[]) =>
-      runOnInstalledFile(async ({ database }) => {
-        const rows = await database.query<{ key: string; value: string | number }>(
-          `SELECT requested.value AS key, entry.value FROM json_each(?) AS requested
-           CROSS JOIN ${table} AS entry ON entry.key = ${buildKeySql(table, 'requested.value')}`,
-          [JSON.stringify(keys)],
-        );
-        return new Map(rows.map(({ key, value }) => [key, JSON.parse(String(value)) as Value]));
-      }),
+    findEntries: (table, keys) =>
+      selectEntries(
+        `SELECT requested.value AS key, entry.value FROM json_each(?) AS requested
+         CROSS JOIN ${table} AS entry ON entry.key = ${buildKeySql(table, 'requested.value')}`,
+        [JSON.stringify(keys)],
+      ),
+
+    listEntries: (table) => selectEntries(`SELECT key, value FROM ${table}`, []),
 
     async installPayload(payload) {
       const { fromVersion, version } = payload.manifest;
