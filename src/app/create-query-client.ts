@@ -1,0 +1,45 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { ApiError } from '../api/api-error';
+import { describeError } from '../screens/shared/describe-error';
+import type { Services } from '../services/create-services';
+import type { ToastStore } from '../ui/toast-store';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** Without `showsOwnError`, a failed mutation is shown as a toast. */
+    mutationMeta: { showsOwnError?: boolean };
+  }
+}
+
+/** The client follows `services.changes` for as long as the process lives. */
+export function createQueryClient(services: Services, toasts: ToastStore): QueryClient {
+  const { logger } = services.platform;
+  const client = new QueryClient({
+    defaultOptions: {
+      // The data is on the device, and the services handle network failures themselves.
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always' },
+    },
+    queryCache: new QueryCache({
+      onError: (error, query) => logger.logError(`Query ${query.queryHash} failed`, error),
+    }),
+    mutationCache: new MutationCache({
+      onError(error, _variables, _context, mutation) {
+        if (!(error instanceof ApiError)) {
+          logger.logError('Mutation failed', error);
+        }
+        if (!mutation.meta?.showsOwnError) {
+          toasts.setState({ toast: { message: describeError(error), isError: true } });
+        }
+      },
+    }),
+  });
+
+  services.changes.subscribe((topic) => {
+    const filters = { queryKey: [topic] };
+    // Invalidation alone does not restart a query's first read, which may predate the change.
+    void client.cancelQueries(filters).then(() => client.invalidateQueries(filters));
+  });
+  return client;
+}

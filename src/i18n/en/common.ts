@@ -1,0 +1,18 @@
+export const common = {
+  appName: 'Parapet',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  undo: 'Undo',
+  remove: 'Remove',
+  removeNamed: 'Remove {{name}}',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  loadFailed: 'This could not be loaded',
+  fileCount_one: '{{count, number}} file',
+  fileCount_other: '{{count, number}} files',
+  threatCount_one: '{{count, number}} threat',
+  threatCount_other: '{{count, number}} threats',
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
+} as const;

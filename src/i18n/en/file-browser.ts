@@ -1,0 +1,15 @@
+export const fileBrowser = {
+  title: 'Custom scan',
+  subtitle: 'Choose files and folders',
+  location: 'In {{path}}',
+  select: 'Select {{name}}',
+  scanSelection_zero: 'Select something to scan',
+  scanSelection_one: 'Scan {{count, number}} item',
+  scanSelection_other: 'Scan {{count, number}} items',
+  pickTitle: 'Pick from another app',
+  pickSummary: 'Cloud storage, mail and more',
+  emptyTitle: 'This folder is empty',
+  noVolumesTitle: 'No storage is connected',
+  folderMissing: 'The folder has been moved or deleted.',
+  folderProtected: 'Android does not let other apps open this folder.',
+} as const;

@@ -1,0 +1,23 @@
+export const format = {
+  count: '{{value, number}}',
+  percent: '{{value}}%',
+  bytes: '{{value}} B',
+  kilobytes: '{{value}} KB',
+  megabytes: '{{value}} MB',
+  gigabytes: '{{value}} GB',
+  terabytes: '{{value}} TB',
+  seconds: '{{seconds}} s',
+  minutesSeconds: '{{minutes}} min {{seconds}} s',
+  hoursMinutes: '{{hours}} h {{minutes}} min',
+  justNow: 'Just now',
+  minutesAgo: '{{minutes}} min ago',
+  hoursAgo: '{{hours}} h ago',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayAndTime: '{{day}}, {{time}}',
+  factSeparator: ' · ',
+  // The next three are date-fns patterns.
+  date: 'd MMM',
+  dateWithYear: 'd MMM yyyy',
+  time: 'HH:mm',
+} as const;

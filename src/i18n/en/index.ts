@@ -1,0 +1,33 @@
+import { common } from './common';
+import { errors } from './errors';
+import { exclusions } from './exclusions';
+import { fileBrowser } from './file-browser';
+import { format } from './format';
+import { home } from './home';
+import { onboarding } from './onboarding';
+import { permissions } from './permissions';
+import { quarantine } from './quarantine';
+import { scan } from './scan';
+import { scanner } from './scanner';
+import { settings } from './settings';
+import { signIn } from './sign-in';
+import { threats } from './threats';
+import { updates } from './updates';
+
+export const en = {
+  common,
+  errors,
+  exclusions,
+  fileBrowser,
+  format,
+  home,
+  onboarding,
+  permissions,
+  quarantine,
+  scan,
+  scanner,
+  settings,
+  signIn,
+  threats,
+  updates,
+};

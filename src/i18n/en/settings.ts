@@ -1,0 +1,17 @@
+export const settings = {
+  title: 'Settings',
+  account: 'Account',
+  signedIn: 'Signed in',
+  signInSummary: 'Needed for threat updates',
+  sessionExpired: 'The session of {{email}} has ended',
+  database: 'Threat database',
+  databaseVersion: 'Version {{version}}',
+  noDatabase: 'Not downloaded yet',
+  signatureCount_one: '{{count, number}} signature',
+  signatureCount_other: '{{count, number}} signatures',
+  lastChecked: 'Last checked: {{age}}',
+  scanning: 'Scanning',
+  permissions: 'Permissions',
+  about: 'About',
+  version: 'Version',
+} as const;

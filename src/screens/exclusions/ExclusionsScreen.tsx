@@ -1,0 +1,61 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import File from 'lucide-react-native/icons/file';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getFileName } from '../../services/files/paths';
+import { Button } from '../../ui/Button';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { MessageCard } from '../../ui/MessageCard';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Text } from '../../ui/Text';
+import { usePathFormatter } from '../shared/useVolumes';
+import { useExclusionRemoval, useExclusions } from './useExclusions';
+
+export function ExclusionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useExclusions();
+  const removeExclusion = useExclusionRemoval();
+  const formatPath = usePathFormatter();
+  return (
+    <ListScreen
+      title={t('exclusions.title')}
+      subtitle={t('exclusions.subtitle')}
+      query={query}
+      items={query.data}
+      getKey={(exclusion) => exclusion.id}
+      renderItem={(exclusion) => (
+        <ListRow
+          leading={<IconTile icon={File} tone="muted" />}
+          title={getFileName(exclusion.path)}
+          subtitle={formatPath(exclusion.path)}
+          untrusted="both"
+          control={
+            <Button
+              size="small"
+              variant="text"
+              label={t('common.remove')}
+              aria-label={t('common.removeNamed', { name: getFileName(exclusion.path) })}
+              onPress={() => removeExclusion(exclusion)}
+            />
+          }
+        />
+      )}
+      afterItems={
+        Boolean(query.data?.length) && (
+          <Text variant="secondary" isCentered>
+            {t('exclusions.contentNote')}
+          </Text>
+        )
+      }
+      empty={
+        <MessageCard
+          icon={EyeOff}
+          title={t('exclusions.emptyTitle')}
+          message={t('exclusions.emptyMessage')}
+        />
+      }
+    />
+  );
+}

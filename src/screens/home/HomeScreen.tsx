@@ -1,0 +1,59 @@
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../ui/IconButton';
+import { ScrollScreen } from '../../ui/screen/ScrollScreen';
+import { StatusCardSkeleton } from '../../ui/StatusCard';
+import { SIZES, SPACING } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
+import { Wordmark } from '../../ui/Wordmark';
+import { useStackNavigation } from '../routes';
+import { RunningScanCard } from '../scanner/RunningScanCard';
+import { HomeNotices } from './HomeNotices';
+import { ModuleTiles } from './ModuleTiles';
+import { ProtectionCard } from './ProtectionCard';
+import { useHome } from './useHome';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { query, summary } = useHome();
+  const { isWide } = useLayout();
+  return (
+    <ScrollScreen
+      headerContent={<Wordmark />}
+      headerActions={
+        <IconButton
+          variant="card"
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      maxWidth={SIZES.wideColumn}
+      query={query}
+      skeleton={<StatusCardSkeleton />}
+    >
+      {summary && (
+        <View style={[styles.stack, isWide && styles.panes]}>
+          <View style={isWide && styles.pane}>
+            <ProtectionCard summary={summary} />
+          </View>
+          <View style={[styles.stack, isWide && styles.pane]}>
+            <RunningScanCard />
+            <ModuleTiles summary={summary} />
+            <HomeNotices status={summary.status} />
+          </View>
+        </View>
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.md },
+  panes: { flexDirection: 'row', alignItems: 'flex-start' },
+  pane: { flex: 1 },
+});

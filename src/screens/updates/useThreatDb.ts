@@ -1,0 +1,40 @@
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { ThreatDbStatus, UpdateState } from '../../services/threat-db/updater';
+import type { Action } from '../../ui/Button';
+import { useToast } from '../../ui/toast-store';
+import { useStackNavigation } from '../routes';
+import { useServices } from '../shared/services-context';
+import { useServiceQuery } from '../shared/useServiceQuery';
+import { useSession } from '../shared/useSession';
+
+export function useThreatDbStatus(): UseQueryResult<ThreatDbStatus> {
+  return useServiceQuery(['threat-db', 'status'], ({ updater }) => updater.getStatus());
+}
+
+export function useUpdateState(): UpdateState {
+  return useStore(useServices().updater.state);
+}
+
+/** "Update now", or "Sign in" while updates need a session. Show it with `UpdateStatus`, which reports a failure. */
+export function useUpdateAction(): Action {
+  const { t } = useTranslation();
+  const { updater } = useServices();
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const session = useSession();
+  const isBusy = useStore(updater.state, ({ phase }) => phase !== 'idle' && phase !== 'failed');
+  const { mutate } = useMutation({
+    mutationFn: () => updater.checkForUpdate(),
+    onSuccess(result) {
+      if (result === 'updated' || result === 'current') {
+        showToast({ message: t(`updates.${result}`) });
+      }
+    },
+  });
+  return session.status === 'signed_in'
+    ? { label: t('updates.updateNow'), isBusy, onPress: () => mutate() }
+    : { label: t('signIn.submit'), onPress: () => navigation.navigate('SignIn') };
+}

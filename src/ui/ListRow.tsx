@@ -1,0 +1,91 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { RADII, SIZES, SPACING } from './tokens';
+import { Touchable } from './Touchable';
+import { UntrustedText } from './UntrustedText';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Which of the two texts another app chose. */
+  untrusted?: 'title' | 'subtitle' | 'both';
+  leading?: ReactNode;
+  /** A value or badge inside the row's press target. */
+  trailing?: ReactNode;
+  /** A separate control at the end of the row. */
+  control?: ReactNode;
+  onPress?: () => void;
+  /** Makes the row a checkbox. Pass a `CheckboxMark` as `trailing`. */
+  isChecked?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  untrusted,
+  leading,
+  trailing,
+  control,
+  onPress,
+  isChecked,
+}: ListRowProps): ReactElement {
+  const Title = untrusted === 'title' || untrusted === 'both' ? UntrustedText : Text;
+  const Subtitle = untrusted === 'subtitle' || untrusted === 'both' ? UntrustedText : Text;
+  const hasControl = Boolean(control);
+  const isCheckbox = isChecked !== undefined;
+  const contentStyle = [styles.content, hasControl && styles.beforeControl];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Title variant="row">{title}</Title>
+        {subtitle !== undefined && <Subtitle variant="secondary">{subtitle}</Subtitle>}
+      </View>
+      {trailing}
+      {onPress && !isCheckbox && !hasControl && (
+        <Icon icon={ChevronRight} color="secondary" size={18} />
+      )}
+    </>
+  );
+  return (
+    <View style={[styles.row, hasControl && styles.withControl]}>
+      {onPress ? (
+        <Touchable
+          role={isCheckbox ? 'checkbox' : 'button'}
+          aria-checked={isChecked}
+          hasInsetRing
+          onPress={onPress}
+          style={contentStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  withControl: { paddingEnd: SPACING.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.row,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.list,
+  },
+  beforeControl: { paddingEnd: 0 },
+  texts: { flex: 1, gap: 1 },
+});
