@@ -29,11 +29,22 @@ export async function createSqlite(
     database.run(`PRAGMA max_page_count = ${isDiskFull ? 1 : DEFAULT_MAX_PAGE_COUNT}`);
   }
 
+  function updateImage(database: Database, name: string): void {
+    try {
+      images.set(name, database.export());
+    } catch (error) {
+      // A corrupt database cannot be exported, and keeps the image that it was opened from.
+      if (isIntact(database)) {
+        throw error;
+      }
+    }
+  }
+
   function closeDatabase(database: Database, name: string): void {
     if (isInTransaction(database)) {
       database.run('ROLLBACK');
     }
-    images.set(name, database.export());
+    updateImage(database, name);
     database.close();
     openDatabases.delete(name);
   }
@@ -86,7 +97,7 @@ export async function createSqlite(
     updateImages() {
       for (const [name, database] of openDatabases) {
         if (!isInTransaction(database)) {
-          images.set(name, database.export());
+          updateImage(database, name);
         }
       }
     },
@@ -113,5 +124,13 @@ function isInTransaction(database: Database): boolean {
     return false;
   } catch {
     return true;
+  }
+}
+
+function isIntact(database: Database): boolean {
+  try {
+    return database.exec('PRAGMA quick_check')[0]?.values[0]?.[0] === 'ok';
+  } catch {
+    return false;
   }
 }
