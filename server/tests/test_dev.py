@@ -5,7 +5,7 @@ import signal
 import subprocess
 import sys
 
-import httpx
+import httpx2
 import pytest
 from fastapi.testclient import TestClient
 
@@ -73,7 +73,7 @@ def test_creates_its_database_serves_and_stops_on_a_signal(unused_database_url, 
     with start_dev_server(unused_database_url) as process:
         try:
             body = {"email": "owner@example.test", "code": "123456"}
-            response = httpx.post(
+            response = httpx2.post(
                 f"{read_base_url(process)}/auth/verify", json=body, trust_env=False
             )
         finally:

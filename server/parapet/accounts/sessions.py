@@ -12,7 +12,6 @@ from parapet.errors import ErrorCode, ServiceError
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"  # noqa: S105
-SIGNING_KEY_PURPOSE = "session-token"
 
 
 @dataclass(frozen=True)
@@ -31,9 +30,7 @@ async def create_session(
     database.add(session)
     await database.commit()
     # The token has no `exp` claim: the row alone decides whether the session is valid.
-    return jwt.encode(
-        {"sid": str(session.id)}, derive_key(secret_key, SIGNING_KEY_PURPOSE), TOKEN_ALGORITHM
-    )
+    return jwt.encode({"sid": str(session.id)}, _create_token_key(secret_key), TOKEN_ALGORITHM)
 
 
 async def authenticate_token(
@@ -42,7 +39,7 @@ async def authenticate_token(
     try:
         claims = jwt.decode(
             token,
-            derive_key(secret_key, SIGNING_KEY_PURPOSE),
+            _create_token_key(secret_key),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sid"]},
         )
@@ -57,3 +54,7 @@ async def authenticate_token(
     if row is None:
         raise ServiceError(ErrorCode.UNAUTHORIZED, "The session has expired or was revoked")
     return Principal(*row)
+
+
+def _create_token_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.from_secret(derive_key(secret_key, "session-token"), TOKEN_ALGORITHM)

@@ -2,6 +2,8 @@
 
 from collections.abc import AsyncIterator
 
+from anyio import CancelScope
+from anyio.lowlevel import checkpoint
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -25,10 +27,14 @@ async def find_update(database: AsyncSession, from_version: int | None) -> Paylo
 async def stream_payload(engine: AsyncEngine, payload: Payload) -> AsyncIterator[bytes]:
     """Yields one part at a time, and holds no connection while a slow client receives it."""
     for part_index in range(payload.part_count):
-        async with engine.connect() as connection:
-            result = await connection.execute(
-                select(PayloadPart.content).where(
-                    PayloadPart.payload_id == payload.id, PayloadPart.part_index == part_index
+        # A client disconnect cancels this task. Cancellation takes effect between the queries,
+        # because an interrupted query would discard its pooled connection.
+        await checkpoint()
+        with CancelScope(shield=True):
+            async with engine.connect() as connection:
+                result = await connection.execute(
+                    select(PayloadPart.content).where(
+                        PayloadPart.payload_id == payload.id, PayloadPart.part_index == part_index
+                    )
                 )
-            )
         yield result.scalar_one()

@@ -144,9 +144,10 @@ def stream_rows(
     with connection.execute(
         _SELECT_SNAPSHOT_ROWS if from_version is None else _SELECT_DELTA_ROWS[operation],
         {"table_name": table_name.value, "from_version": from_version},
-        execution_options={"yield_per": MAX_CHUNK_ROWS},
+        execution_options={"stream_results": True},
     ) as result:
-        for rows in result.scalars().partitions():
+        # Without a size, the partition of a textual query is the whole result.
+        for rows in result.scalars().partitions(MAX_CHUNK_ROWS):
             yield from map(str.encode, rows)
 
 

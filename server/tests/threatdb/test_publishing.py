@@ -1,8 +1,11 @@
+import tracemalloc
+
 import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
-from sqlmodel import Session, select
+from sqlmodel import Session, func, literal, select
 
+from dev.seed import load_signing_key
 from parapet.threatdb import publishing
 from parapet.threatdb.models import Payload, PublishedEntry
 from tests.support.api import run_concurrently
@@ -129,3 +132,19 @@ def test_a_failed_publication_keeps_the_previous_version(api, device_headers, pu
         publish_tables({"heuristic_rules": {"oversized": "x" * 8 * 1024 * 1024}})
 
     assert api.download_update(device_headers).apply_to({}) == create_domains(1)
+
+
+def test_peak_memory_does_not_grow_with_the_entry_count(engine, clock):
+    def measure_peak_bytes(entry_count):
+        index = func.generate_series(1, entry_count).column_valued()
+        entries = select(literal("domains"), func.concat(index, ".test"), func.to_jsonb(index))
+        tracemalloc.start()
+        with Session(engine) as database:
+            publishing.publish_version(
+                database, entries, signing_key=load_signing_key(), now=clock()
+            )
+        _, peak_bytes = tracemalloc.get_traced_memory()
+        tracemalloc.stop()
+        return peak_bytes
+
+    assert measure_peak_bytes(150_000) < 1.5 * measure_peak_bytes(50_000)
