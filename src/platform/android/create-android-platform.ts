@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { ParapetFiles } from '../../../modules/parapet-files';
+import type { Platform } from '../platform';
+import { lifecycle } from './app-lifecycle';
+import { codec } from './binary-codec';
+import { readBuildConfiguration } from './build-configuration';
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { readDeviceInfo } from './device-info';
+import { documentPicker } from './document-picker';
+import { files } from './file-system';
+import { http } from './http-transport';
+import { apps } from './installed-apps';
+import { logger } from './logger';
+import { permissions } from './permissions';
+import { secureStore } from './secure-store';
+import { sharedStorage } from './shared-storage';
+import { createSqlite } from './sqlite';
+
+export function createAndroidPlatform(): Platform {
+  const { databases, quarantine, cache } = ParapetFiles.createPrivateDirectories();
+  return {
+    configuration: readBuildConfiguration(),
+    device: readDeviceInfo(),
+    privateDirectories: { quarantine, cache },
+    apps,
+    clipboard,
+    clock,
+    codec,
+    documentPicker,
+    files,
+    http,
+    keyValueStore: AsyncStorage,
+    lifecycle,
+    logger,
+    permissions,
+    secureStore,
+    sharedStorage,
+    sqlite: createSqlite(databases),
+  };
+}

@@ -1,0 +1,28 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Sqlite } from '../sqlite';
+import { files } from './file-system';
+
+// The main file goes first: SQLite discards a journal without a database, but not the reverse.
+const DATABASE_FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
+
+export function createSqlite(directory: string): Sqlite {
+  return {
+    async openDatabase(name) {
+      // By default expo-sqlite shares one connection among all callers that open the same name.
+      const database = await openDatabaseAsync(name, { useNewConnection: true }, directory);
+      return {
+        execute: (sql) => database.execAsync(sql),
+        query: (sql, parameters) => database.getAllAsync(sql, [...parameters]),
+        close: () => database.closeAsync(),
+      };
+    },
+
+    // expo-sqlite's deleteDatabaseAsync leaves the journals, and rejects if the database is missing.
+    async deleteDatabase(name) {
+      for (const suffix of DATABASE_FILE_SUFFIXES) {
+        await files.deleteFile(`${directory}/${name}${suffix}`);
+      }
+    },
+  };
+}
