@@ -1,32 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationProp,
+  type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Device } from '../services/account/sign-in';
+/** Maps each route's name to its parameters. Each feature's `routes.tsx` adds its own. */
+export interface RouteParameters {}
 
-export type RouteParameters = {
-  Onboarding: { stepIndex: number } | undefined;
-  SignIn: undefined;
-  SignInCode: { email: string };
-  DeviceLimit: { devices: Device[] };
-  Home: undefined;
-  Scanner: undefined;
-  FileBrowser: undefined;
-  Scan: { scanId: string };
-  SkippedFiles: { scanId: string };
-  Threats: undefined;
-  Quarantine: undefined;
-  Exclusions: undefined;
-  Settings: undefined;
-};
+/** React Navigation needs a type alias: an interface has no implicit index signature. */
+export type ParameterList = { [Name in keyof RouteParameters]: RouteParameters[Name] };
 
-export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
-  RouteParameters,
+export type ScreenProps<Name extends keyof ParameterList> = NativeStackScreenProps<
+  ParameterList,
   Name
 >;
 
-export function useStackNavigation(): NativeStackNavigationProp<RouteParameters> {
-  return useNavigation<NativeStackNavigationProp<RouteParameters>>();
+export const Stack = createNativeStackNavigator<ParameterList>();
+
+export function useStackNavigation(): NativeStackNavigationProp<ParameterList> {
+  return useNavigation<NativeStackNavigationProp<ParameterList>>();
 }

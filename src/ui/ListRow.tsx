@@ -8,7 +8,7 @@ import { RADII, SIZES, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 import { UntrustedText } from './UntrustedText';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   /** Which of the two texts another app chose. */
@@ -19,8 +19,8 @@ interface ListRowProps {
   /** A separate control at the end of the row. */
   control?: ReactNode;
   onPress?: () => void;
-  /** Makes the row a checkbox. Pass a `CheckboxMark` as `trailing`. */
-  isChecked?: boolean;
+  /** Makes the whole row a checkbox or a switch, whose picture is `trailing`. */
+  toggle?: { role: 'checkbox' | 'switch'; isChecked: boolean };
 }
 
 export function ListRow({
@@ -31,12 +31,11 @@ export function ListRow({
   trailing,
   control,
   onPress,
-  isChecked,
+  toggle,
 }: ListRowProps): ReactElement {
   const Title = untrusted === 'title' || untrusted === 'both' ? UntrustedText : Text;
   const Subtitle = untrusted === 'subtitle' || untrusted === 'both' ? UntrustedText : Text;
   const hasControl = Boolean(control);
-  const isCheckbox = isChecked !== undefined;
   const contentStyle = [styles.content, hasControl && styles.beforeControl];
   const content = (
     <>
@@ -46,7 +45,7 @@ export function ListRow({
         {subtitle !== undefined && <Subtitle variant="secondary">{subtitle}</Subtitle>}
       </View>
       {trailing}
-      {onPress && !isCheckbox && !hasControl && (
+      {onPress && !toggle && !hasControl && (
         <Icon icon={ChevronRight} color="secondary" size={18} />
       )}
     </>
@@ -55,8 +54,8 @@ export function ListRow({
     <View style={[styles.row, hasControl && styles.withControl]}>
       {onPress ? (
         <Touchable
-          role={isCheckbox ? 'checkbox' : 'button'}
-          aria-checked={isChecked}
+          role={toggle?.role ?? 'button'}
+          aria-checked={toggle?.isChecked}
           hasInsetRing
           onPress={onPress}
           style={contentStyle}

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Icon } from './Icon';
@@ -15,13 +16,15 @@ interface TileProps {
   icon: LucideIcon;
   hue: Hue;
   title: string;
-  value: string;
-  caption: string;
+  /** Undefined while it loads, or if it cannot be read. */
+  value: string | undefined;
+  caption: string | undefined;
   needsAttention?: boolean;
   onPress: () => void;
 }
 
 export function Tile(props: TileProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   return (
@@ -35,7 +38,7 @@ export function Tile(props: TileProps): ReactElement {
           {props.title}
         </Text>
       </View>
-      <Text variant="section">{props.value}</Text>
+      <Text variant="section">{props.value ?? t('common.noValue')}</Text>
       <Text variant="secondary" color={props.needsAttention ? 'warning' : 'secondary'}>
         {props.caption}
       </Text>

@@ -2,9 +2,15 @@ import { accountScenarios } from './account';
 import { protectionScenarios } from './protection';
 import { scannerScenarios } from './scanner';
 import type { Scenario, ScenarioContext } from './scenario';
+import { screenStateScenarios } from './screen-states';
 
 const SCENARIOS = new Map<string, Scenario>(
-  Object.entries({ ...accountScenarios, ...protectionScenarios, ...scannerScenarios }),
+  Object.entries({
+    ...accountScenarios,
+    ...protectionScenarios,
+    ...scannerScenarios,
+    ...screenStateScenarios,
+  }),
 );
 
 export const SCENARIO_NAMES = [...SCENARIOS.keys()];

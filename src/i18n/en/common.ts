@@ -7,6 +7,8 @@ export const common = {
   remove: 'Remove',
   removeNamed: 'Remove {{name}}',
   tryAgain: 'Try again',
+  clearSearch: 'Clear search',
+  noValue: '–',
   loading: 'Loading',
   loadFailed: 'This could not be loaded',
   fileCount_one: '{{count, number}} file',

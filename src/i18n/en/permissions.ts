@@ -8,6 +8,7 @@ export const permissions = {
   },
   on: 'On',
   off: 'Off – permission needed',
+  needed: 'Permission needed',
   turnOn: 'Turn on',
   turnOnNamed: 'Turn on {{name}}',
   stillOff: '{{name}} is still off.',

@@ -4,6 +4,7 @@ export const quarantine = {
   subtitle_other: '{{count, number}} files, isolated from other apps',
   emptyTitle: 'No quarantined items',
   emptyMessage: 'A file that you quarantine is kept here, where it can do no harm.',
+  tile: { empty: 'Empty', emptyCaption: 'Nothing isolated', since: 'Since {{date}}' },
   threat: 'Threat',
   origin: 'From',
   date: 'Date',

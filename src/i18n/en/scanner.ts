@@ -7,6 +7,12 @@ export const scanner = {
     full: 'Apps and every file in storage',
     custom: 'Files and folders that you choose',
   },
+  tile: {
+    idle: 'Ready',
+    running: 'Scanning',
+    appsOnly: 'Apps only',
+    caption: 'Quick, full or custom',
+  },
   recentScans: 'Recent scans',
   runningTitle: '{{type}} in progress',
   outcomes: {

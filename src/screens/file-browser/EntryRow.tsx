@@ -35,7 +35,7 @@ export function EntryRow({
         untrusted="title"
         subtitle={joinFacts(formatSize(entry.sizeBytes), formatDay(entry.modifiedAt, now))}
         trailing={<CheckboxMark isChecked={isSelected} />}
-        isChecked={isSelected}
+        toggle={{ role: 'checkbox', isChecked: isSelected }}
         onPress={onToggle}
       />
     );

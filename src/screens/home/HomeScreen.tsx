@@ -6,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
 import { StatusCardSkeleton } from '../../ui/StatusCard';
+import { TileGrid } from '../../ui/Tile';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Wordmark } from '../../ui/Wordmark';
+import { QuarantineTile } from '../quarantine/QuarantineTile';
 import { useStackNavigation } from '../routes';
 import { RunningScanCard } from '../scanner/RunningScanCard';
+import { ScannerTile } from '../scanner/ScannerTile';
 import { HomeNotices } from './HomeNotices';
-import { ModuleTiles } from './ModuleTiles';
 import { ProtectionCard } from './ProtectionCard';
 import { useHome } from './useHome';
 
@@ -43,7 +45,10 @@ export function HomeScreen(): ReactElement {
           </View>
           <View style={[styles.stack, isWide && styles.pane]}>
             <RunningScanCard />
-            <ModuleTiles summary={summary} />
+            <TileGrid>
+              <ScannerTile />
+              <QuarantineTile />
+            </TileGrid>
             <HomeNotices status={summary.status} />
           </View>
         </View>

@@ -2,13 +2,11 @@ import {
   getProtectionStatus,
   type ProtectionStatus,
 } from '../../services/protection/protection-status';
-import type { QuarantineItem } from '../../services/quarantine/quarantine-repository';
 import type { Scan } from '../../services/scanner/scan';
 import type { ThreatDbStatus } from '../../services/threat-db/updater';
 import { combineQueries } from '../../ui/screen/combine-queries';
 import type { ScreenQuery } from '../../ui/screen/QueryFallback';
-import { useQuarantineItems } from '../quarantine/useQuarantine';
-import { useFinishedScans } from '../scanner/useScanner';
+import { findLastCompletedScan, useFinishedScans } from '../scanner/useScanner';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { useServiceQuery } from '../shared/useServiceQuery';
 import { useThreatDbStatus } from '../updates/useThreatDb';
@@ -18,21 +16,18 @@ export interface HomeSummary {
   now: number;
   pendingThreatCount: number;
   database: ThreatDbStatus['info'];
-  /** The newest scan that ran to its end. */
   lastScan: Scan | undefined;
-  quarantineItems: QuarantineItem[];
 }
 
 export function useHome(): { query: ScreenQuery; summary: HomeSummary | null } {
   const now = useCurrentTime();
   const threatDb = useThreatDbStatus();
   const scans = useFinishedScans();
-  const quarantine = useQuarantineItems();
   const pendingCount = useServiceQuery(['detections', 'pending-count'], ({ detections }) =>
     detections.countPendingDetections(),
   );
-  const query = combineQueries(threatDb, scans, quarantine, pendingCount);
-  if (!threatDb.isSuccess || !scans.isSuccess || !quarantine.isSuccess || !pendingCount.isSuccess) {
+  const query = combineQueries(threatDb, scans, pendingCount);
+  if (!threatDb.isSuccess || !scans.isSuccess || !pendingCount.isSuccess) {
     return { query, summary: null };
   }
   const status = getProtectionStatus({
@@ -48,8 +43,7 @@ export function useHome(): { query: ScreenQuery; summary: HomeSummary | null } {
       now,
       pendingThreatCount: pendingCount.data,
       database: threatDb.data.info,
-      lastScan: scans.data.find(({ state }) => state === 'completed'),
-      quarantineItems: quarantine.data,
+      lastScan: findLastCompletedScan(scans.data),
     },
   };
 }

@@ -13,6 +13,11 @@ export function useFinishedScans(): UseQueryResult<Scan[]> {
   );
 }
 
+/** The newest scan that ran to its end. */
+export function findLastCompletedScan(scans: readonly Scan[]): Scan | undefined {
+  return scans.find(({ state }) => state === 'completed');
+}
+
 /** Does not render again for progress. */
 export function useRunningScanId(): string | undefined {
   return useStore(useServices().scanner.progress, (progress) => progress?.scanId);
@@ -22,5 +27,12 @@ export function useRunningScanId(): string | undefined {
 export function useScanStart(transition: 'navigate' | 'replace'): (request: ScanRequest) => void {
   const { scanner } = useServices();
   const navigation = useStackNavigation();
-  return (request) => navigation[transition]('Scan', { scanId: scanner.startScan(request).scanId });
+  return (request) => {
+    const { scanId } = scanner.startScan(request);
+    if (transition === 'replace') {
+      navigation.replace('Scan', { scanId });
+    } else {
+      navigation.navigate('Scan', { scanId });
+    }
+  };
 }

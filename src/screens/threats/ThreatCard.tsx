@@ -46,7 +46,7 @@ function DetectionHeading({ detection }: Pick<ThreatCardProps, 'detection'>): Re
   if (subject.type === 'app') {
     return (
       <ThreatHeading
-        picture={<AppIcon packageName={subject.packageName} fallback={tile} />}
+        picture={<AppIcon packageName={subject.packageName} label={subject.label} />}
         title={subject.label}
         subtitle={joinFacts(
           t(subject.isSystem ? 'threats.systemApp' : 'threats.installedApp'),

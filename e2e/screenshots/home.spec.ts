@@ -1,0 +1,28 @@
+import { expect, test } from './camera';
+
+const TEXTS_BY_SCENARIO = {
+  protected: 'Protected',
+  'never-scanned': 'Run your first scan',
+  'at-risk': 'At risk',
+  outdated: 'The update failed',
+  'no-database': 'The update failed',
+  'signed-out': 'Threat updates are paused',
+  'no-permission': 'Off – permission needed',
+  scanning: 'Quick scan in progress',
+};
+
+for (const [scenario, text] of Object.entries(TEXTS_BY_SCENARIO)) {
+  test(`home: ${scenario}`, async ({ camera }) => {
+    await camera.openScenario(scenario);
+    await camera.capturePhone(`home--${scenario}`, text);
+    await camera.captureTablet(`home--${scenario}`);
+  });
+}
+
+test('home on a TV, with the focus on the main action', async ({ camera, page }) => {
+  await camera.openScenario('protected', 'tv');
+  const mainAction = page.getByRole('button', { name: 'Quick scan', exact: true });
+  await mainAction.focus();
+  await expect(mainAction).toBeFocused();
+  await camera.writeImage('home--protected--tv', 'dark');
+});
