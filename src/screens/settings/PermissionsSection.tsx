@@ -7,6 +7,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { QueryFallback } from '../../ui/screen/QueryFallback';
 import { Text } from '../../ui/Text';
+import { PERMISSION_ICONS } from '../shared/permission-icons';
 import { usePermissionRequest, usePermissions } from '../shared/usePermissions';
 
 export function PermissionsSection(): ReactElement {
