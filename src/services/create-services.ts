@@ -15,6 +15,7 @@ import {
 import { createThreatActions, type ThreatActions } from './detections/threat-actions';
 import { createExclusions, type Exclusions } from './exclusions/exclusions';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
+import { createSettingsGuard } from './parental-control/settings-guard';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
 import { createQuarantine, type Quarantine } from './quarantine/quarantine';
 import { createFileChecker } from './scanner/file-checker';
@@ -52,7 +53,9 @@ export interface Services {
 export function createServices(platform: Platform): Services {
   const changes = createChangeFeed();
   const documents = createDocumentStore(platform.keyValueStore, platform.logger);
-  const context = { platform, changes, documents, database: createAppDatabase(platform.sqlite) };
+  const database = createAppDatabase(platform.sqlite);
+  const guard = createSettingsGuard();
+  const context = { platform, changes, documents, database, guard };
 
   const api = createApiClient(platform);
   const session = createSession(context);

@@ -2,6 +2,7 @@ import type { Platform } from '../platform/platform';
 import type { Database } from '../storage/database';
 import type { DocumentStore } from '../storage/document-store';
 import type { ChangeFeed } from './change-feed';
+import type { SettingsGuard } from './parental-control/settings-guard';
 
 /** What every service is built on. */
 export interface ServiceContext {
@@ -9,4 +10,5 @@ export interface ServiceContext {
   database: Database;
   documents: DocumentStore;
   changes: ChangeFeed;
+  guard: SettingsGuard;
 }

@@ -27,7 +27,7 @@ interface Dependencies {
 }
 
 export function createThreatActions(
-  { platform }: ServiceContext,
+  { platform, guard }: ServiceContext,
   { detections, exclusions, enqueueAction }: Dependencies,
 ): ThreatActions {
   const { apps, files, permissions } = platform;
@@ -72,8 +72,9 @@ export function createThreatActions(
         return 'deleted';
       }),
 
-    ignoreDetection: (detectionId) =>
-      enqueueAction(async () => {
+    async ignoreDetection(detectionId) {
+      await guard.requireSettingsAccess();
+      await enqueueAction(async () => {
         const detection = await detections.getDetection(detectionId);
         if (detection.action !== 'pending') {
           return;
@@ -82,7 +83,8 @@ export function createThreatActions(
           await exclusions.addExclusion(detection);
         }
         await detections.setAction(detectionId, 'ignored');
-      }),
+      });
+    },
 
     undoIgnore: (detectionId) =>
       enqueueAction(async () => {

@@ -32,7 +32,7 @@ function omitTarget(exclusions: Exclusion[], target: ExclusionTarget): Exclusion
   return exclusions.filter(({ path, sha256 }) => path !== target.path || sha256 !== target.sha256);
 }
 
-export function createExclusions({ documents, changes }: ServiceContext): Exclusions {
+export function createExclusions({ documents, changes, guard }: ServiceContext): Exclusions {
   const document = documents.openDocument(
     { key: 'exclusions', version: 1, schema: z.array(exclusionSchema), createDefault: () => [] },
     () => changes.publishChange('exclusions'),
@@ -42,6 +42,7 @@ export function createExclusions({ documents, changes }: ServiceContext): Exclus
     listExclusions: () => document.read(),
 
     async addExclusion({ path, sha256 }) {
+      await guard.requireSettingsAccess();
       await document.update((exclusions) => [
         { id: createUuid(), path, sha256 },
         ...omitTarget(exclusions, { path, sha256 }),

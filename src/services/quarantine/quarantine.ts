@@ -41,7 +41,7 @@ export function createQuarantine(
   context: ServiceContext,
   { detections, exclusions, enqueueAction }: Dependencies,
 ): Quarantine {
-  const { platform } = context;
+  const { platform, guard } = context;
   const items = createQuarantineRepository(context);
   const dependencies = { platform, items, detections, exclusions };
 
@@ -77,6 +77,11 @@ export function createQuarantine(
     });
   }
 
+  async function runGuarded<Result>(operation: () => Promise<Result>): Promise<Result> {
+    await guard.requireSettingsAccess();
+    return runAfterRecovery(operation);
+  }
+
   async function quarantineFile(detectionId: string): Promise<QuarantineResult> {
     const detection = await detections.getDetection(detectionId);
     const refusalReason = await verifyDetectedFile(platform, detections, detection);
@@ -110,10 +115,10 @@ export function createQuarantine(
     listItems: () => items.listItems(),
     recoverItems: () => enqueueAction(recoverItems),
     quarantineFile: (detectionId) => runAfterRecovery(() => quarantineFile(detectionId)),
-    restoreItem: (itemId) => runAfterRecovery(() => restoreItem(itemId)),
+    restoreItem: (itemId) => runGuarded(() => restoreItem(itemId)),
 
     undoQuarantine: (itemId) =>
-      runAfterRecovery(async () => {
+      runGuarded(async () => {
         const result = await restoreItem(itemId);
         if (result.type === 'restored') {
           await reopenRestoredDetection(result.detectionId, result.path);
