@@ -19,6 +19,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     // The tablet frame and the panel fit without scaling.
     viewport: { width: 1720, height: 1000 },
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

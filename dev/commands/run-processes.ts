@@ -7,7 +7,6 @@ import concurrently from 'concurrently';
 import type { ProcessDefinition } from './processes';
 import { CommandError } from './run-command';
 
-const KILL_TIMEOUT_MS = 5_000;
 const POLL_INTERVAL_MS = 250;
 
 export async function assertPortIsFree(port: number, variableName: string): Promise<void> {
@@ -24,8 +23,9 @@ export async function assertPortIsFree(port: number, variableName: string): Prom
 }
 
 async function waitForResponse(url: string): Promise<void> {
+  // Any response counts. Metro's root path would build the app's manifest.
   const sendRequest = (): Promise<Response | null> =>
-    fetch(url, { method: 'HEAD' }).catch(() => null);
+    fetch(`${url}/status`, { method: 'HEAD' }).catch(() => null);
   while ((await sendRequest()) === null) {
     // Unreferenced, so that polling does not keep the command alive after its processes end.
     await setTimeout(POLL_INTERVAL_MS, undefined, { ref: false });
@@ -44,7 +44,6 @@ export async function runProcesses(
     prefix: 'name',
     prefixColors: ['auto'],
     killOthersOn: ['success', 'failure'],
-    killTimeout: KILL_TIMEOUT_MS,
   });
   void Promise.all(Object.values(addresses).map(waitForResponse)).then(() => {
     const lines = Object.entries(addresses).map(([label, url]) => `  ${label.padEnd(9)}${url}`);

@@ -42,7 +42,7 @@
   top: 50%;
   left: 50%;
   border: 0;
-  background: var(--surface);
+  background: #111214;
   box-shadow:
     0 0 0 10px #111214,
     0 0 0 11px #55585e;

@@ -56,6 +56,10 @@ export class InMemoryFileSystem implements FileSystem {
     return node?.type === 'file' ? node.bytes.slice() : null;
   }
 
+  getModificationTime(path: string): number {
+    return this.getNode(path).modifiedAt;
+  }
+
   /** Removes a file, a link or a directory with its content. */
   removePath(path: string): void {
     this.findParent(path)?.children.delete(getFileName(path));

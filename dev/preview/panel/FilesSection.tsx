@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { getParentDirectory } from '../../../src/services/files/paths';
+import { getFileName, getParentDirectory } from '../../../src/services/files/paths';
 import { createEicarBytes } from '../../stand-ins/eicar';
 import { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from '../../stand-ins/simulated-device';
 import { chooseFiles } from '../choose-files';
@@ -12,7 +12,9 @@ export function FilesSection({ session }: SectionProps): ReactElement {
   const [directory, setDirectory] = useState(DOWNLOADS_PATH);
   const allPaths = files.listFilePaths(INTERNAL_STORAGE_PATH);
   const directories = [...new Set([directory, ...allPaths.map(getParentDirectory)])].sort();
-  const paths = allPaths.filter((path) => getParentDirectory(path) === directory);
+  const newestFirst = allPaths
+    .filter((path) => getParentDirectory(path) === directory)
+    .sort((a, b) => files.getModificationTime(b) - files.getModificationTime(a));
 
   async function addComputerFiles(): Promise<void> {
     for (const { name, bytes } of await chooseFiles()) {
@@ -32,16 +34,17 @@ export function FilesSection({ session }: SectionProps): ReactElement {
         onSelect={setDirectory}
       />
       <ul>
-        {paths
-          .map((path) => ({ path, name: path.slice(directory.length + 1) }))
-          .map(({ path, name }) => (
-            <li key={path} title={path}>
-              <span>{name}</span>
-              <button aria-label={`Delete ${name}`} onClick={() => files.removePath(path)}>
-                Delete
-              </button>
-            </li>
-          ))}
+        {newestFirst.map((path) => (
+          <li key={path} title={path}>
+            <span>{getFileName(path)}</span>
+            <button
+              aria-label={`Delete ${getFileName(path)}`}
+              onClick={() => files.removePath(path)}
+            >
+              Delete
+            </button>
+          </li>
+        ))}
       </ul>
       <div className="buttons">
         <button onClick={() => files.writeFile(`${directory}/eicar.com`, createEicarBytes())}>
