@@ -15,6 +15,7 @@ import {
 import { createThreatActions, type ThreatActions } from './detections/threat-actions';
 import { createExclusions, type Exclusions } from './exclusions/exclusions';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
+import { createLogRegistry, type LogRegistry } from './logs/log-registry';
 import { createSettingsGuard } from './parental-control/settings-guard';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
 import { createQuarantine, type Quarantine } from './quarantine/quarantine';
@@ -36,6 +37,7 @@ export interface Services {
   detections: DetectionRepository;
   exclusions: Exclusions;
   fileBrowser: FileBrowser;
+  logs: LogRegistry;
   permissions: PermissionService;
   quarantine: Quarantine;
   scanner: Scanner;
@@ -55,7 +57,8 @@ export function createServices(platform: Platform): Services {
   const documents = createDocumentStore(platform.keyValueStore, platform.logger);
   const database = createAppDatabase(platform.sqlite);
   const guard = createSettingsGuard();
-  const context = { platform, changes, documents, database, guard };
+  const logs = createLogRegistry(guard);
+  const context = { platform, changes, documents, database, guard, logs };
 
   const api = createApiClient(platform);
   const session = createSession(context);
@@ -111,6 +114,7 @@ export function createServices(platform: Platform): Services {
     detections,
     exclusions,
     fileBrowser: createFileBrowser(platform),
+    logs,
     permissions: createPermissionService(context),
     quarantine,
     scanner,

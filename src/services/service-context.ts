@@ -2,6 +2,7 @@ import type { Platform } from '../platform/platform';
 import type { Database } from '../storage/database';
 import type { DocumentStore } from '../storage/document-store';
 import type { ChangeFeed } from './change-feed';
+import type { LogRegistry } from './logs/log-registry';
 import type { SettingsGuard } from './parental-control/settings-guard';
 
 /** What every service is built on. */
@@ -11,4 +12,5 @@ export interface ServiceContext {
   documents: DocumentStore;
   changes: ChangeFeed;
   guard: SettingsGuard;
+  logs: LogRegistry;
 }

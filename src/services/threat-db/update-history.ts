@@ -28,7 +28,7 @@ export interface UpdateHistory {
 }
 
 export function createUpdateHistory(context: ServiceContext): UpdateHistory {
-  const { documents, changes, platform } = context;
+  const { documents, changes, platform, logs } = context;
   const document = documents.openDocument(
     {
       key: 'update-history',
@@ -38,6 +38,9 @@ export function createUpdateHistory(context: ServiceContext): UpdateHistory {
     },
     () => changes.publishChange('threat-db'),
   );
+  logs.addClearHandler(async () => {
+    await document.update((history) => ({ ...history, updates: [] }));
+  });
 
   return {
     readHistory: () => document.read(),

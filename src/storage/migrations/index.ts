@@ -1,4 +1,5 @@
 import { DETECTIONS_MIGRATION } from './001-detections';
+import { DAILY_COUNTERS_MIGRATION } from './002-daily-counters';
 
 /** Append only: a database's `user_version` is the number of migrations that it has run. */
-export const MIGRATIONS: readonly string[] = [DETECTIONS_MIGRATION];
+export const MIGRATIONS: readonly string[] = [DETECTIONS_MIGRATION, DAILY_COUNTERS_MIGRATION];
