@@ -20,6 +20,7 @@ from dev.database import (
 )
 from dev.mail_sink import MailSink, serve_mail_sink
 from dev.seed import seed_database
+from dev.worker import run_worker_process
 from parapet.database import parse_database_url
 
 SHUTDOWN_TIMEOUT_SECONDS = 3
@@ -35,8 +36,9 @@ def run_server(
         str | None, typer.Option(help="Replaces the database name in DATABASE_URL.")
     ] = None,
     reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
+    worker: Annotated[bool, typer.Option(help="Run the Celery worker and beat.")] = True,
 ) -> None:
-    """Prepare the development database, then run the API and an SMTP sink."""
+    """Prepare the development database, then run the API, an SMTP sink and the worker."""
     try:
         database_url = parse_database_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
     except ValueError as error:
@@ -48,7 +50,8 @@ def run_server(
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with contextlib.suppress(KeyboardInterrupt):
         _prepare_database(database_url, reset=reset)
-        asyncio.run(_serve(database_url, host, port))
+        with run_worker_process(database_url) if worker else contextlib.nullcontext():
+            asyncio.run(_serve(database_url, host, port))
 
 
 def _prepare_database(database_url: URL, *, reset: bool) -> None:

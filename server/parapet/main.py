@@ -22,4 +22,5 @@ def create_production_app() -> FastAPI:
         ),
         clock=get_system_time,
         secret_key=settings.secret_key.get_secret_value(),
+        operator_token=settings.operator_token,
     )

@@ -34,7 +34,12 @@ class PublisherSettings(DatabaseSettings):
     ]
 
 
+class WorkerSettings(PublisherSettings):
+    celery_broker_url: SecretStr = SecretStr("")
+
+
 class ServerSettings(PublisherSettings):
+    operator_token: SecretStr | None = Field(default=None, min_length=32)
     secret_key: SecretStr = Field(min_length=32)
     smtp_host: str
     smtp_port: int = 587

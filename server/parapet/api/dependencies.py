@@ -7,6 +7,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from pydantic import SecretStr
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -26,6 +27,7 @@ class AppContext:
     mailer: Mailer
     clock: Clock
     secret_key: str
+    operator_token: SecretStr | None
 
 
 async def get_context(request: Request) -> AppContext:

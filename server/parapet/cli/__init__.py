@@ -2,7 +2,7 @@
 
 import typer
 
-from parapet.cli import signing_key
+from parapet.cli import feeds, signing_key, threatdb
 
 # Local variables in a traceback would include secrets.
 app = typer.Typer(
@@ -11,4 +11,6 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(feeds.app)
+app.add_typer(threatdb.app)
 app.add_typer(signing_key.app)

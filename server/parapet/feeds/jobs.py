@@ -1,0 +1,3 @@
+from parapet.jobs import PeriodicJob
+
+JOBS: list[PeriodicJob] = []
