@@ -1,0 +1,66 @@
+import { ParapetArchives } from '../../../modules/parapet-archives';
+import { FileError } from '../file-system';
+import type { EntryLocation, ZipEntries } from '../zip-entries';
+import { translateFileError } from './file-system';
+import { logger } from './logger';
+
+let nextOperationId = 0;
+
+async function runCancellable<Result>(
+  path: string,
+  signal: AbortSignal,
+  operation: (operationId: number) => Promise<Result>,
+): Promise<Result> {
+  if (signal.aborted) {
+    throw new FileError('io_error', path);
+  }
+  const operationId = nextOperationId++;
+  const cancelOperation = (): void => {
+    ParapetArchives.cancelOperation(operationId).catch((error: unknown) =>
+      logger.logError(`cancelOperation failed for operationId ${operationId}`, error),
+    );
+  };
+  signal.addEventListener('abort', cancelOperation);
+  try {
+    return await translateFileError(path, () => operation(operationId));
+  } finally {
+    signal.removeEventListener('abort', cancelOperation);
+  }
+}
+
+/** A flat array of numbers crosses into Kotlin much faster than objects do. */
+function packEntries(entries: readonly EntryLocation[]): number[] {
+  return entries.flatMap(({ headerOffset, compressedSizeBytes, sizeBytes, isDeflated }) => [
+    headerOffset,
+    compressedSizeBytes,
+    sizeBytes,
+    Number(isDeflated),
+  ]);
+}
+
+export const zipEntries: ZipEntries = {
+  readEntry: (path, entry, maxSizeBytes) =>
+    translateFileError(path, () =>
+      ParapetArchives.readEntry(path, packEntries([entry]), maxSizeBytes),
+    ),
+
+  readMagicNumbers: (path, entries) =>
+    translateFileError(path, () => ParapetArchives.readMagicNumbers(path, packEntries(entries))),
+
+  hashEntries: (path, entries, signal) =>
+    runCancellable(path, signal, (id) =>
+      ParapetArchives.hashEntries(id, path, packEntries(entries)),
+    ),
+
+  extractEntry: (path, entry, targetPath, signal) =>
+    runCancellable(path, signal, (id) =>
+      ParapetArchives.extractEntry(id, path, packEntries([entry]), targetPath),
+    ),
+
+  findStrings: (path, entries, strings, signal) =>
+    runCancellable(path, signal, (id) =>
+      ParapetArchives.findStrings(id, path, packEntries(entries), strings),
+    ),
+
+  hashCertificate: (bytes) => ParapetArchives.hashCertificate(bytes),
+};
