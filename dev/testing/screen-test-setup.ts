@@ -1,6 +1,20 @@
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+// A query can settle between two steps of a test, outside any `act` scope.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// The query cache's five-minute garbage collection timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 jest.mock(
   'react-native-safe-area-context',
@@ -17,3 +31,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 64 }),
   };
 });
+
+// The test renderer draws no text, so there is no font to load.
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

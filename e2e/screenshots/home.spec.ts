@@ -2,7 +2,7 @@ import { expect, test } from './camera';
 
 const TEXTS_BY_SCENARIO = {
   protected: 'Protected',
-  'never-scanned': 'Run your first scan',
+  'never-scanned': 'ready for your first scan',
   'at-risk': 'At risk',
   outdated: 'The update failed',
   'no-database': 'The update failed',

@@ -60,6 +60,7 @@ export function Button({
       aria-label={ariaLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
+      hasInsetRing={variant === 'text'}
       onPress={isBusy ? undefined : onPress}
       style={[
         styles.button,

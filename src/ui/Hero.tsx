@@ -6,6 +6,7 @@ import { SPACING } from './tokens';
 import { useLayout } from './useLayout';
 
 interface HeroProps {
+  /** Left out where the text and the form need the space. */
   picture: ReactNode;
   title: string;
   message: string;
@@ -16,7 +17,7 @@ export function Hero({ picture, title, message }: HeroProps): ReactElement {
   const { isCompact } = useLayout();
   return (
     <View style={styles.hero}>
-      <View style={styles.picture}>{picture}</View>
+      {!isCompact && <View style={styles.picture}>{picture}</View>}
       <Text role="heading" aria-live="polite" variant={isCompact ? 'title' : 'display'}>
         {title}
       </Text>

@@ -27,6 +27,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      hasInsetRing={variant === 'plain'}
       onPress={onPress}
       style={[styles.button, variant === 'card' && { backgroundColor: colors.card }]}
     >

@@ -45,9 +45,7 @@ export function ListRow({
         {subtitle !== undefined && <Subtitle variant="secondary">{subtitle}</Subtitle>}
       </View>
       {trailing}
-      {onPress && !toggle && !hasControl && (
-        <Icon icon={ChevronRight} color="secondary" size={18} />
-      )}
+      {onPress && !toggle && <Icon icon={ChevronRight} color="secondary" size={18} />}
     </>
   );
   return (

@@ -36,9 +36,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         <ScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
-          <Text role="heading" variant="section">
-            {title}
-          </Text>
+          {/* Takes the initial focus, so that a repeated Select key cannot confirm by accident. */}
+          <View focusable>
+            <Text role="heading" variant="section">
+              {title}
+            </Text>
+          </View>
           {children}
         </ScrollView>
       </Entrance>

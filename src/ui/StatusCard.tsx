@@ -9,7 +9,7 @@ import { RADII, SIZES, SPACING, type Status } from './tokens';
 import { useLayout } from './useLayout';
 
 const MARK_SIZE = 112;
-const WIDE_MARK_SIZE = 168;
+const SPACIOUS_MARK_SIZE = 168;
 
 interface StatusCardProps extends PropsWithChildren {
   status: Status;
@@ -18,11 +18,11 @@ interface StatusCardProps extends PropsWithChildren {
 }
 
 export function StatusCard({ status, title, message, children }: StatusCardProps): ReactElement {
-  const { isWide } = useLayout();
+  const { isSpacious } = useLayout();
   return (
-    <Card style={[styles.card, isWide && styles.wide]}>
+    <Card style={[styles.card, isSpacious && styles.spacious]}>
       <View style={styles.summary}>
-        <StatusMark status={status} size={isWide ? WIDE_MARK_SIZE : MARK_SIZE} />
+        <StatusMark status={status} size={isSpacious ? SPACIOUS_MARK_SIZE : MARK_SIZE} />
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="title" isCentered>
             {title}
@@ -50,7 +50,7 @@ export function StatusCardSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, borderRadius: RADII.sheet },
-  wide: { gap: SPACING.xl, padding: SPACING.xxl },
+  spacious: { gap: SPACING.xl, padding: SPACING.xxl },
   summary: { alignItems: 'center', gap: SPACING.sm },
   texts: { alignSelf: 'stretch', gap: 2 },
 });

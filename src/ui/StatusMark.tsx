@@ -10,7 +10,7 @@ import { DURATIONS_MS, RADII, type Status } from './tokens';
 /** Each status has its own glyph, so that color is not the only signal. */
 const GLYPHS: { status: Status; path: string }[] = [
   { status: 'success', path: 'M35 56l11 11 20-22' },
-  { status: 'warning', path: 'M50 42v15l12 8' },
+  { status: 'warning', path: 'M38 56h24' },
   { status: 'danger', path: 'M50 42v16M50 72v.1' },
 ];
 

@@ -30,11 +30,14 @@ export function Text({
   isCentered,
   isTabular,
   style,
+  'aria-live': liveRegion,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
   return (
     <NativeText
+      // Unlike View, React Native's Text does not translate `aria-live` for Android.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TYPOGRAPHY[variant],

@@ -13,7 +13,7 @@ import { ToastContext } from './toast-store';
 import { DURATIONS_MS, FLOATING_SHADOW, RADII, SIZES, SPACING } from './tokens';
 
 /** Floats the current toast at the bottom of its parent. */
-export function ToastPill(): ReactElement {
+export function ToastPill({ bottomInset = 0 }: { bottomInset?: number }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const store = use(ToastContext);
@@ -34,9 +34,12 @@ export function ToastPill(): ReactElement {
 
   // The live region stays mounted: Android announces changes only within an existing one.
   return (
-    <View aria-live="polite" style={styles.region}>
+    <View aria-live="polite" style={[styles.region, { bottom: bottomInset + SPACING.lg }]}>
       {toast && (
-        <Entrance key={toast.message} style={[styles.pill, { backgroundColor: colors.floating }]}>
+        <Entrance
+          key={toast.message}
+          style={[styles.pill, { backgroundColor: colors.floating, borderColor: colors.border }]}
+        >
           {toast.isError && <Icon icon={CircleAlert} color="danger" />}
           <Text role={toast.isError ? 'alert' : 'status'} color="text" style={styles.message}>
             {toast.message}
@@ -53,7 +56,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: SPACING.lg,
     end: SPACING.lg,
-    bottom: SPACING.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.button,
     padding: 6,
     paddingStart: SPACING.lg + SPACING.xs,
+    borderWidth: SIZES.divider,
     borderRadius: RADII.sheet,
     boxShadow: FLOATING_SHADOW,
   },

@@ -30,5 +30,4 @@ const detectDeceptivelyNamedFiles = combineSteps(
 export const screenStateScenarios: Record<string, Scenario> = {
   'deceptive-names': detectDeceptivelyNamedFiles,
   excluded: combineSteps(detectDeceptivelyNamedFiles, ignoreThreats),
-  'permissions-refused': async ({ device }) => device.permissions.setRequestHandler(() => false),
 };

@@ -2,8 +2,8 @@ export const onboarding = {
   progress: 'Step {{step}} of {{stepCount}}',
   skip: 'Skip for now',
   continue: 'Continue',
-  turnsOn: '{{name}} turns on',
-  isOn: '{{name}} is on',
+  turnsOn: 'This permission turns on',
+  isOn: 'Permission granted',
   steps: {
     storage: {
       title: 'Let Parapet check your files',

@@ -11,7 +11,7 @@ export const permissions = {
   needed: 'Permission needed',
   turnOn: 'Turn on',
   turnOnNamed: 'Turn on {{name}}',
-  stillOff: '{{name}} is still off.',
+  stillOff: 'The permission is still off.',
   allowStorage: 'Allow file access',
   storageOff: 'Without file access, Parapet can check your apps but not your files.',
   restrictedTitle: 'Is the switch grayed out?',

@@ -30,7 +30,7 @@ export const scan = {
   outcomes: {
     clean: {
       title: 'No threats found',
-      message: 'Nothing that was checked matches known malware.',
+      message: 'No checked file matches known malware.',
     },
     apps_only: {
       title: 'Only apps were checked',

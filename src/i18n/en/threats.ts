@@ -10,7 +10,7 @@ export const threats = {
   systemApp: 'System app',
   explanations: {
     file: {
-      malware: 'This file matches known malware. Do not open it.',
+      malware: 'This file matches known malware. Quarantine it, and do not open it.',
       suspicious: 'This file has traits of malware. Keep it only if you trust its source.',
     },
     app: {

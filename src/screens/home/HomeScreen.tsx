@@ -45,11 +45,11 @@ export function HomeScreen(): ReactElement {
           </View>
           <View style={[styles.stack, isWide && styles.pane]}>
             <RunningScanCard />
+            <HomeNotices status={summary.status} />
             <TileGrid>
               <ScannerTile />
               <QuarantineTile />
             </TileGrid>
-            <HomeNotices status={summary.status} />
           </View>
         </View>
       )}

@@ -31,14 +31,13 @@ export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>): ReactEle
   const { name } = permission;
   const isGranted = permission.status === 'granted';
   const isRefused = onboarding.wasRefused && !isGranted;
-  const displayName = { name: t(`permissions.names.${name}`) };
   const footer = isGranted ? (
     <Button label={t('onboarding.continue')} onPress={goToNextStep} />
   ) : (
     <>
       {isRefused && (
         <Text role="alert" aria-live="polite" color="warning" isCentered>
-          {t('permissions.stillOff', displayName)}
+          {t('permissions.stillOff')}
         </Text>
       )}
       <Button
@@ -67,7 +66,7 @@ export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>): ReactEle
           message={t('permissions.restrictedMessage')}
         />
       )}
-      <ListGroup title={t(isGranted ? 'onboarding.isOn' : 'onboarding.turnsOn', displayName)}>
+      <ListGroup title={t(isGranted ? 'onboarding.isOn' : 'onboarding.turnsOn')}>
         {PERMISSION_FEATURES[name].map((feature) => (
           <ListRow
             key={feature.name}

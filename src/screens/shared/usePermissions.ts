@@ -31,7 +31,7 @@ export function usePermissionRequest(): (name: PermissionName) => void {
         const message =
           name === 'accessibility'
             ? `${t('permissions.restrictedTitle')} ${t('permissions.restrictedMessage')}`
-            : t('permissions.stillOff', { name: t(`permissions.names.${name}`) });
+            : t('permissions.stillOff');
         showToast({ message });
       }
     },

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../theme';
 import { ToastPill } from '../ToastPill';
@@ -14,11 +14,11 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   maxWidth?: number;
 }
 
-/** The padding of a screen's scrolling content. The last item can scroll clear of a toast. */
+/** The padding of a screen's scrolling content. The last item can scroll clear of a toast and the navigation bar. */
 export const CONTENT_PADDING: ViewStyle = {
   paddingHorizontal: SPACING.lg,
   paddingTop: SPACING.sm,
-  paddingBottom: SIZES.row + SPACING.xl,
+  paddingBottom: 2 * SIZES.row,
 };
 
 export function ScreenFrame({
@@ -28,6 +28,7 @@ export function ScreenFrame({
   ...headerProps
 }: PropsWithChildren<ScreenFrameProps>): ReactElement {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const { isFocused } = use(ScreenContext);
   return (
     // An edge-to-edge window is not resized for the keyboard.
@@ -35,14 +36,15 @@ export function ScreenFrame({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
-      <SafeAreaView style={styles.fill}>
+      {/* Without a footer, content scrolls behind the system's navigation bar. */}
+      <SafeAreaView edges={footer ? undefined : ['top', 'left', 'right']} style={styles.fill}>
         <View style={[styles.column, { maxWidth }]}>
           <View style={styles.header}>
             <ScreenHeader {...headerProps} />
           </View>
           <View style={styles.fill}>
             {children}
-            {isFocused && <ToastPill />}
+            {isFocused && <ToastPill bottomInset={footer ? 0 : insets.bottom} />}
           </View>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButtons, renderApp } from '../../dev/testing/render-app';
+import { createProtectedApp } from '../../dev/testing/test-app';
+
+it('offers a retry when the services cannot start', async () => {
+  const app = await createProtectedApp();
+  jest.spyOn(app.services, 'start').mockRejectedValueOnce(new Error('Cannot open the database'));
+  await renderApp(app);
+  expect(screen.getByText('Parapet could not start')).toBeOnTheScreen();
+
+  await pressButtons('Try again');
+
+  expect(await screen.findByText('Protected')).toBeOnTheScreen();
+});
+
+it('confines a render error to its screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await createProtectedApp();
+  jest
+    .spyOn(app.services.exclusions, 'listExclusions')
+    .mockResolvedValue([{ id: '1', path: null }]);
+  await renderApp(app);
+  await pressButtons('Settings', /Exclusions/);
+  await screen.findByText('This screen could not be shown');
+
+  await pressButtons('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});

@@ -1,0 +1,124 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { createEicarBytes } from '../../../dev/stand-ins/eicar';
+import { DOWNLOADS_PATH } from '../../../dev/stand-ins/paths';
+import { pressButtons, renderApp } from '../../../dev/testing/render-app';
+import {
+  createProtectedApp,
+  detectThreat,
+  runScan,
+  THREAT_PATH,
+} from '../../../dev/testing/test-app';
+
+async function openThreat(path = THREAT_PATH) {
+  const app = await createProtectedApp();
+  const detection = await detectThreat(app, path);
+  await renderApp(app);
+  await pressButtons('Review threats');
+  return { ...app, detection };
+}
+
+it('moves a file to quarantine', async () => {
+  const { device } = await openThreat();
+
+  await pressButtons('Quarantine');
+
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  await waitFor(() => expect(device.files.readFile(THREAT_PATH)).toBeNull());
+});
+
+it('puts the file back as a threat when quarantine is undone', async () => {
+  const { device } = await openThreat();
+
+  await pressButtons('Quarantine', 'Undo');
+
+  expect(await screen.findByText('Restored to Download/invoice.apk')).toBeOnTheScreen();
+  expect(await screen.findByText('1 needs your decision')).toBeOnTheScreen();
+  expect(device.files.readFile(THREAT_PATH)).not.toBeNull();
+});
+
+it('deletes a file after confirmation', async () => {
+  const { device } = await openThreat();
+
+  await pressButtons('Delete', 'Delete permanently');
+
+  expect(await screen.findByText('File deleted')).toBeOnTheScreen();
+  expect(device.files.readFile(THREAT_PATH)).toBeNull();
+});
+
+it('closes the sheet and keeps the file on hardware Back', async () => {
+  const { device } = await openThreat();
+  await pressButtons('Delete');
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(screen.queryByText('Delete this file?')).toBeNull();
+  expect(device.files.readFile(THREAT_PATH)).not.toBeNull();
+});
+
+it('removes the exclusion when Ignore is undone', async () => {
+  const { services } = await openThreat();
+  await pressButtons('Ignore');
+  await screen.findByText('Nothing to review');
+
+  await pressButtons('Undo');
+
+  expect(await screen.findByText('1 needs your decision')).toBeOnTheScreen();
+  expect(await services.exclusions.listExclusions()).toEqual([]);
+});
+
+it('says that storage is full when quarantine fails', async () => {
+  const { device } = await openThreat();
+  device.files.setDiskFull(true);
+
+  await pressButtons('Quarantine');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Storage is full/);
+});
+
+it('says that a changed file was left alone', async () => {
+  const { device } = await openThreat();
+  device.files.writeFile(THREAT_PATH, 'other content');
+
+  await pressButtons('Quarantine');
+
+  expect(await screen.findByText(/has changed since the scan/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Copy path', 'path'],
+  ['Copy hash', 'sha256'],
+])('"%s" copies the detection’s %s', async (buttonName, field) => {
+  const { device, detection } = await openThreat();
+
+  await pressButtons(/Details/, buttonName);
+
+  expect(await screen.findByText(/Copied/)).toBeOnTheScreen();
+  expect(device.clipboard.text).toBe(detection[field]);
+});
+
+it('neutralizes a right-to-left override in a file name', async () => {
+  await openThreat(`${DOWNLOADS_PATH}/photo\u202Egpj.apk`);
+
+  await pressButtons('Delete');
+
+  expect(screen.getByText(/“photo\uFFFDgpj.apk”/)).toBeOnTheScreen();
+  expect(screen.queryByText(/\u202E/, { includeHiddenElements: true })).toBeNull();
+});
+
+it('uninstalls an app', async () => {
+  const app = await createProtectedApp();
+  app.device.apps.installApp({
+    packageName: 'test.spy',
+    label: 'Spy',
+    apkBytes: createEicarBytes(),
+  });
+  await runScan(app);
+  await renderApp(app);
+
+  await pressButtons('Review threats', 'Uninstall');
+
+  expect(await screen.findByText('App uninstalled')).toBeOnTheScreen();
+  expect(app.device.apps.readApps()).toEqual([]);
+});
