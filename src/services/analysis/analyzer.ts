@@ -5,6 +5,8 @@ import { judgeFiles } from './judge-files';
 import type { JudgedFile, Judgement } from './judgement';
 import { readFacts, type ReadingPlatform } from './read-facts';
 
+export type ThreatLookup = Pick<ThreatDatabase, 'getInfo' | 'findEntries' | 'listEntries'>;
+
 /** Both methods reject with `NoThreatDatabaseError` without a database. */
 export interface Analyzer {
   /**
@@ -16,10 +18,7 @@ export interface Analyzer {
   judgeFiles(files: readonly JudgedFile[]): Promise<Judgement[]>;
 }
 
-export function createAnalyzer(
-  platform: ReadingPlatform,
-  threatDb: Pick<ThreatDatabase, 'getInfo' | 'findEntries' | 'listEntries'>,
-): Analyzer {
+export function createAnalyzer(platform: ReadingPlatform, threatDb: ThreatLookup): Analyzer {
   let loaded: { version: number | undefined; rules: Rule[] } | null = null;
 
   async function getRules(): Promise<Rule[]> {
