@@ -16,6 +16,7 @@ import { createPermissions } from '../stand-ins/permissions';
 import { createNodeFileSystem } from './file-system';
 import { createFileStore } from './key-value-store';
 import { createNodeSqlite, type NodeSqlite } from './sqlite';
+import { createNodeZipEntries } from './zip-entries';
 
 export interface NodePlatform extends Platform {
   sqlite: NodeSqlite;
@@ -49,6 +50,7 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
     return path;
   }
 
+  const files = createNodeFileSystem();
   return {
     configuration: { apiUrl: '', threatDbPublicKeys: listPublicKeys(), appVersion: '0.0.0-dev' },
     device: { name: hostname(), kind: 'phone' },
@@ -61,7 +63,8 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
     clock: createRunningClock(),
     codec,
     documentPicker: { pickDocuments: async () => [] },
-    files: createNodeFileSystem(),
+    files,
+    zipEntries: createNodeZipEntries(files),
     http: { fetch: () => Promise.reject(new TypeError('The Node platform has no network')) },
     keyValueStore: createFileStore(createDirectory('documents')),
     lifecycle: createLifecycle(),

@@ -22,6 +22,7 @@ import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES, SHARED_STORAGE_ROOT } from './path
 import { createPermissions, type SimulatedPermissions } from './permissions';
 import { createSharedStorage, type SimulatedSharedStorage } from './shared-storage';
 import { createSqlite, type InMemorySqlite } from './sqlite';
+import { createPortableZipEntries } from './zip-entries';
 
 export { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from './paths';
 
@@ -121,6 +122,7 @@ export async function createSimulatedDevice({
     secureStore: createKeyValueStore(state.secureItems, onChange),
     sharedStorage: createSharedStorage(files, permissions),
     sqlite,
+    zipEntries: createPortableZipEntries(files),
     restart() {
       clock.cancelTimers();
       lifecycle.removeListeners();

@@ -11,6 +11,7 @@ import type { Logger } from './logger';
 import type { Permissions } from './permissions';
 import type { SharedStorage } from './shared-storage';
 import type { Sqlite } from './sqlite';
+import type { ZipEntries } from './zip-entries';
 
 /** Values fixed at build time. */
 export interface BuildConfiguration {
@@ -51,4 +52,5 @@ export interface Platform {
   secureStore: KeyValueStore;
   sharedStorage: SharedStorage;
   sqlite: Sqlite;
+  zipEntries: ZipEntries;
 }

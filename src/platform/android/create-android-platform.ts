@@ -17,6 +17,7 @@ import { permissions } from './permissions';
 import { secureStore } from './secure-store';
 import { sharedStorage } from './shared-storage';
 import { createSqlite } from './sqlite';
+import { zipEntries } from './zip-entries';
 
 export function createAndroidPlatform(): Platform {
   const { databases, quarantine, cache } = ParapetFiles.createPrivateDirectories();
@@ -30,6 +31,7 @@ export function createAndroidPlatform(): Platform {
     codec,
     documentPicker,
     files,
+    zipEntries,
     http,
     keyValueStore: AsyncStorage,
     lifecycle,
