@@ -7,6 +7,7 @@ import { home } from './home';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
 import { quarantine } from './quarantine';
+import { reasons } from './reasons';
 import { scan } from './scan';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -24,6 +25,7 @@ export const en = {
   onboarding,
   permissions,
   quarantine,
+  reasons,
   scan,
   scanner,
   settings,
