@@ -24,6 +24,13 @@
       <version>${kotlin.version}</version>
     </dependency>
     <dependency>
+      <!-- Android supplies org.json at run time. -->
+      <groupId>org.json</groupId>
+      <artifactId>json</artifactId>
+      <version>20240303</version>
+      <scope>provided</scope>
+    </dependency>
+    <dependency>
       <groupId>org.jetbrains.kotlin</groupId>
       <artifactId>kotlin-test-junit5</artifactId>
       <version>${kotlin.version}</version>
