@@ -9,6 +9,7 @@ import type { BinaryCodec } from '../../src/platform/binary-codec';
 import type { InstalledApps } from '../../src/platform/installed-apps';
 import type { Platform } from '../../src/platform/platform';
 import { createLifecycle } from '../stand-ins/app-lifecycle';
+import { createBackgroundStandIns } from '../stand-ins/background';
 import { createClipboard } from '../stand-ins/clipboard';
 import { createRunningClock } from '../stand-ins/clock';
 import { createKeyValueStore } from '../stand-ins/key-value-store';
@@ -51,7 +52,11 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
   }
 
   const files = createNodeFileSystem();
+  const clock = createRunningClock();
+  const lifecycle = createLifecycle();
+  const permissions = createPermissions(new Map([['storage', 'granted']]));
   return {
+    ...createBackgroundStandIns({ clock, lifecycle, permissions }),
     configuration: { apiUrl: '', threatDbPublicKeys: listPublicKeys(), appVersion: '0.0.0-dev' },
     device: { name: hostname(), kind: 'phone' },
     privateDirectories: {
@@ -60,16 +65,16 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
     },
     apps: noApps,
     clipboard: createClipboard(),
-    clock: createRunningClock(),
+    clock,
     codec,
     documentPicker: { pickDocuments: async () => [] },
     files,
     zipEntries: createNodeZipEntries(files),
     http: { fetch: () => Promise.reject(new TypeError('The Node platform has no network')) },
     keyValueStore: createFileStore(createDirectory('documents')),
-    lifecycle: createLifecycle(),
+    lifecycle,
     logger: { logError: (message, error) => console.error(message, error) },
-    permissions: createPermissions(new Map([['storage', 'granted']])),
+    permissions,
     secureStore: createKeyValueStore(),
     sharedStorage: {
       listVolumes: async () => [{ path: homedir(), label: 'Home', isRemovable: false }],

@@ -4,6 +4,8 @@ import type { PermissionName, PermissionStatus } from '../../src/platform/permis
 import type { DeviceInfo, Platform } from '../../src/platform/platform';
 import { containsPath } from '../../src/services/files/paths';
 import { createLifecycle, type SimulatedLifecycle } from './app-lifecycle';
+import { type BackgroundStandIns, createBackgroundStandIns } from './background';
+import { createInMemoryChangeSource } from './background/change-source';
 import { portableCodec } from './binary-codec';
 import { createClipboard, type SimulatedClipboard } from './clipboard';
 import { createManualClock, type SimulatedClock } from './clock';
@@ -36,7 +38,8 @@ export interface DeviceState {
   databaseImages: Map<string, Uint8Array>;
 }
 
-export interface SimulatedDevice extends Platform {
+export interface SimulatedDevice
+  extends Omit<Platform, keyof BackgroundStandIns>, BackgroundStandIns {
   apps: SimulatedInstalledApps;
   clipboard: SimulatedClipboard;
   clock: SimulatedClock;
@@ -103,8 +106,11 @@ export async function createSimulatedDevice({
   for (const directory of [DOWNLOADS_PATH, ...Object.values(PRIVATE_DIRECTORIES)]) {
     files.createDirectory(directory);
   }
+  const source = createInMemoryChangeSource({ ...state, clock, subscribe: changes.subscribe });
+  const background = createBackgroundStandIns({ clock, lifecycle, permissions, source, onChange });
 
   return {
+    ...background,
     configuration: { apiUrl, threatDbPublicKeys: [signingKey.publicKey], appVersion: '0.0.0-dev' },
     device: { name, kind },
     privateDirectories: PRIVATE_DIRECTORIES,
@@ -125,6 +131,8 @@ export async function createSimulatedDevice({
     zipEntries: createPortableZipEntries(files),
     restart() {
       clock.cancelTimers();
+      background.backgroundTasks.reset();
+      background.protectionService.reset();
       lifecycle.removeListeners();
       sqlite.dropConnections();
     },

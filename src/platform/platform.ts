@@ -1,16 +1,21 @@
 import type { AppLifecycle } from './app-lifecycle';
+import type { BackgroundTasks } from './background-tasks';
 import type { BinaryCodec } from './binary-codec';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
+import type { DeviceConditions } from './device-conditions';
 import type { DocumentPicker } from './document-picker';
 import type { FileSystem } from './file-system';
 import type { HttpTransport } from './http-transport';
 import type { InstalledApps } from './installed-apps';
 import type { KeyValueStore } from './key-value-store';
 import type { Logger } from './logger';
+import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
+import type { ProtectionService } from './protection-service';
 import type { SharedStorage } from './shared-storage';
 import type { Sqlite } from './sqlite';
+import type { Widget } from './widget';
 import type { ZipEntries } from './zip-entries';
 
 /** Values fixed at build time. */
@@ -39,18 +44,23 @@ export interface Platform {
   device: DeviceInfo;
   privateDirectories: PrivateDirectories;
   apps: InstalledApps;
+  backgroundTasks: BackgroundTasks;
   clipboard: Clipboard;
   clock: Clock;
   codec: BinaryCodec;
+  conditions: DeviceConditions;
   documentPicker: DocumentPicker;
   files: FileSystem;
   http: HttpTransport;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
   logger: Logger;
+  notifier: Notifier;
   permissions: Permissions;
+  protectionService: ProtectionService;
   secureStore: KeyValueStore;
   sharedStorage: SharedStorage;
   sqlite: Sqlite;
+  widget: Widget;
   zipEntries: ZipEntries;
 }

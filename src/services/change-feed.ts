@@ -3,7 +3,9 @@ export type ChangeTopic =
   | 'detections'
   | 'exclusions'
   | 'permissions'
+  | 'protection'
   | 'quarantine'
+  | 'settings'
   | 'scans'
   | 'threat-db';
 

@@ -7,6 +7,7 @@ import { createAppDatabase } from '../storage/app-database';
 import { createDocumentStore } from '../storage/document-store';
 import { createSession, type Session } from './account/session';
 import { createSignIn, type SignIn } from './account/sign-in';
+import { createTaskRegistry } from './background/task-registry';
 import { type ChangeFeed, createChangeFeed } from './change-feed';
 import {
   createDetectionRepository,
@@ -16,6 +17,7 @@ import { createThreatActions, type ThreatActions } from './detections/threat-act
 import { createExclusions, type Exclusions } from './exclusions/exclusions';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { createLogRegistry, type LogRegistry } from './logs/log-registry';
+import { createNotifications, type Notifications } from './notifications/notifications';
 import { createSettingsGuard } from './parental-control/settings-guard';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
 import { createQuarantine, type Quarantine } from './quarantine/quarantine';
@@ -38,6 +40,7 @@ export interface Services {
   exclusions: Exclusions;
   fileBrowser: FileBrowser;
   logs: LogRegistry;
+  notifications: Notifications;
   permissions: PermissionService;
   quarantine: Quarantine;
   scanner: Scanner;
@@ -58,7 +61,9 @@ export function createServices(platform: Platform): Services {
   const database = createAppDatabase(platform.sqlite);
   const guard = createSettingsGuard();
   const logs = createLogRegistry(guard);
-  const context = { platform, changes, documents, database, guard, logs };
+  const tasks = createTaskRegistry(platform, startServices);
+  const notifications = createNotifications(platform, tasks);
+  const context = { platform, changes, documents, database, guard, logs, notifications, tasks };
 
   const api = createApiClient(platform);
   const session = createSession(context);
@@ -108,6 +113,14 @@ export function createServices(platform: Platform): Services {
 
   let startup: Promise<void> | null = null;
 
+  function startServices(): Promise<void> {
+    startup ??= runStartup().catch((error: unknown) => {
+      startup = null;
+      throw error;
+    });
+    return startup;
+  }
+
   return {
     platform,
     changes,
@@ -115,6 +128,7 @@ export function createServices(platform: Platform): Services {
     exclusions,
     fileBrowser: createFileBrowser(platform),
     logs,
+    notifications,
     permissions: createPermissionService(context),
     quarantine,
     scanner,
@@ -124,12 +138,6 @@ export function createServices(platform: Platform): Services {
     threatDb,
     unreadableDocumentKeys: documents.unreadableKeys,
     updater,
-    start() {
-      startup ??= runStartup().catch((error: unknown) => {
-        startup = null;
-        throw error;
-      });
-      return startup;
-    },
+    start: startServices,
   };
 }

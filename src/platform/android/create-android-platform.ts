@@ -3,20 +3,25 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ParapetFiles } from '../../../modules/parapet-files';
 import type { Platform } from '../platform';
 import { lifecycle } from './app-lifecycle';
+import { backgroundTasks } from './background-tasks';
 import { codec } from './binary-codec';
 import { readBuildConfiguration } from './build-configuration';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
+import { conditions } from './device-conditions';
 import { readDeviceInfo } from './device-info';
 import { documentPicker } from './document-picker';
 import { files } from './file-system';
 import { http } from './http-transport';
 import { apps } from './installed-apps';
 import { logger } from './logger';
+import { notifier } from './notifier';
 import { permissions } from './permissions';
+import { protectionService } from './protection-service';
 import { secureStore } from './secure-store';
 import { sharedStorage } from './shared-storage';
 import { createSqlite } from './sqlite';
+import { widget } from './widget';
 import { zipEntries } from './zip-entries';
 
 export function createAndroidPlatform(): Platform {
@@ -26,9 +31,11 @@ export function createAndroidPlatform(): Platform {
     device: readDeviceInfo(),
     privateDirectories: { quarantine, cache },
     apps,
+    backgroundTasks,
     clipboard,
     clock,
     codec,
+    conditions,
     documentPicker,
     files,
     zipEntries,
@@ -36,9 +43,12 @@ export function createAndroidPlatform(): Platform {
     keyValueStore: AsyncStorage,
     lifecycle,
     logger,
+    notifier,
     permissions,
+    protectionService,
     secureStore,
     sharedStorage,
     sqlite: createSqlite(databases),
+    widget,
   };
 }
