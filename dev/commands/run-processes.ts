@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
-import concurrently from 'concurrently';
+import { createConcurrently, LogError, Logger, LogOutput } from 'concurrently';
 
 import type { ProcessDefinition } from './processes';
 import { CommandError } from './run-command';
@@ -40,18 +40,32 @@ export async function runProcesses(
   processes: ProcessDefinition[],
   addresses: Record<string, string>,
 ): Promise<number> {
-  const { result } = concurrently(processes, {
-    prefix: 'name',
+  const logger = new Logger({ prefixFormat: 'name' });
+  const { commands, result } = createConcurrently(processes, {
+    logger,
+    outputStream: process.stdout,
     prefixColors: ['auto'],
-    killOthersOn: ['success', 'failure'],
+    controllers: [new LogError({ logger }), new LogOutput({ logger })],
   });
+  let exitCode: number | undefined;
+
+  // Ctrl-C also sends SIGINT to each process, and Uvicorn takes a second one as a forced exit.
+  function stopProcesses(code: number): void {
+    if (exitCode === undefined) {
+      exitCode = code;
+      commands.forEach((command) => command.kill('SIGTERM'));
+    }
+  }
+
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => stopProcesses(0));
+  }
+  // A process that ends by itself has already printed its cause.
+  commands.forEach((command) => command.close.subscribe(() => stopProcesses(1)));
   void Promise.all(Object.values(addresses).map(waitForResponse)).then(() => {
     const lines = Object.entries(addresses).map(([label, url]) => `  ${label.padEnd(9)}${url}`);
     console.log(`\nParapet is running. Press Ctrl-C to stop.\n${lines.join('\n')}\n`);
   });
-  // The failed process has already printed its cause.
-  return result.then(
-    () => 0,
-    () => 1,
-  );
+  await Promise.allSettled([result]);
+  return exitCode ?? 1;
 }

@@ -1,8 +1,9 @@
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { FileError } from '../../src/platform/file-system';
 import { createServices, type Services } from '../../src/services/create-services';
 import { InvalidPayloadError } from '../../src/services/threat-db/payload';
 import { createNodePlatform } from '../node-platform/node-platform';
@@ -34,6 +35,16 @@ function resolveExistingPath(path: string): string {
   return absolutePath;
 }
 
+function createStateDirectory(path: string): string {
+  const absolutePath = resolvePath(path);
+  try {
+    mkdirSync(absolutePath, { recursive: true });
+  } catch (error) {
+    throw new CommandError(`Cannot use --state-directory "${absolutePath}": ${String(error)}`);
+  }
+  return absolutePath;
+}
+
 function parseOptions(): ScanOptions {
   try {
     const { values, positionals } = parseArgs({
@@ -47,7 +58,8 @@ function parseOptions(): ScanOptions {
     return {
       paths: positionals.map(resolveExistingPath),
       threatDbPath: threatdb === undefined ? undefined : resolveExistingPath(threatdb),
-      stateDirectory: stateDirectory === undefined ? undefined : resolvePath(stateDirectory),
+      stateDirectory:
+        stateDirectory === undefined ? undefined : createStateDirectory(stateDirectory),
     };
   } catch (error) {
     throw error instanceof TypeError ? new CommandError(`${error.message}\n${USAGE}`) : error;
@@ -81,7 +93,7 @@ async function runScan(options: ScanOptions, stateDirectory: string): Promise<nu
     await installThreatDb(services.threatDb);
     return await scanPaths(services, options.paths);
   } catch (error) {
-    throw error instanceof InvalidPayloadError
+    throw error instanceof InvalidPayloadError || error instanceof FileError
       ? new CommandError(`Cannot use threat database "${options.threatDbPath}": ${error.message}.`)
       : error;
   }

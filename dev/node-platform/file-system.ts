@@ -30,7 +30,13 @@ function readFileInfo(path: string): FileInfo {
 
 function listDirectory(path: string): DirectoryListing {
   const childPaths = readdirSync(path).map((name) => joinPath(path, name));
-  return { path, entries: mapPaths(childPaths, readFileInfo) };
+  // Node decodes a name that is not UTF-8 with U+FFFD. Such a file exists but cannot be opened.
+  const entries = mapPaths(childPaths, readFileInfo).map((entry) =>
+    'error' in entry && entry.path.includes('\uFFFD')
+      ? { ...entry, error: 'io_error' as const }
+      : entry,
+  );
+  return { path, entries };
 }
 
 /** Synchronous, because a round trip through libuv's pool costs more than the system call. */

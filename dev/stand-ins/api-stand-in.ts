@@ -9,7 +9,7 @@ import { addNetworkFaults, type FaultyTransport } from './network-faults';
 
 const ROUTES = [...authRoutes, ...deviceRoutes, ...threatDbRoutes];
 
-export interface RecordedRequest extends Omit<HttpRequest, 'signal'> {
+interface RecordedRequest extends Omit<HttpRequest, 'signal'> {
   url: string;
   /** The URL's path and query, as in `/threatdb?from=1`. */
   path: string;

@@ -2,7 +2,7 @@ import type { DocumentPicker } from '../../src/platform/document-picker';
 import type { InMemoryFileSystem } from './file-system';
 import { PRIVATE_DIRECTORIES } from './paths';
 
-export interface SimulatedDocument {
+interface SimulatedDocument {
   name: string;
   bytes: Uint8Array | string;
 }

@@ -2,7 +2,7 @@ import type { Clock } from '../../src/platform/clock';
 import type { InstalledApp, InstalledApps } from '../../src/platform/installed-apps';
 import type { InMemoryFileSystem } from './file-system';
 
-export interface AppInstallation extends Partial<Omit<InstalledApp, 'apkPaths'>> {
+interface AppInstallation extends Partial<Omit<InstalledApp, 'apkPaths'>> {
   packageName: string;
   /** Default: bytes that are unique to the package. */
   apkBytes?: Uint8Array | string;

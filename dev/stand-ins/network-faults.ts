@@ -2,7 +2,7 @@ import type { HttpTransport } from '../../src/platform/http-transport';
 import { createErrorResponse } from './api/route';
 
 /** `timeout`: a request stays pending until the caller aborts it. */
-export type NetworkFailure = 'offline' | 'timeout' | 'server_error';
+type NetworkFailure = 'offline' | 'timeout' | 'server_error';
 
 export interface FaultyTransport extends HttpTransport {
   getFailure(): NetworkFailure | null;
