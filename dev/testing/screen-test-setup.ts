@@ -6,7 +6,7 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
 // A query can settle between two steps of a test, outside any `act` scope.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The query cache's five-minute garbage collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
@@ -29,6 +29,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureParentSize: () => viewport,
     measureFirstChildLayout: () => viewport,
     measureItemLayout: () => ({ ...viewport, height: 64 }),
+  };
+});
+
+// The list marks itself loaded in an animation frame, which would fall outside any `act` scope.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
+  const frameScheduler = { requestAnimationFrame: (callback: () => void) => callback() };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks'),
+    useUnmountAwareAnimationFrame: () => frameScheduler,
   };
 });
 

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { RADII, SIZES, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 import { UntrustedText } from './UntrustedText';
+import { useLayout } from './useLayout';
 
 export interface ListRowProps {
   title: string;
@@ -33,13 +34,14 @@ export function ListRow({
   onPress,
   toggle,
 }: ListRowProps): ReactElement {
+  const { isCompact, hasLargeText } = useLayout();
   const Title = untrusted === 'title' || untrusted === 'both' ? UntrustedText : Text;
   const Subtitle = untrusted === 'subtitle' || untrusted === 'both' ? UntrustedText : Text;
   const hasControl = Boolean(control);
   const contentStyle = [styles.content, hasControl && styles.beforeControl];
   const content = (
     <>
-      {leading}
+      {!(isCompact && hasLargeText) && leading}
       <View style={styles.texts}>
         <Title variant="row">{title}</Title>
         {subtitle !== undefined && <Subtitle variant="secondary">{subtitle}</Subtitle>}

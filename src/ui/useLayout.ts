@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const WIDE_MIN_WIDTH = 760;
 const TALL_MIN_HEIGHT = 700;
+const LARGE_TEXT_MIN_SCALE = 1.5;
 const COMPACT_MAX_WIDTH = 350;
 
 interface Layout {
@@ -11,6 +12,8 @@ interface Layout {
   isSpacious: boolean;
   /** The window is narrow or the font is large, so side-by-side text must stack. */
   isCompact: boolean;
+  /** Text needs the width that decorative icons would take. */
+  hasLargeText: boolean;
 }
 
 export function useLayout(): Layout {
@@ -21,5 +24,6 @@ export function useLayout(): Layout {
     isWide,
     isSpacious: isWide && height >= TALL_MIN_HEIGHT,
     isCompact: scaledWidth < COMPACT_MAX_WIDTH,
+    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
   };
 }

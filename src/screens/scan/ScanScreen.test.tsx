@@ -16,11 +16,6 @@ async function createAppWithFile() {
   return app;
 }
 
-async function expectIncompleteResult(title) {
-  expect(await screen.findByText(title)).toBeOnTheScreen();
-  expect(screen.queryByText(/no threats/i)).toBeNull();
-}
-
 it('reports no threats after a complete scan', async () => {
   await renderApp(await createAppWithFile());
 
@@ -47,7 +42,8 @@ it('does not call a cancelled scan clean', async () => {
 
   await pressButtons('Quick scan', 'Cancel');
 
-  await expectIncompleteResult('Scan cancelled');
+  expect(await screen.findByText('Scan cancelled')).toBeOnTheScreen();
+  expect(screen.queryByText(/no threats/i)).toBeNull();
 });
 
 it('does not call an apps-only scan clean', async () => {
@@ -57,7 +53,8 @@ it('does not call an apps-only scan clean', async () => {
 
   await pressButtons('Quick scan');
 
-  await expectIncompleteResult('Only apps were checked');
+  expect(await screen.findByText('Only apps were checked')).toBeOnTheScreen();
+  expect(screen.queryByText(/no threats/i)).toBeNull();
 });
 
 it('does not call a scan without a database clean', async () => {
@@ -67,7 +64,8 @@ it('does not call a scan without a database clean', async () => {
 
   await pressButtons(/Scanner/, /Quick scan/);
 
-  await expectIncompleteResult('No threat database');
+  expect(await screen.findByText('No threat database')).toBeOnTheScreen();
+  expect(screen.queryByText(/no threats/i)).toBeNull();
 });
 
 it('does not call a scan of no files clean', async () => {
@@ -75,7 +73,8 @@ it('does not call a scan of no files clean', async () => {
 
   await pressButtons('Quick scan');
 
-  await expectIncompleteResult('Nothing was checked');
+  expect(await screen.findByText('Nothing was checked')).toBeOnTheScreen();
+  expect(screen.queryByText(/no threats/i)).toBeNull();
 });
 
 it('offers file access, then another scan, after storage was unreadable', async () => {
