@@ -36,8 +36,8 @@ class FeedEntry(Table, table=True):
     table_name: TableName = Field(primary_key=True, sa_type=create_enum_type(TableName))
     key: str = Field(primary_key=True, sa_type=Text(collation="C"))
     category_bits: int = Field(sa_type=SmallInteger)
-    verdict: Verdict | None = Field(sa_type=create_enum_type(Verdict))
-    threat_name: str | None
+    verdict: Verdict | None = Field(default=None, sa_type=create_enum_type(Verdict))
+    threat_name: str | None = None
 
 
 class Withdrawal(Table, table=True):

@@ -1,15 +1,18 @@
 """Reads stored payloads for the API."""
 
 from collections.abc import AsyncIterator
+from typing import cast
 
+import psycopg
 from anyio import CancelScope
 from anyio.lowlevel import checkpoint
-from sqlalchemy.ext.asyncio import AsyncEngine
+from psycopg.rows import scalar_row
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from parapet.errors import ErrorCode, ServiceError
-from parapet.threatdb.models import Payload, PayloadPart, ThreatDb
+from parapet.threatdb.models import Payload, ThreatDb
 
 
 async def find_update(database: AsyncSession, from_version: int | None) -> Payload | None:
@@ -32,9 +35,20 @@ async def stream_payload(engine: AsyncEngine, payload: Payload) -> AsyncIterator
         await checkpoint()
         with CancelScope(shield=True):
             async with engine.connect() as connection:
-                result = await connection.execute(
-                    select(PayloadPart.content).where(
-                        PayloadPart.payload_id == payload.id, PayloadPart.part_index == part_index
-                    )
-                )
-        yield result.scalar_one()
+                content = await _read_part(connection, payload, part_index)
+        yield content
+
+
+async def _read_part(connection: AsyncConnection, payload: Payload, part_index: int) -> bytes:
+    # SQLAlchemy requests text results, in which a bytea is hexadecimal and twice as large.
+    pooled_connection = await connection.get_raw_connection()
+    driver_connection = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
+    async with driver_connection.cursor(binary=True, row_factory=scalar_row) as cursor:
+        await cursor.execute(
+            "SELECT content FROM payload_part WHERE payload_id = %s AND part_index = %s",
+            (payload.id, part_index),
+        )
+        content: bytes | None = await cursor.fetchone()
+    if content is None:
+        raise LookupError(f"Part {part_index} of payload {payload.id} was pruned")
+    return content

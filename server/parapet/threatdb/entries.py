@@ -85,6 +85,12 @@ _SELECT_DELTA_ROWS = {
 }
 
 
+def configure_bulk_queries(connection: Connection) -> None:
+    """Tunes the current transaction for joins and sorts of millions of rows."""
+    # The default of 4 MB spills them to disk. JIT compilation costs more than it saves.
+    connection.execute(text("SET LOCAL work_mem = '128MB'; SET LOCAL jit = off"))
+
+
 def select_literal_entries(tables: Mapping[str, Mapping[str, JsonValue]]) -> SelectBase:
     """Returns an entries query for a small in-memory `{table name: {key: value}}`."""
     document = {TableName(name).value: entries for name, entries in tables.items()}

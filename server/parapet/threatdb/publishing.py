@@ -15,6 +15,7 @@ from parapet.threatdb.encoding import (
     encode_header,
 )
 from parapet.threatdb.entries import (
+    configure_bulk_queries,
     count_changes,
     count_entries,
     prune_entries,
@@ -28,6 +29,8 @@ MAX_DELTA_VERSIONS = 30
 # A download that began before its version was superseded has this long to finish.
 SUPERSEDED_PAYLOAD_RETENTION = timedelta(hours=24)
 PUBLISH_LOCK_ID = int.from_bytes(b"PTDB")
+# Receives each new version number when its transaction commits.
+PUBLISHED_CHANNEL = "threat_db_published"
 
 
 def publish_version(
@@ -38,8 +41,9 @@ def publish_version(
     `entries` selects the complete content as `(table_name text, key text, value jsonb)`, one row
     per table and key. The caller commits, which makes the version and its payloads visible at once.
     """
-    database.exec(select(func.pg_advisory_xact_lock(PUBLISH_LOCK_ID)))
+    lock_publication(database)
     connection = database.connection()
+    configure_bulk_queries(connection)
     previous_version = get_newest_version(database)
     version = (previous_version or 0) + 1
     if replace_entries(connection, entries, version) == 0 and previous_version is not None:
@@ -64,7 +68,13 @@ def publish_version(
 
     prune_entries(connection, oldest_version)
     _prune_payloads(database, now)
+    database.exec(select(func.pg_notify(PUBLISHED_CHANNEL, str(version))))
     return release
+
+
+def lock_publication(database: Session) -> None:
+    """Serializes publications until the end of the transaction."""
+    database.exec(select(func.pg_advisory_xact_lock(PUBLISH_LOCK_ID)))
 
 
 def get_newest_version(database: Session) -> int | None:
