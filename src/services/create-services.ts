@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/api-client';
@@ -9,44 +8,30 @@ import { createSession, type Session } from './account/session';
 import { createSignIn, type SignIn } from './account/sign-in';
 import { createTaskRegistry } from './background/task-registry';
 import { type ChangeFeed, createChangeFeed } from './change-feed';
-import {
-  createDetectionRepository,
-  type DetectionRepository,
-} from './detections/detection-repository';
-import { createThreatActions, type ThreatActions } from './detections/threat-actions';
-import { createExclusions, type Exclusions } from './exclusions/exclusions';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { createLogRegistry, type LogRegistry } from './logs/log-registry';
 import { createNotifications, type Notifications } from './notifications/notifications';
 import { createSettingsGuard } from './parental-control/settings-guard';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
-import { createQuarantine, type Quarantine } from './quarantine/quarantine';
-import { createFileChecker } from './scanner/file-checker';
-import { createScanHistory } from './scanner/scan-history';
-import { createScanner, type Scanner } from './scanner/scanner';
+import { createScanServices, type ScanServices } from './scanner/create-scan-services';
 import { createThreatDatabase, type ThreatDatabase } from './threat-db/threat-database';
 import { createUpdateHistory } from './threat-db/update-history';
 import { startUpdateScheduler } from './threat-db/update-scheduler';
 import { createUpdater, type Updater } from './threat-db/updater';
 
-export interface Services {
+export interface Services extends ScanServices {
   /** The capabilities that screens use directly. */
   platform: Pick<
     Platform,
     'apps' | 'clipboard' | 'clock' | 'configuration' | 'device' | 'lifecycle' | 'logger'
   >;
   changes: ChangeFeed;
-  detections: DetectionRepository;
-  exclusions: Exclusions;
   fileBrowser: FileBrowser;
   logs: LogRegistry;
   notifications: Notifications;
   permissions: PermissionService;
-  quarantine: Quarantine;
-  scanner: Scanner;
   session: Session;
   signIn: SignIn;
-  threatActions: ThreatActions;
   threatDb: ThreatDatabase;
   unreadableDocumentKeys: StoreApi<readonly string[]>;
   updater: Updater;
@@ -71,21 +56,8 @@ export function createServices(platform: Platform): Services {
   const updateHistory = createUpdateHistory(context);
   const updater = createUpdater(context, { api, session, threatDb, updateHistory });
 
-  const detections = createDetectionRepository(context);
-  const exclusions = createExclusions(context);
-  const actionDependencies = { detections, exclusions, enqueueAction: pLimit(1) };
-  const threatActions = createThreatActions(context, actionDependencies);
-  const quarantine = createQuarantine(context, actionDependencies);
-  const scanHistory = createScanHistory(context);
-  const fileChecker = createFileChecker(context, threatDb);
-  const scanner = createScanner(context, {
-    detections,
-    exclusions,
-    fileChecker,
-    scanHistory,
-    threatActions,
-    threatDb,
-  });
+  const scanServices = createScanServices(context, threatDb);
+  const { quarantine, recheck, scanner, threatActions } = scanServices;
 
   /** Permissions and files can change while the user is in another app. */
   function refreshDeviceState(): void {
@@ -99,9 +71,10 @@ export function createServices(platform: Platform): Services {
     await Promise.all([
       session.loadSession(),
       threatDb.openDatabase(),
-      scanHistory.failInterruptedScans(),
+      scanner.recoverScans(),
       quarantine.recoverItems(),
     ]);
+    recheck.start();
     startUpdateScheduler(context, { session, threatDb, updater });
     platform.lifecycle.onForegroundChange((isInForeground) => {
       if (isInForeground) {
@@ -122,19 +95,15 @@ export function createServices(platform: Platform): Services {
   }
 
   return {
+    ...scanServices,
     platform,
     changes,
-    detections,
-    exclusions,
     fileBrowser: createFileBrowser(platform),
     logs,
     notifications,
     permissions: createPermissionService(context),
-    quarantine,
-    scanner,
     session,
     signIn: createSignIn(context, api, session),
-    threatActions,
     threatDb,
     unreadableDocumentKeys: documents.unreadableKeys,
     updater,
