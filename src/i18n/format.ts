@@ -13,7 +13,8 @@ export function formatCount(count: number): string {
 
 /** Rounds down, so that 100% means finished. */
 export function formatPercent(fraction: number): string {
-  return i18n.t('format.percent', { value: Math.floor(fraction * 100) });
+  // The epsilon absorbs binary rounding: 0.29 * 100 is 28.999999999999996.
+  return i18n.t('format.percent', { value: Math.floor(fraction * 100 + 1e-9) });
 }
 
 /** Uses decimal units, as Android's own storage screens do. */

@@ -70,3 +70,12 @@ it('reports settings that could not be read', async () => {
 
   expect(await screen.findByText('Some settings were reset')).toBeOnTheScreen();
 });
+
+it('shows the progress of a download', async () => {
+  const app = await createProtectedApp();
+  await renderApp(app);
+
+  act(() => app.services.updater.state.setState({ phase: 'downloading', percent: 29 }, true));
+
+  expect(await screen.findByText('Downloading · 29%')).toBeOnTheScreen();
+});
