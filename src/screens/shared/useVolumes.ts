@@ -4,7 +4,7 @@ import type { StorageVolume } from '../../platform/shared-storage';
 import { containsPath } from '../../services/files/paths';
 import { useServiceQuery } from './useServiceQuery';
 
-export function useVolumes(): UseQueryResult<StorageVolume[]> {
+function useVolumes(): UseQueryResult<StorageVolume[]> {
   return useServiceQuery(['permissions', 'volumes'], ({ fileBrowser }) =>
     fileBrowser.listVolumes(),
   );
