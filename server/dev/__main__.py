@@ -11,7 +11,7 @@ import typer
 import uvicorn
 from sqlalchemy import URL
 
-from dev.app import create_dev_app
+from dev.app import RELAXED_RATE_LIMITS, create_dev_app
 from dev.database import (
     DEFAULT_DATABASE_URL,
     create_database_if_missing,
@@ -21,6 +21,7 @@ from dev.database import (
 from dev.mail_sink import MailSink, serve_mail_sink
 from dev.seed import seed_database
 from dev.worker import run_worker_process
+from parapet.accounts.rate_limits import DEFAULT_RATE_LIMITS, RateLimits
 from parapet.database import parse_database_url
 
 SHUTDOWN_TIMEOUT_SECONDS = 3
@@ -37,6 +38,9 @@ def run_server(
     ] = None,
     reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
     worker: Annotated[bool, typer.Option(help="Run the Celery worker and beat.")] = True,
+    production_limits: Annotated[
+        bool, typer.Option("--production-limits", help="Apply the production rate limits.")
+    ] = False,
 ) -> None:
     """Prepare the development database, then run the API, an SMTP sink and the worker."""
     try:
@@ -46,12 +50,14 @@ def run_server(
     if database_name:
         database_url = database_url.set(database=database_name)
 
+    rate_limits = DEFAULT_RATE_LIMITS if production_limits else RELAXED_RATE_LIMITS
+
     # Uvicorn raises the signal again after its shutdown. Both then become KeyboardInterrupt.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with contextlib.suppress(KeyboardInterrupt):
         _prepare_database(database_url, reset=reset)
         with run_worker_process(database_url) if worker else contextlib.nullcontext():
-            asyncio.run(_serve(database_url, host, port))
+            asyncio.run(_serve(database_url, host, port, rate_limits))
 
 
 def _prepare_database(database_url: URL, *, reset: bool) -> None:
@@ -69,11 +75,11 @@ def _prepare_database(database_url: URL, *, reset: bool) -> None:
     seed_database(database_url)
 
 
-async def _serve(database_url: URL, host: str, port: int) -> None:
+async def _serve(database_url: URL, host: str, port: int, rate_limits: RateLimits) -> None:
     sink = MailSink()
     async with serve_mail_sink(sink) as mailer:
         config = uvicorn.Config(
-            create_dev_app(database_url, mailer, sink),
+            create_dev_app(database_url, mailer, sink, rate_limits),
             host=host,
             port=port,
             # The preview polls /dev/mail, which would fill the console.

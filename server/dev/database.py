@@ -8,7 +8,7 @@ from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import URL
 
-from parapet.database import CONNECT_TIMEOUT_SECONDS
+from parapet.database import CONNECT_OPTIONS, format_conninfo
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/parapet_dev"
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
@@ -41,10 +41,6 @@ def _quote_name(database_url: URL) -> sql.Identifier:
 
 
 def _connect_to_maintenance_database(database_url: URL) -> psycopg.Connection:
-    url = database_url.set(drivername="postgresql", database="postgres")
     return psycopg.connect(
-        url.set(password="").render_as_string(hide_password=False),
-        password=url.password,
-        autocommit=True,
-        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        format_conninfo(database_url.set(database="postgres")), autocommit=True, **CONNECT_OPTIONS
     )

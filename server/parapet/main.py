@@ -1,4 +1,4 @@
-"""Production entry point: `uvicorn --factory parapet.main:create_production_app`."""
+"""Production entry point: the application factory that `parapet serve` runs."""
 
 from fastapi import FastAPI
 

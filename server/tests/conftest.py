@@ -8,7 +8,9 @@ import pytest
 from anyio.from_thread import start_blocking_portal
 from fastapi.testclient import TestClient
 from sqlmodel import Session
+from typer.testing import CliRunner
 
+from dev.app import RELAXED_RATE_LIMITS
 from dev.database import (
     DEFAULT_DATABASE_URL,
     create_database_if_missing,
@@ -16,9 +18,12 @@ from dev.database import (
     migrate_database,
 )
 from dev.mail_sink import MailSink, serve_mail_sink
+from dev.receipts import DevReceiptVerifier
 from dev.seed import load_signing_key
+from parapet import cli
 from parapet.api.app import create_app
 from parapet.database import create_sync_engine, parse_database_url
+from parapet.jobs import JobContext
 from parapet.metadata import metadata
 from parapet.threatdb.entries import select_literal_entries
 from parapet.threatdb.publishing import publish_version
@@ -102,11 +107,18 @@ def mailer(mail_sink):
 @pytest.fixture
 def create_api(engine, mailer, mail_sink, clock):
     """Starts an application. Keyword arguments replace those of `create_app`."""
-    defaults = {"database_url": engine.url, "mailer": mailer, "clock": clock, "secret_key": "test"}
+    defaults = {
+        "database_url": engine.url,
+        "mailer": mailer,
+        "clock": clock,
+        "secret_key": "test",
+        "receipt_verifier": DevReceiptVerifier(),
+    }
     with ExitStack() as stack:
 
-        def create_api(**overrides):
-            client = stack.enter_context(TestClient(create_app(**defaults | overrides)))
+        def create_api(client_host="192.0.2.1", **overrides):
+            app = create_app(**defaults | overrides)
+            client = stack.enter_context(TestClient(app, client=(client_host, 50000)))
             return Api(client, mail_sink)
 
         yield create_api
@@ -115,6 +127,28 @@ def create_api(engine, mailer, mail_sink, clock):
 @pytest.fixture
 def api(create_api):
     return create_api()
+
+
+@pytest.fixture
+def unlimited_api(create_api):
+    return create_api(rate_limits=RELAXED_RATE_LIMITS)
+
+
+@pytest.fixture
+def run_command(engine, monkeypatch):
+    """Runs a `parapet` command on the test database."""
+    monkeypatch.setenv("DATABASE_URL", engine.url.render_as_string(hide_password=False))
+    return lambda *arguments: CliRunner().invoke(cli.app, arguments)
+
+
+@pytest.fixture
+def desktop_key(run_command):
+    return run_command("create-desktop-keys").stdout.strip()
+
+
+@pytest.fixture
+def job_context(engine, clock):
+    return JobContext(engine, clock, load_signing_key())
 
 
 @pytest.fixture

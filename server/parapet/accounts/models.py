@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import Index, text
 from sqlmodel import Field, UniqueConstraint
 
 from parapet.database import Table, create_enum_type
@@ -16,6 +17,9 @@ class LicenseSource(StrEnum):
 
 class LicenseStatus(StrEnum):
     NONE = "none"
+    """No purchase; the trial period is running."""
+    EXPIRED = "expired"
+    """No purchase; the trial period has ended."""
     ACTIVE = "active"
     REVOKED = "revoked"
 
@@ -23,6 +27,11 @@ class LicenseStatus(StrEnum):
 class DevicePlatform(StrEnum):
     PHONE = "phone"
     TV = "tv"
+
+
+class CodePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    PIN_RESET = "pin_reset"
 
 
 class Account(Table, table=True):
@@ -34,6 +43,8 @@ class Account(Table, table=True):
 class License(Table, table=True):
     """Every account has one. `source` and `purchased_at` are null until a purchase."""
 
+    __table_args__ = (Index(None, "trial_ends_at", postgresql_where=text("status = 'none'")),)
+
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     account_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", unique=True)
     source: LicenseSource | None = Field(default=None, sa_type=create_enum_type(LicenseSource))
@@ -42,6 +53,19 @@ class License(Table, table=True):
     )
     max_devices: int = DEFAULT_MAX_DEVICES
     purchased_at: datetime | None = None
+    trial_ends_at: datetime
+
+
+class Entitlement(Table, table=True):
+    """A desktop key or a store purchase. It licenses one account, and outlives that account."""
+
+    source: LicenseSource = Field(primary_key=True, sa_type=create_enum_type(LicenseSource))
+    identifier_hash: bytes = Field(primary_key=True)
+    license_id: UUID | None = Field(
+        default=None, foreign_key="license.id", ondelete="SET NULL", index=True
+    )
+    is_revoked: bool = False
+    created_at: datetime
 
 
 class Device(Table, table=True):
@@ -70,12 +94,23 @@ class AuthSession(Table, table=True):
     expires_at: datetime
 
 
-class SignInCode(Table, table=True):
-    """The newest code sent to an address, which need not have an account yet."""
+class OneTimeCode(Table, table=True):
+    """The newest code that one client requested for an address, which need not have an account."""
 
-    __tablename__ = "sign_in_code"
+    __tablename__ = "one_time_code"
 
     email: str = Field(primary_key=True)
+    purpose: CodePurpose = Field(primary_key=True, sa_type=create_enum_type(CodePurpose))
+    client_hash: bytes = Field(primary_key=True)
     code_hash: bytes
-    failed_attempt_count: int
+    expires_at: datetime
+
+
+class RateLimitCounter(Table, table=True):
+    """The events of one limit and subject in a window that began with the first of them."""
+
+    __tablename__ = "rate_limit_counter"
+
+    key_hash: bytes = Field(primary_key=True)
+    event_count: int
     expires_at: datetime

@@ -1,60 +1,131 @@
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import and_, col, select
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from parapet.accounts.keys import derive_key
-from parapet.accounts.models import AuthSession, Device
+from parapet.accounts.licenses import get_current_status
+from parapet.accounts.models import AuthSession, LicenseStatus
+from parapet.batching import BatchLoader
+from parapet.clock import Clock
 from parapet.errors import ErrorCode, ServiceError
 
+# Counted from the last renewal, so only an unused session expires.
 SESSION_LIFETIME = timedelta(days=90)
+SESSION_RENEWAL_INTERVAL = timedelta(days=7)
+# Repeated requests within this interval write nothing.
+LAST_SEEN_RESOLUTION = timedelta(minutes=15)
 TOKEN_ALGORITHM = "HS256"  # noqa: S105
 
-
-@dataclass(frozen=True)
-class Principal:
-    """An authenticated client. `device` is null unless the session has an active device."""
-
-    session: AuthSession
-    device: Device | None
-
-
-async def create_session(
-    database: AsyncSession, *, account_id: UUID, secret_key: str, now: datetime
-) -> str:
-    """Commits a new session and returns its bearer token."""
-    session = AuthSession(account_id=account_id, created_at=now, expires_at=now + SESSION_LIFETIME)
-    database.add(session)
-    await database.commit()
-    # The token has no `exp` claim: the row alone decides whether the session is valid.
-    return jwt.encode({"sid": str(session.id)}, _create_token_key(secret_key), TOKEN_ALGORITHM)
-
-
-async def authenticate_token(
-    database: AsyncSession, *, token: str, secret_key: str, now: datetime
-) -> Principal:
-    try:
-        claims = jwt.decode(
-            token,
-            _create_token_key(secret_key),
-            algorithms=[TOKEN_ALGORITHM],
-            options={"require": ["sid"]},
-        )
-    except jwt.InvalidTokenError as error:
-        raise ServiceError(ErrorCode.UNAUTHORIZED, "The bearer token is invalid") from error
-    result = await database.exec(
-        select(AuthSession, Device)
-        .outerjoin(Device, and_(col(Device.id) == AuthSession.device_id, col(Device.active)))
-        .where(AuthSession.id == UUID(claims["sid"]), AuthSession.expires_at > now)
+# An update check is nearly all of the traffic, and this statement is all that it needs. It skips
+# the writes to rows that another transaction has locked, so that a batch never waits for one.
+LOAD_PRINCIPALS = text("""
+    WITH principal AS (
+        SELECT auth_session.id, auth_session.expires_at, account.id AS account_id, account.email,
+            device.id AS device_id, device.last_seen, license.status, license.trial_ends_at
+        FROM auth_session
+        JOIN account ON account.id = auth_session.account_id
+        JOIN license ON license.account_id = auth_session.account_id
+        LEFT JOIN device ON device.id = auth_session.device_id AND device.active
+        WHERE auth_session.id = ANY(CAST(:session_ids AS uuid[])) AND auth_session.expires_at > :now
+    ), seen_device AS (
+        UPDATE device SET last_seen = :now WHERE id = ANY(ARRAY(
+            SELECT id FROM device
+            WHERE id = ANY(ARRAY(SELECT device_id FROM principal WHERE last_seen <= :seen_before))
+            FOR NO KEY UPDATE SKIP LOCKED
+        ))
+    ), renewed_session AS (
+        UPDATE auth_session SET expires_at = :new_expiry WHERE id = ANY(ARRAY(
+            SELECT id FROM auth_session
+            WHERE id = ANY(ARRAY(SELECT id FROM principal WHERE expires_at <= :renew_before))
+            FOR NO KEY UPDATE SKIP LOCKED
+        ))
     )
-    row = result.one_or_none()
-    if row is None:
-        raise ServiceError(ErrorCode.UNAUTHORIZED, "The session has expired or was revoked")
-    return Principal(*row)
+    SELECT id, account_id, email, device_id, status, trial_ends_at,
+        (SELECT max(version) FROM threat_db)
+    FROM principal
+""")
 
 
-def _create_token_key(secret_key: str) -> jwt.Key:
-    return jwt.Key.from_secret(derive_key(secret_key, "session-token"), TOKEN_ALGORITHM)
+@dataclass(frozen=True, slots=True)
+class Principal:
+    """An authenticated client, and the state that decides whether it gets an update."""
+
+    session_id: UUID
+    account_id: UUID
+    email: str
+    device_id: UUID | None
+    """None unless the session has an active device."""
+    license_status: LicenseStatus
+    newest_threat_db_version: int | None
+
+    def require_active_device(self) -> None:
+        if self.device_id is None:
+            raise ServiceError(ErrorCode.UNAUTHORIZED, "The session has no active device")
+
+
+class SessionManager:
+    def __init__(self, autocommit_engine: AsyncEngine, clock: Clock, secret_key: str) -> None:
+        self._engine = autocommit_engine
+        self._clock = clock
+        self._token_key = jwt.Key.from_secret(
+            derive_key(secret_key, "session-token"), TOKEN_ALGORITHM
+        )
+        self._principals = BatchLoader(self._load_principals)
+
+    async def create_session(self, database: AsyncSession, account_id: UUID) -> str:
+        """Commits a new session and returns its bearer token."""
+        now = self._clock()
+        session = AuthSession(
+            account_id=account_id, created_at=now, expires_at=now + SESSION_LIFETIME
+        )
+        database.add(session)
+        await database.commit()
+        return self.encode_token(session.id)
+
+    def encode_token(self, session_id: UUID) -> str:
+        # The token has no `exp` claim: the row alone decides whether the session is valid.
+        return jwt.encode({"sid": str(session_id)}, self._token_key, TOKEN_ALGORITHM)
+
+    async def authenticate_token(self, token: str) -> Principal:
+        """Also renews the session and updates the `last_seen` of its device."""
+        try:
+            claims = jwt.decode(
+                token, self._token_key, algorithms=[TOKEN_ALGORITHM], options={"require": ["sid"]}
+            )
+        except jwt.InvalidTokenError as error:
+            raise ServiceError(ErrorCode.UNAUTHORIZED, "The bearer token is invalid") from error
+        principal = await self._principals.load_value(claims["sid"])
+        if principal is None:
+            raise ServiceError(ErrorCode.UNAUTHORIZED, "The session has expired or was revoked")
+        return principal
+
+    async def close(self) -> None:
+        await self._engine.dispose()
+
+    async def _load_principals(self, session_ids: list[str]) -> dict[str, Principal]:
+        now = self._clock()
+        parameters = {
+            "session_ids": session_ids,
+            "now": now,
+            "seen_before": now - LAST_SEEN_RESOLUTION,
+            "new_expiry": now + SESSION_LIFETIME,
+            "renew_before": now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL,
+        }
+        async with self._engine.connect() as connection:
+            rows = (await connection.execute(LOAD_PRINCIPALS, parameters)).all()
+        return {
+            str(session_id): Principal(
+                session_id=session_id,
+                account_id=account_id,
+                email=email,
+                device_id=device_id,
+                license_status=get_current_status(LicenseStatus(status), trial_ends_at, now),
+                newest_threat_db_version=version,
+            )
+            for session_id, account_id, email, device_id, status, trial_ends_at, version in rows
+        }

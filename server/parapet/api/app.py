@@ -8,11 +8,18 @@ from pydantic import SecretStr
 from pydantic.alias_generators import to_camel
 from sqlalchemy import URL
 
+from parapet.accounts.codes import CodeService
+from parapet.accounts.models import CodePurpose
+from parapet.accounts.rate_limits import DEFAULT_RATE_LIMITS, RateLimits
+from parapet.accounts.receipts import NoStoreReceiptVerifier, ReceiptVerifier
+from parapet.accounts.sessions import SessionManager
+from parapet.api.body_limit import BODY_LIMIT_RESPONSES, BodyLimitMiddleware
 from parapet.api.dependencies import AppContext
 from parapet.api.errors import add_error_handlers, describe_errors
-from parapet.api.routes import auth, devices, feeds, threatdb
+from parapet.api.event_hub import EventHub
+from parapet.api.routes import account, auth, devices, events, feeds, health, licenses, threatdb
 from parapet.clock import Clock
-from parapet.database import create_api_engine
+from parapet.database import create_api_engine, create_authentication_engine
 from parapet.errors import ErrorCode
 from parapet.mail import Mailer
 
@@ -24,14 +31,21 @@ def create_app(
     clock: Clock,
     secret_key: str,
     operator_token: SecretStr | None = None,
+    receipt_verifier: ReceiptVerifier | None = None,
+    rate_limits: RateLimits = DEFAULT_RATE_LIMITS,
 ) -> FastAPI:
     app = create_api()
     app.state.context = AppContext(
         engine=create_api_engine(database_url),
-        mailer=mailer,
         clock=clock,
         secret_key=secret_key,
         operator_token=operator_token,
+        rate_limits=rate_limits,
+        receipt_verifier=receipt_verifier or NoStoreReceiptVerifier(),
+        sessions=SessionManager(create_authentication_engine(database_url), clock, secret_key),
+        sign_in_codes=CodeService(CodePurpose.SIGN_IN, mailer, rate_limits, secret_key),
+        pin_reset_codes=CodeService(CodePurpose.PIN_RESET, mailer, rate_limits, secret_key),
+        event_hub=EventHub(database_url),
     )
     return app
 
@@ -48,20 +62,23 @@ def create_api() -> FastAPI:
         generate_unique_id_function=_get_operation_id,
         responses=describe_errors(
             ErrorCode.INVALID_REQUEST, ErrorCode.INTERNAL_ERROR, ErrorCode.SERVICE_UNAVAILABLE
-        ),
+        )
+        | BODY_LIMIT_RESPONSES,
     )
     add_error_handlers(app)
-    app.include_router(auth.router)
-    app.include_router(devices.router)
-    app.include_router(feeds.router)
-    app.include_router(threatdb.router)
+    app.add_middleware(BodyLimitMiddleware)
+    # Routes are matched in order, and update checks are nearly all of the traffic.
+    for module in (threatdb, auth, account, devices, licenses, events, feeds, health):
+        app.include_router(module.router)
     return app
 
 
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    yield
+    async with context.event_hub.run_listener():
+        yield
+    await context.sessions.close()
     await context.engine.dispose()
 
 

@@ -3,20 +3,25 @@
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from datetime import datetime
+from ipaddress import IPv6Address, ip_address, ip_network
 from typing import Annotated
 
-from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPBearer
 from pydantic import SecretStr
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from parapet.accounts.devices import update_last_seen
-from parapet.accounts.models import Device
-from parapet.accounts.sessions import Principal, authenticate_token
+from parapet.accounts.codes import CodeService
+from parapet.accounts.rate_limits import RateLimits, Requester
+from parapet.accounts.receipts import ReceiptVerifier
+from parapet.accounts.sessions import Principal, SessionManager
+from parapet.api.event_hub import EventHub
 from parapet.clock import Clock
 from parapet.errors import ErrorCode, ServiceError
-from parapet.mail import Mailer
+
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
 @dataclass(frozen=True)
@@ -24,14 +29,19 @@ class AppContext:
     """The collaborators that the routes of one application share."""
 
     engine: AsyncEngine
-    mailer: Mailer
     clock: Clock
     secret_key: str
     operator_token: SecretStr | None
+    rate_limits: RateLimits
+    receipt_verifier: ReceiptVerifier
+    sessions: SessionManager
+    sign_in_codes: CodeService
+    pin_reset_codes: CodeService
+    event_hub: EventHub
 
 
-async def get_context(request: Request) -> AppContext:
-    context: AppContext = request.app.state.context
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
     return context
 
 
@@ -53,26 +63,42 @@ async def open_database(context: ContextDep) -> AsyncIterator[AsyncSession]:
 # The "function" scope releases the connection before the response body is sent.
 DatabaseDep = Annotated[AsyncSession, Depends(open_database, scope="function")]
 
-BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+class SessionBearer(HTTPBearer):
+    """Authenticates without sub-dependencies, whose resolution would slow the update check."""
+
+    async def __call__(self, request: HTTPConnection) -> Principal:  # type: ignore[override]
+        bearer = await super().__call__(request)
+        if bearer is None:
+            raise ServiceError(
+                ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token"
+            )
+        context = await get_context(request)
+        return await context.sessions.authenticate_token(bearer.credentials)
 
 
-async def get_principal(
-    bearer: BearerDep, context: ContextDep, database: DatabaseDep, now: NowDep
-) -> Principal:
-    if bearer is None:
-        raise ServiceError(ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token")
-    principal = await authenticate_token(
-        database, token=bearer.credentials, secret_key=context.secret_key, now=now
-    )
-    if principal.device is not None:
-        await update_last_seen(database, principal.device, now)
-    return principal
+PrincipalDep = Annotated[Principal, Depends(SessionBearer(auto_error=False))]
 
 
-PrincipalDep = Annotated[Principal, Depends(get_principal)]
+async def get_client_network(connection: HTTPConnection) -> str:
+    """Identifies a client for rate limits. An IPv6 subscriber can use any address of a prefix."""
+    host = connection.client.host if connection.client else ""
+    try:
+        address = ip_address(host)
+    except ValueError:
+        # A Unix socket, or a proxy that forwards an opaque identifier.
+        return host
+    if isinstance(address, IPv6Address):
+        prefix = ip_network((address.packed, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+        return str(address.ipv4_mapped or prefix)
+    return host
 
 
-async def require_active_device(principal: PrincipalDep) -> Device:
-    if principal.device is None:
-        raise ServiceError(ErrorCode.UNAUTHORIZED, "The session has no active device")
-    return principal.device
+ClientNetworkDep = Annotated[str, Depends(get_client_network)]
+
+
+async def get_requester(principal: PrincipalDep, client_network: ClientNetworkDep) -> Requester:
+    return Requester(principal.email, client_network)
+
+
+RequesterDep = Annotated[Requester, Depends(get_requester)]

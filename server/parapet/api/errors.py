@@ -1,4 +1,4 @@
-"""Maps every failure to a `{code, message}` response."""
+"""Maps every failure to a `{code, message}` response, except 413, which is plain text."""
 
 import logging
 from http import HTTPStatus
@@ -6,7 +6,7 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, PlainTextResponse, Response
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
@@ -18,10 +18,17 @@ logger = logging.getLogger(__name__)
 
 STATUS_BY_CODE = {
     ErrorCode.INVALID_CODE: HTTPStatus.BAD_REQUEST,
+    ErrorCode.INVALID_KEY: HTTPStatus.BAD_REQUEST,
+    ErrorCode.INVALID_RECEIPT: HTTPStatus.BAD_REQUEST,
     ErrorCode.UNAUTHORIZED: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.LICENSE_REQUIRED: HTTPStatus.FORBIDDEN,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
     ErrorCode.DEVICE_LIMIT_REACHED: HTTPStatus.CONFLICT,
+    ErrorCode.ALREADY_LICENSED: HTTPStatus.CONFLICT,
+    ErrorCode.ENTITLEMENT_IN_USE: HTTPStatus.CONFLICT,
+    ErrorCode.ENTITLEMENT_REVOKED: HTTPStatus.CONFLICT,
+    ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INVALID_REQUEST: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
     ErrorCode.SERVICE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
@@ -33,14 +40,22 @@ CODE_BY_ROUTING_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
 }
 
+RETRY_AFTER_HEADER = {
+    "Retry-After": {"description": "Seconds", "required": True, "schema": {"type": "integer"}}
+}
+
 
 def describe_errors(
     *codes: ErrorCode, model: type[object] = ErrorResponse
 ) -> dict[int | str, dict[str, Any]]:
-    """Returns the OpenAPI `responses` of `codes`, which must have distinct statuses."""
-    return {
-        STATUS_BY_CODE[code].value: {"model": model, "description": f"`{code}`"} for code in codes
-    }
+    """Returns the OpenAPI `responses` of `codes`."""
+    responses: dict[int | str, dict[str, Any]] = {}
+    for status in sorted({STATUS_BY_CODE[code] for code in codes}):
+        description = ", ".join(f"`{code}`" for code in codes if STATUS_BY_CODE[code] is status)
+        responses[status.value] = {"model": model, "description": description}
+        if status is HTTPStatus.TOO_MANY_REQUESTS:
+            responses[status.value]["headers"] = RETRY_AFTER_HEADER
+    return responses
 
 
 def create_error_response(code: ErrorCode, message: str) -> JSONResponse:
@@ -54,7 +69,9 @@ def create_error_response(code: ErrorCode, message: str) -> JSONResponse:
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ServiceError)
     async def handle_service_error(_request: Request, error: ServiceError) -> JSONResponse:
-        return create_error_response(error.code, error.message)
+        response = create_error_response(error.code, error.message)
+        response.headers.update(error.headers)
+        return response
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -66,7 +83,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(ErrorCode.INVALID_REQUEST, message)
 
     @app.exception_handler(HTTPException)
-    async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_framework_error(_request: Request, error: HTTPException) -> Response:
+        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            return PlainTextResponse(error.detail, error.status_code)
         code = CODE_BY_ROUTING_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         response = create_error_response(code, error.detail)
         response.headers.update(error.headers or {})

@@ -8,13 +8,13 @@ from email_validator import validate_email
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
-from parapet.accounts.models import DevicePlatform
+from parapet.accounts.models import DevicePlatform, LicenseSource, LicenseStatus
 from parapet.errors import ErrorCode
 
 
 def normalize_email(text: str) -> str:
     """Returns the address in lower-case ASCII, with an internationalized domain as punycode."""
-    address = validate_email(text, allow_smtputf8=False, check_deliverability=False)
+    address = validate_email(text.strip(), allow_smtputf8=False, check_deliverability=False)
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
@@ -48,6 +48,15 @@ class VerifyRequest(Schema):
     code: Code
 
 
+class PinResetRequest(Schema):
+    code: Code
+
+
+class PinResetResponse(Schema):
+    account_id: UUID
+    server_time: datetime
+
+
 class AccountResponse(Schema):
     id: UUID
     email: str
@@ -69,6 +78,22 @@ class DeviceResponse(Schema):
     name: str
     platform: DevicePlatform
     last_seen: datetime
+
+
+class DesktopKeyRequest(Schema):
+    key: Annotated[str, StringConstraints(max_length=128)]
+
+
+class PurchaseRequest(Schema):
+    receipt: Annotated[str, StringConstraints(max_length=8192)]
+
+
+class LicenseResponse(Schema):
+    status: LicenseStatus
+    source: LicenseSource | None
+    max_devices: int
+    purchased_at: datetime | None
+    trial_ends_at: datetime
 
 
 class ErrorResponse(Schema):

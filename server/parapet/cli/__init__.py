@@ -2,7 +2,7 @@
 
 import typer
 
-from parapet.cli import feeds, signing_key, threatdb
+from parapet.cli import feeds, licenses, serve, signing_key, threatdb
 
 # Local variables in a traceback would include secrets.
 app = typer.Typer(
@@ -11,6 +11,8 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(serve.app)
+app.add_typer(licenses.app)
 app.add_typer(feeds.app)
 app.add_typer(threatdb.app)
 app.add_typer(signing_key.app)

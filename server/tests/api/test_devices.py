@@ -77,7 +77,8 @@ def test_a_removed_installation_is_subject_to_the_limit(api, five_devices):
     assert api.activate_device(api.sign_in(), "id-0").status_code == 409
 
 
-def test_twenty_concurrent_activations_leave_five_devices(api):
+def test_twenty_concurrent_activations_leave_five_devices(unlimited_api):
+    api = unlimited_api
     sessions = [api.sign_in() for _ in range(20)]
 
     responses = run_concurrently(

@@ -1,8 +1,8 @@
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import text
 
 from tests.support.api import get_error
+from tests.support.database import terminate_connections
 
 
 @pytest.mark.parametrize(
@@ -15,6 +15,15 @@ def test_a_malformed_body_is_an_invalid_request(api, content):
     )
 
     assert get_error(response) == (422, "invalid_request")
+
+
+@pytest.mark.parametrize(
+    "content", [b" " * 20_000, iter([b" " * 10_000] * 2)], ids=["declared", "chunked"]
+)
+def test_refuses_a_body_over_the_size_limit(api, content):
+    response = api.client.post("/auth/code", content=content)
+
+    assert (response.status_code, response.text) == (413, "Content Too Large")
 
 
 def test_an_unknown_path_is_not_found(api):
@@ -34,27 +43,32 @@ def test_an_unexpected_exception_is_not_disclosed(create_api):
 
     client = TestClient(create_api(clock=raise_error).client.app, raise_server_exceptions=False)
 
-    response = client.get("/devices")
+    response = client.post("/auth/code", json={"email": "a@example.test"})
 
     assert get_error(response) == (500, "internal_error")
     assert "secret" not in response.text
 
 
-def test_answers_503_when_postgresql_is_down(create_api, database_url, closed_port):
+def test_answers_503_when_postgresql_is_down(create_api, database_url, closed_port, device_headers):
     api = create_api(database_url=database_url.set(host="127.0.0.1", port=closed_port))
 
     assert get_error(api.verify_code("123456")) == (503, "service_unavailable")
+    assert get_error(api.request_update(device_headers)) == (503, "service_unavailable")
+
+
+def test_is_healthy_and_not_ready_when_postgresql_is_down(create_api, database_url, closed_port):
+    api = create_api(database_url=database_url.set(host="127.0.0.1", port=closed_port))
+
+    assert api.client.get("/health").status_code == 204
+    assert api.client.get("/ready").status_code == 503
+
+
+def test_is_ready_when_postgresql_answers(api):
+    assert api.client.get("/ready").status_code == 204
 
 
 def test_recovers_from_terminated_connections(api, engine):
     headers = api.sign_in()
-    with engine.connect() as connection:
-        connection.execute(
-            text("""
-                SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-                WHERE datname = current_database() AND pid <> pg_backend_pid()
-                    AND backend_type = 'client backend'
-            """)
-        )
+    terminate_connections(engine)
 
     assert api.list_devices(headers) == []

@@ -1,8 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor
 
+from dev.receipts import RECEIPT_PREFIX
 from tests.support.payloads import decode_payload
 
 EMAIL = "owner@example.test"
+OTHER_EMAIL = "other@example.test"
+RECEIPT = f"{RECEIPT_PREFIX}order-1"
+# No mailed code has letters.
+WRONG_CODE = "wrong"
 
 
 class Api:
@@ -32,6 +37,22 @@ class Api:
 
     def remove_device(self, headers, device_id):
         return self.client.delete(f"/devices/{device_id}", headers=headers)
+
+    def get_license(self, headers):
+        return self.client.get("/license", headers=headers).raise_for_status().json()
+
+    def redeem_key(self, headers, key):
+        return self.client.post("/license/desktop-key", json={"key": key}, headers=headers)
+
+    def record_purchase(self, headers, receipt=RECEIPT):
+        return self.client.post("/license/purchase", json={"receipt": receipt}, headers=headers)
+
+    def request_pin_reset_code(self, headers):
+        self.client.post("/auth/pin-reset/code", headers=headers).raise_for_status()
+        return self.mail_sink.messages[0].find_code()
+
+    def verify_pin_reset_code(self, headers, code):
+        return self.client.post("/auth/pin-reset/verify", json={"code": code}, headers=headers)
 
     def request_update(self, headers, from_version=None):
         params = {} if from_version is None else {"from": from_version}

@@ -18,7 +18,7 @@ router = APIRouter(
 @router.get("")
 async def list_devices(principal: PrincipalDep, database: DatabaseDep) -> list[DeviceResponse]:
     """Lists the account's active devices, the most recently seen first."""
-    active_devices = await devices.list_active_devices(database, principal.session.account_id)
+    active_devices = await devices.list_active_devices(database, principal.account_id)
     return [DeviceResponse.model_validate(device) for device in active_devices]
 
 
@@ -34,7 +34,7 @@ async def activate_device(
     try:
         device = await devices.activate_device(
             database,
-            principal.session,
+            principal,
             installation_id=body.installation_id,
             name=body.name,
             platform=body.platform,
@@ -59,6 +59,4 @@ async def remove_device(
     database: DatabaseDep,
 ) -> None:
     """Deactivates a device and revokes its sessions. Removing it again succeeds."""
-    await devices.remove_device(
-        database, account_id=principal.session.account_id, device_id=device_id
-    )
+    await devices.remove_device(database, account_id=principal.account_id, device_id=device_id)

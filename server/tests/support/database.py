@@ -1,0 +1,23 @@
+from sqlalchemy import func, select, text
+
+from parapet.metadata import metadata
+
+
+def terminate_connections(engine):
+    """Ends every other connection to the database, as a PostgreSQL restart does."""
+    with engine.connect() as connection:
+        connection.execute(
+            text("""
+                SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+                WHERE datname = current_database() AND pid <> pg_backend_pid()
+                    AND backend_type = 'client backend'
+            """)
+        )
+
+
+def count_rows(engine, *table_names):
+    with engine.connect() as connection:
+        return [
+            connection.scalar(select(func.count()).select_from(metadata.tables[name]))
+            for name in table_names
+        ]
