@@ -10,6 +10,7 @@ import type {
 } from '../../src/platform/file-system';
 import { joinPath } from '../../src/services/files/paths';
 import { getFileErrorCode, translateErrors } from './file-errors';
+import { getFingerprint } from './fingerprint';
 import { createHashPool } from './hash-pool';
 
 function getFileType(stats: Stats): FileInfo['type'] {
@@ -24,8 +25,14 @@ function getFileType(stats: Stats): FileInfo['type'] {
 
 function readFileInfo(path: string): FileInfo {
   const stats = lstatSync(path);
-  const modifiedAt = Math.round(stats.mtimeMs);
-  return { path, type: getFileType(stats), sizeBytes: stats.size, modifiedAt };
+  return {
+    path,
+    type: getFileType(stats),
+    sizeBytes: stats.size,
+    modifiedAt: Math.round(stats.mtimeMs),
+    changedAt: Math.round(stats.ctimeMs),
+    fingerprint: getFingerprint(stats),
+  };
 }
 
 function listDirectory(path: string): DirectoryListing {

@@ -1,20 +1,14 @@
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
-
-import pLimit from 'p-limit';
 
 import type { FileHash, FileSystem } from '../../src/platform/file-system';
 import { getFileErrorCode } from './file-errors';
 
 export type WorkerResult = FileHash | { path: string; code: string };
 
-const MAX_THREAD_COUNT = 4;
-
-/** Each batch runs on one thread. Threads start on demand, and an idle one lets the process exit. */
+/** Each batch has a thread of its own, so none waits for another. An idle thread lets the process exit. */
 export function createHashPool(): Pick<FileSystem, 'hashFiles'> {
-  const enqueue = pLimit(Math.min(MAX_THREAD_COUNT, availableParallelism()));
   const idleWorkers: Worker[] = [];
 
   async function runBatch(
@@ -40,7 +34,7 @@ export function createHashPool(): Pick<FileSystem, 'hashFiles'> {
       const updateFlag = (): number => Atomics.store(abortFlag, 0, signal?.aborted ? 1 : 0);
       updateFlag();
       signal?.addEventListener('abort', updateFlag);
-      const results = await enqueue(runBatch, paths, abortFlag);
+      const results = await runBatch(paths, abortFlag);
       signal?.removeEventListener('abort', updateFlag);
       return results.map((result) =>
         'code' in result ? { path: result.path, error: getFileErrorCode(result) } : result,

@@ -23,6 +23,7 @@ import {
   listFilePaths,
   splitPath,
 } from './file-tree';
+import { createZipDetector } from './zip-detector';
 
 interface FileSystemOptions {
   root: DirectoryNode;
@@ -142,10 +143,7 @@ export class InMemoryFileSystem implements FileSystem {
       results.push(
         signal?.aborted
           ? { path, error: 'io_error' }
-          : catchFailure(path, () => ({
-              path,
-              sha256: bytesToHex(sha256(this.openFile(path).bytes)),
-            })),
+          : catchFailure(path, () => createFileHash(path, this.openFile(path))),
       );
     }
     return results;
@@ -257,7 +255,7 @@ export class InMemoryFileSystem implements FileSystem {
     if (!parent) {
       throw new FileError('not_found', path);
     }
-    parent.children.set(getFileName(path), node);
+    parent.children.set(getFileName(path), { ...node, changedAt: this.getTime() });
     this.options.onChange();
   }
 
@@ -277,7 +275,17 @@ export class InMemoryFileSystem implements FileSystem {
 
 function createFileInfo(path: string, node: FileNode): FileInfo {
   const sizeBytes = node.type === 'file' ? node.bytes.length : 0;
-  return { path, type: node.type, sizeBytes, modifiedAt: node.modifiedAt };
+  const { type, modifiedAt, changedAt = modifiedAt } = node;
+  const fingerprint = `${sizeBytes}:${modifiedAt}:${changedAt}`;
+  return { path, type, sizeBytes, modifiedAt, changedAt, fingerprint };
+}
+
+function createFileHash(path: string, node: Extract<FileNode, { type: 'file' }>): FileHash {
+  const { sizeBytes, fingerprint } = createFileInfo(path, node);
+  const detector = createZipDetector();
+  detector.update(node.bytes);
+  const isZipCandidate = detector.isZipCandidate();
+  return { path, sha256: bytesToHex(sha256(node.bytes)), sizeBytes, isZipCandidate, fingerprint };
 }
 
 function catchFailure<Result>(path: string, getResult: () => Result): Result | PathFailure {

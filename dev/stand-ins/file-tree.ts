@@ -1,7 +1,8 @@
 import { FileError } from '../../src/platform/file-system';
 import { getParentDirectory, joinPath } from '../../src/services/files/paths';
 
-export type FileNode = { modifiedAt: number } & (
+/** The file system sets `changedAt` when it links a node into the tree. */
+export type FileNode = { modifiedAt: number; changedAt?: number } & (
   | { type: 'file'; bytes: Uint8Array }
   | { type: 'directory'; children: Map<string, FileNode> }
   | { type: 'link'; target: string }

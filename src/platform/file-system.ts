@@ -27,6 +27,10 @@ export interface FileInfo {
   sizeBytes: number;
   /** Milliseconds since the Unix epoch. */
   modifiedAt: number;
+  /** The time of the last change to content or metadata (ctime), which no app can set. In the same unit. */
+  changedAt: number;
+  /** The size, modification time, inode and change time, in a form that is only compared for equality. */
+  fingerprint: string;
 }
 
 /** The failure of one path in a batch. */
@@ -45,6 +49,12 @@ export interface FileHash {
   path: string;
   /** Lower-case hex. */
   sha256: string;
+  /** The number of bytes that were hashed. */
+  sizeBytes: number;
+  /** True if the content starts with the bytes `PK\3\4`, or has `PK\5\6` in its last 65,557 bytes. */
+  isZipCandidate: boolean;
+  /** The `FileInfo.fingerprint` after the last read. */
+  fingerprint: string;
 }
 
 export interface FileWriter {

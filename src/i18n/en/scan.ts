@@ -1,6 +1,7 @@
 export const scan = {
   progressLabel: 'Scan progress',
   phases: { listing: 'Finding files', checking: 'Checking files', cancelling: 'Stopping' },
+  pauseReasons: { low_battery: 'Paused – battery is low' },
   underMinuteLeft: 'Less than a minute left',
   minutesLeft_one: 'About {{count}} minute left',
   minutesLeft_other: 'About {{count, number}} minutes left',
@@ -70,5 +71,11 @@ export const scan = {
     restricted: 'Android keeps this private to its app',
     link: 'A link to another location',
     special_file: 'Not a regular file',
+    encrypted_archive: 'An archive that is protected by a password',
+    corrupt_archive: 'A damaged archive',
+    unsupported_compression: 'An archive that is packed in an uncommon way',
+    archive_too_deep: 'Too many archives inside one another',
+    too_many_entries: 'An archive with too many files',
+    archive_too_large: 'An archive that is too large when unpacked',
   },
 } as const;

@@ -34,6 +34,7 @@ export const threats = {
     ignored: 'Ignored',
     restored: 'Restored',
     gone: 'No longer there',
+    withdrawn: 'No longer seen as a threat',
   },
   deleteQuestion: 'Delete this file?',
   deleteConsequence: '“{{name}}” will be deleted for good. This cannot be undone.',

@@ -14,8 +14,11 @@ export function describeFileProgress(progress: ScanProgress): string {
     : i18n.t('scan.filesProgress', { count, checked: progress.filesChecked });
 }
 
-/** Returns the remaining time once it is known, and the phase until then. */
-export function describePhase({ phase, remainingMs }: ScanProgress): string {
+/** Returns the reason for a pause, else the remaining time once it is known, and the phase until then. */
+export function describePhase({ phase, pauseReason, remainingMs }: ScanProgress): string {
+  if (pauseReason !== null) {
+    return i18n.t(`scan.pauseReasons.${pauseReason}`);
+  }
   if (phase !== 'checking' || remainingMs === null) {
     return i18n.t(`scan.phases.${phase}`);
   }

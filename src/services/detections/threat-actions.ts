@@ -2,6 +2,7 @@ import type { LimitFunction } from 'p-limit';
 
 import type { Exclusions } from '../exclusions/exclusions';
 import { compareContent } from '../files/file-checks';
+import type { FileReader } from '../scanner/file-reader';
 import type { ServiceContext } from '../service-context';
 import type { Detection } from './detection';
 import type { DetectionRepository } from './detection-repository';
@@ -22,13 +23,14 @@ export interface ThreatActions {
 interface Dependencies {
   detections: DetectionRepository;
   exclusions: Exclusions;
+  reader: FileReader;
   /** Shared with quarantine, so that two actions never interleave on one file. */
   enqueueAction: LimitFunction;
 }
 
 export function createThreatActions(
   { platform, guard }: ServiceContext,
-  { detections, exclusions, enqueueAction }: Dependencies,
+  { detections, exclusions, reader, enqueueAction }: Dependencies,
 ): ThreatActions {
   const { apps, files, permissions } = platform;
 
@@ -39,12 +41,28 @@ export function createThreatActions(
     }
   }
 
+  /** Returns the `pending` detections that the cache cannot confirm. */
+  async function listUnconfirmedDetections(pending: readonly Detection[]): Promise<Detection[]> {
+    const entries = await files.resolvePaths(pending.map(({ path }) => path));
+    const { knownFiles } = await reader.findCachedFiles(
+      entries.flatMap((entry) => ('error' in entry ? [] : { ...entry, subject: { type: 'file' } })),
+    );
+    const hashesByPath = new Map(
+      knownFiles.map(({ target, facts }) => [target.path, facts.sha256]),
+    );
+    return pending.filter(({ path, sha256 }) => hashesByPath.get(path) !== sha256);
+  }
+
   async function resolveStaleDetections(): Promise<void> {
     // Without the permission, Android reports an existing file in shared storage as missing.
     const canReadStorage = (await permissions.getStatus('storage')) === 'granted';
     const isCheckable = ({ subject }: Detection): boolean =>
       subject.type === 'app' || (subject.type === 'file' && canReadStorage);
-    const pending = (await detections.listPendingDetections()).filter(isCheckable);
+    const checkable = (await detections.listPendingDetections()).filter(isCheckable);
+    if (checkable.length === 0) {
+      return;
+    }
+    const pending = await listUnconfirmedDetections(checkable);
     const hashes = await files.hashFiles(pending.map(({ path }) => path));
 
     for (const [index, hash] of hashes.entries()) {

@@ -1,80 +1,121 @@
 import type { Platform } from '../../platform/platform';
-import type { DetectionRepository } from '../detections/detection-repository';
 import type { Exclusions } from '../exclusions/exclusions';
+import {
+  createDirectoryWalker,
+  type ListingPage,
+  type PageReader,
+  type WalkOptions,
+} from './directory-walker';
+import type { FileCache } from './file-cache';
 import type { FileChecker } from './file-checker';
-import type { ScanSection, ScanSectionName, ScanTarget } from './scan';
+import type { PauseGate } from './pause-gate';
+import { processBatches } from './process-batches';
+import { pruneDirectories } from './prune-cache';
+import type { ScanSectionName } from './scan';
+import { createRootResolver, type ResolvedRoot } from './scan-roots';
 import type { ScopeSection } from './scan-scope';
 import type { ScanTracker } from './scan-tracker';
-import { splitIntoBatches } from './split-into-batches';
-import { createTargetCollector } from './target-collector';
 
-/** Keeps the hashing threads busy while earlier batches are looked up. */
-const CONCURRENT_BATCH_COUNT = 4;
+/** About 6 MB. A larger section is listed twice, which keeps memory flat. */
+export const MAX_RETAINED_TARGET_COUNT = 20_000;
 
 export interface CheckDependencies {
-  detections: DetectionRepository;
   exclusions: Exclusions;
+  fileCache: FileCache;
   fileChecker: FileChecker;
 }
 
 export interface ScanRun {
   scanId: string;
   tracker: ScanTracker;
+  gate: PauseGate;
   signal: AbortSignal;
 }
 
-/** Stops taking batches at the first failure, and rejects only after the running ones have ended. */
-async function processBatches(
-  batches: ScanTarget[][],
-  signal: AbortSignal,
-  processBatch: (batch: ScanTarget[]) => Promise<void>,
-): Promise<void> {
-  const errors: unknown[] = [];
-  async function runWorker(): Promise<void> {
-    for (let batch = batches.shift(); batch; batch = batches.shift()) {
-      if (signal.aborted || errors.length > 0) {
-        return;
-      }
-      await processBatch(batch).catch((error: unknown) => errors.push(error));
-    }
-  }
-  await Promise.all(Array.from({ length: CONCURRENT_BATCH_COUNT }, runWorker));
-  if (errors.length > 0) {
-    throw errors[0];
-  }
+interface CountedSection {
+  name: ScanSectionName;
+  /** The number of targets that were found by listing a directory. */
+  childFileCount: number;
+  /** Starts at the first page again. */
+  readPage: PageReader;
 }
 
-/** Lists every section, so that progress has a total, then checks them in order and records the findings. */
-export async function checkScope(
-  platform: Platform,
-  { detections, exclusions, fileChecker }: CheckDependencies,
-  scope: readonly ScopeSection[],
-  { scanId, tracker, signal }: ScanRun,
-): Promise<void> {
-  async function checkBatch(sectionName: ScanSectionName, batch: ScanTarget[]): Promise<void> {
-    tracker.startBatch(sectionName, batch);
-    const { checkedCount, findings, skippedFiles } = await fileChecker.checkFiles(batch, signal);
-    // Read for each batch, because the user can restore or ignore a file during the scan.
-    const { isContentExcluded } = await exclusions.createMatcher();
-    const threats = findings.filter(({ path, sha256 }) => !isContentExcluded(path, sha256));
-    await detections.recordFindings(threats, scanId);
+async function countSection(
+  name: ScanSectionName,
+  roots: readonly ResolvedRoot[],
+  options: WalkOptions,
+  { tracker, gate, signal }: ScanRun,
+): Promise<CountedSection> {
+  const readPage = createDirectoryWalker(roots, options);
+  let retainedPages: ListingPage[] | null = [];
+  let rootFileCount: number | null = null;
+  let fileCount = 0;
+  for (let page = await readPage(); page && !signal.aborted; page = await readPage()) {
+    tracker.addToEstimate(page.targets);
+    fileCount += page.targets.length;
+    rootFileCount ??= fileCount;
+    retainedPages?.push(page);
+    retainedPages = fileCount > MAX_RETAINED_TARGET_COUNT ? null : retainedPages;
+    await gate.waitUntilResumed();
+  }
+  const pages = retainedPages;
+  return {
+    name,
+    childFileCount: fileCount - (rootFileCount ?? 0),
+    readPage: pages
+      ? () => Promise.resolve(pages.shift() ?? null)
+      : createDirectoryWalker(roots, options),
+  };
+}
 
-    const excludedCount = findings.length - threats.length;
-    tracker.onExcluded(excludedCount);
-    skippedFiles.forEach(tracker.onSkipped);
-    tracker.finishBatch(batch, checkedCount - excludedCount, threats.length);
+function checkSection(
+  fileChecker: FileChecker,
+  { name, readPage }: CountedSection,
+  { scanId, tracker, gate, signal }: ScanRun,
+): Promise<void> {
+  async function readAndTrackPage(): Promise<ListingPage | null> {
+    const page = await readPage();
+    if (page !== null) {
+      tracker.addOmissions(page);
+    }
+    return page;
   }
 
+  return processBatches(readAndTrackPage, signal, async (batch) => {
+    await gate.waitUntilResumed();
+    if (!signal.aborted) {
+      tracker.startBatch(name, batch);
+      const options = { origin: 'scan', scanId, useCache: true, signal } as const;
+      tracker.finishBatch(batch, await fileChecker.checkFiles(batch, options));
+    }
+  });
+}
+
+/** Counts the files of every section, so that progress has a total, then checks the sections in order. */
+export async function checkScope(
+  { files, logger }: Platform,
+  { exclusions, fileCache, fileChecker }: CheckDependencies,
+  scope: readonly ScopeSection[],
+  run: ScanRun,
+): Promise<void> {
+  const { tracker, signal } = run;
   tracker.setSections(scope.map(({ name }) => name));
-  const matcher = await exclusions.createMatcher();
-  const collector = createTargetCollector(platform.files, matcher, tracker, signal);
-  const sections: ScanSection[] = [];
+  const { rootPaths, directoryPaths, resolveRoots } = createRootResolver(files);
+  const options = { files, rootPaths, matcher: await exclusions.createMatcher() };
+  const sections: CountedSection[] = [];
   for (const { name, listRoots } of scope) {
     if (!signal.aborted) {
-      sections.push({ name, targets: await collector.collectTargets(await listRoots()) });
+      const roots = await resolveRoots(await listRoots(), signal);
+      sections.push(await countSection(name, roots, options, run));
     }
   }
-  for (const { name, targets } of sections) {
-    await processBatches(splitIntoBatches(targets), signal, (batch) => checkBatch(name, batch));
+  for (const section of sections) {
+    await checkSection(fileChecker, section, run);
+  }
+  if (!signal.aborted) {
+    const fileCount = sections.reduce((sum, { childFileCount }) => sum + childFileCount, 0);
+    await pruneDirectories(files, fileCache, directoryPaths, fileCount, signal).catch(
+      (error: unknown) => logger.logError('Cannot prune the file cache', error),
+    );
   }
 }

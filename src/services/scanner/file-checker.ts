@@ -1,50 +1,109 @@
-import type { Finding, Verdict } from '../detections/detection';
-import type { ServiceContext } from '../service-context';
-import type { ThreatDatabase } from '../threat-db/threat-database';
-import { createSkippedFile, type ScanTarget, type SkippedFile } from './scan';
+import type { Analyzer } from '../analysis/analyzer';
+import type { Threat } from '../analysis/judgement';
+import type { Detection, DetectionSubject, Finding } from '../detections/detection';
+import type { DetectionRepository, FindingSource } from '../detections/detection-repository';
+import type { Exclusions } from '../exclusions/exclusions';
+import type { FileReader, KnownFile } from './file-reader';
+import type { ScanTarget, SkippedFile } from './scan';
 
-type SignatureEntry = [verdict: Verdict, threatName: string];
+export interface CheckOptions extends FindingSource {
+  /** If false, every file is read. The cache is updated either way. */
+  useCache: boolean;
+  signal: AbortSignal;
+}
 
 export interface CheckResult {
   checkedCount: number;
-  findings: Finding[];
+  /** Includes the threats that were already pending. */
+  threatCount: number;
+  /** Threats whose content the user has excluded. They do not count as checked. */
+  excludedCount: number;
+  newDetections: Detection[];
   skippedFiles: SkippedFile[];
 }
 
 export interface FileChecker {
-  /** Exclusions are the caller's concern. After `signal` aborts, unfinished files count as neither checked nor skipped. */
-  checkFiles(targets: readonly ScanTarget[], signal: AbortSignal): Promise<CheckResult>;
+  /** Judges the files and records their threats. After `signal` aborts, unfinished files are neither checked nor skipped. */
+  checkFiles(targets: readonly ScanTarget[], options: CheckOptions): Promise<CheckResult>;
 }
 
-export function createFileChecker(
-  { platform }: ServiceContext,
-  threatDb: ThreatDatabase,
-): FileChecker {
-  return {
-    async checkFiles(targets, signal) {
-      const paths = targets.map(({ path }) => path);
-      const results = await platform.files.hashFiles(paths, signal);
-      const hashes = results.filter((result) => 'sha256' in result);
-      const failures = signal.aborted ? [] : results.filter((result) => 'error' in result);
-      const signatures = await threatDb.findEntries<SignatureEntry>(
-        'file_hashes',
-        hashes.map(({ sha256 }) => sha256),
-      );
+interface Dependencies {
+  analyzer: Analyzer;
+  detections: DetectionRepository;
+  exclusions: Exclusions;
+  reader: FileReader;
+}
 
-      const findings = hashes.flatMap(({ path, sha256 }): Finding[] => {
-        const signature = signatures.get(sha256);
-        const target = signature && targets[paths.indexOf(path)];
-        if (!signature || !target) {
-          return [];
-        }
-        const [verdict, threatName] = signature;
-        return [{ ...target, sha256, verdict, threatName, kind: 'signature' }];
-      });
-      return {
-        checkedCount: hashes.length,
-        findings,
-        skippedFiles: failures.map(({ path, error }) => createSkippedFile(path, error)),
-      };
-    },
-  };
+/** An app's split APKs share its signer and package name, which the base APK's detection already reports. */
+function isReportedByBaseApk(subject: DetectionSubject, threat: Threat): boolean {
+  return (
+    subject.type === 'app' &&
+    subject.isSplit &&
+    threat.memberPath === null &&
+    threat.reasons.every(({ id }) => id === 'known_signer' || id === 'known_package_name')
+  );
+}
+
+export function createFileChecker(dependencies: Dependencies): FileChecker {
+  const { analyzer, detections, exclusions, reader } = dependencies;
+
+  async function omitExcluded(findings: Finding[]): Promise<Finding[]> {
+    if (findings.length === 0) {
+      return findings;
+    }
+    // Read each time, because the user can restore or ignore a file during a scan.
+    const { isContentExcluded } = await exclusions.createMatcher();
+    return findings.filter(({ path, facts }) => !isContentExcluded(path, facts.sha256));
+  }
+
+  async function checkFiles(
+    targets: readonly ScanTarget[],
+    options: CheckOptions,
+  ): Promise<CheckResult> {
+    const findings: Finding[] = [];
+    const skippedFiles: SkippedFile[] = [];
+    let cleanCount = 0;
+
+    function addOutcome({ target, facts }: KnownFile, threat: Threat | null | undefined): void {
+      const { path, sizeBytes, subject } = target;
+      if (threat && !isReportedByBaseApk(subject, threat)) {
+        findings.push({ path, sizeBytes, subject, facts, threat });
+      } else if (facts.skipReason) {
+        skippedFiles.push({ path, reason: facts.skipReason });
+      } else {
+        cleanCount += 1;
+      }
+    }
+
+    const { knownFiles: cachedFiles, uncachedTargets } = options.useCache
+      ? await reader.findCachedFiles(targets)
+      : { knownFiles: [], uncachedTargets: [...targets] };
+    const cachedJudgements = await analyzer.judgeFiles(cachedFiles);
+    cachedFiles.forEach((file, index) => {
+      if (cachedJudgements[index]?.needsReading) {
+        uncachedTargets.push(file.target);
+      } else {
+        addOutcome(file, cachedJudgements[index]?.threat);
+      }
+    });
+
+    if (uncachedTargets.length > 0) {
+      // Judging after the cache is written means that a concurrent update applies here or in its re-check.
+      const read = await reader.readFiles(uncachedTargets, options.signal);
+      const judgements = await analyzer.judgeFiles(read.knownFiles);
+      read.knownFiles.forEach((file, index) => addOutcome(file, judgements[index]?.threat));
+      skippedFiles.push(...read.skippedFiles);
+    }
+
+    const threats = await omitExcluded(findings);
+    return {
+      checkedCount: cleanCount + threats.length,
+      threatCount: threats.length,
+      excludedCount: findings.length - threats.length,
+      newDetections: await detections.recordFindings(threats, options),
+      skippedFiles,
+    };
+  }
+
+  return { checkFiles };
 }

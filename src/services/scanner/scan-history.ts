@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import type { SqlExecutor } from '../../storage/database';
 import type { ServiceContext } from '../service-context';
+import { incrementCounters } from '../statistics/daily-counters';
 import { type Scan, scanSchema, type SkippedFile } from './scan';
 
 const MAX_SCAN_COUNT = 50;
@@ -9,10 +11,20 @@ export interface ScanHistory {
   /** The last 50 scans, newest first. */
   listScans(): Promise<Scan[]>;
   listSkippedFiles(scanId: string): Promise<SkippedFile[]>;
-  /** Inserts or replaces `scan`, and drops the details of the scans that fall out of the history. */
+  /** Inserts or replaces `scan`. An ended scan is added to the daily counters, so save it only once. */
   saveScan(scan: Scan, skippedFiles: readonly SkippedFile[]): Promise<void>;
+  clearFinishedScans(): Promise<void>;
   /** Call at process start, when no scan can be running. */
   failInterruptedScans(): Promise<void>;
+}
+
+async function deleteOtherDetails(transaction: SqlExecutor, scans: readonly Scan[]): Promise<void> {
+  for (const table of ['skipped_files', 'scan_detections']) {
+    await transaction.query(
+      `DELETE FROM ${table} WHERE scan_id NOT IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(scans.map(({ id }) => id))],
+    );
+  }
 }
 
 export function createScanHistory({ database, documents, changes }: ServiceContext): ScanHistory {
@@ -28,23 +40,30 @@ export function createScanHistory({ database, documents, changes }: ServiceConte
       database.query('SELECT path, reason FROM skipped_files WHERE scan_id = ?', [scanId]),
 
     async saveScan(scan, skippedFiles) {
-      const otherScans = (await document.read()).filter(({ id }) => id !== scan.id);
-      const scans = [scan, ...otherScans].slice(0, MAX_SCAN_COUNT);
-      const scanIds = JSON.stringify(scans.map(({ id }) => id));
-      await database.runTransaction(async (transaction) => {
-        await transaction.query(
-          `INSERT OR REPLACE INTO skipped_files
-           SELECT ?, value ->> 'path', value ->> 'reason' FROM json_each(?)`,
-          [scan.id, JSON.stringify(skippedFiles)],
-        );
-        for (const table of ['skipped_files', 'scan_detections']) {
+      const addScan = (scans: Scan[]): Scan[] =>
+        [scan, ...scans.filter(({ id }) => id !== scan.id)].slice(0, MAX_SCAN_COUNT);
+      const { endedAt } = scan;
+      if (endedAt !== null) {
+        const scans = addScan(await document.read());
+        await database.runTransaction(async (transaction) => {
           await transaction.query(
-            `DELETE FROM ${table} WHERE scan_id NOT IN (SELECT value FROM json_each(?))`,
-            [scanIds],
+            `INSERT OR REPLACE INTO skipped_files
+             SELECT ?, value ->> 'path', value ->> 'reason' FROM json_each(?)`,
+            [scan.id, JSON.stringify(skippedFiles)],
           );
-        }
-      });
-      await document.update(() => scans);
+          await deleteOtherDetails(transaction, scans);
+          await incrementCounters(transaction, endedAt, {
+            scans: scan.state === 'completed' ? 1 : 0,
+            files_checked: scan.filesChecked,
+          });
+        });
+      }
+      await document.update(addScan);
+    },
+
+    async clearFinishedScans() {
+      const scans = await document.update((all) => all.filter(({ state }) => state === 'running'));
+      await database.runTransaction((transaction) => deleteOtherDetails(transaction, scans));
     },
 
     async failInterruptedScans() {

@@ -1,4 +1,5 @@
 import type { Clock } from '../../platform/clock';
+import type { PauseReason } from './pause-gate';
 import type { Scan, ScanSectionName } from './scan';
 
 const PUBLISH_INTERVAL_MS = 100;
@@ -15,6 +16,8 @@ export interface ScanProgress {
   type: Scan['type'];
   /** While `listing`, `estimatedFileCount` is still growing. */
   phase: 'listing' | 'checking' | 'cancelling';
+  /** Null unless the scan is paused. */
+  pauseReason: PauseReason | null;
   filesChecked: number;
   estimatedFileCount: number;
   threatsFound: number;

@@ -1,23 +1,17 @@
 import type { Platform } from '../../platform/platform';
 import type { ScanRequest, ScanSectionName } from './scan';
-import type { ScanRoot } from './target-collector';
+import { createAppRoots, createPathRoots, type ScanRoot } from './scan-roots';
 
 export interface ScopeSection {
   name: ScanSectionName;
   listRoots(): Promise<ScanRoot[]>;
 }
 
-function createRoots(paths: readonly string[]): ScanRoot[] {
-  return paths.map((path) => ({ path }));
-}
-
 async function listAppRoots({ apps }: Platform): Promise<ScanRoot[]> {
   const installedApps = await apps.listApps();
   // Apps that the user installed come first: a threat is far more likely among them.
   installedApps.sort((left, right) => Number(left.isSystem) - Number(right.isSystem));
-  return installedApps.flatMap(({ apkPaths, packageName, label, isSystem }) =>
-    apkPaths.map((path) => ({ path, subject: { type: 'app', packageName, label, isSystem } })),
-  );
+  return installedApps.flatMap(createAppRoots);
 }
 
 /** Returns the sections of a scan in checking order, or null if it needs the storage permission and lacks it. */
@@ -31,7 +25,7 @@ export function getScanScope(
       path: copyPath,
       subject: { type: 'document', name },
     }));
-    const roots = [...documentRoots, ...createRoots(request.paths)];
+    const roots = [...documentRoots, ...createPathRoots(request.paths)];
     const isReadable = canReadStorage || request.paths.length === 0;
     return isReadable ? [{ name: 'other', listRoots: () => Promise.resolve(roots) }] : null;
   }
@@ -50,8 +44,8 @@ export function getScanScope(
     apps,
     {
       name: 'downloads',
-      listRoots: async () => createRoots([await sharedStorage.getDownloadsDirectory()]),
+      listRoots: async () => createPathRoots([await sharedStorage.getDownloadsDirectory()]),
     },
-    { name: 'other', listRoots: async () => createRoots(await listOtherPaths()) },
+    { name: 'other', listRoots: async () => createPathRoots(await listOtherPaths()) },
   ];
 }

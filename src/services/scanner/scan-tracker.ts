@@ -1,30 +1,34 @@
-import type { Clock } from '../../platform/clock';
+import type { ListingPage } from './directory-walker';
+import type { CheckResult } from './file-checker';
+import type { PauseGate } from './pause-gate';
 import type { Scan, ScanSectionName, ScanTarget, SkippedFile } from './scan';
 import type { ScanProgress, SectionProgress } from './scan-progress';
-import type { CollectorListener } from './target-collector';
 
 const MIN_EXTRAPOLATION_TIME_MS = 2000;
 /** Opening a file takes about as long as reading this many bytes. */
 const FILE_OVERHEAD_BYTES = 256 * 1024;
 
 type Totals = Pick<Scan, 'filesChecked' | 'threatsFound' | 'skippedCount' | 'excludedCount'>;
+type Omissions = Pick<ListingPage, 'skippedFiles' | 'excludedCount'>;
 
 /** Counts what one scan finds. */
-export interface ScanTracker extends CollectorListener {
+export interface ScanTracker {
   skippedFiles: readonly SkippedFile[];
   setSections(names: readonly ScanSectionName[]): void;
+  addToEstimate(targets: readonly ScanTarget[]): void;
+  addOmissions(omissions: Omissions): void;
   startBatch(section: ScanSectionName, batch: readonly ScanTarget[]): void;
-  finishBatch(batch: readonly ScanTarget[], filesChecked: number, threatsFound: number): void;
+  finishBatch(batch: readonly ScanTarget[], result: CheckResult): void;
   getTotals(): Totals;
   getProgress(): Omit<ScanProgress, 'scanId' | 'type'>;
 }
 
-function getCost({ sizeBytes }: ScanTarget): number {
-  return sizeBytes + FILE_OVERHEAD_BYTES;
+function getCost(targets: readonly ScanTarget[]): number {
+  return targets.reduce((sum, { sizeBytes }) => sum + sizeBytes + FILE_OVERHEAD_BYTES, 0);
 }
 
 /** `onChange` runs after each change to the progress. */
-export function createScanTracker(clock: Clock, onChange: () => void): ScanTracker {
+export function createScanTracker(gate: PauseGate, onChange: () => void): ScanTracker {
   const skippedFiles: SkippedFile[] = [];
   let sections: Omit<SectionProgress, 'state'>[] = [];
   let activeIndex = -1;
@@ -44,11 +48,16 @@ export function createScanTracker(clock: Clock, onChange: () => void): ScanTrack
     };
   }
 
+  function addOmissions(omissions: Omissions): void {
+    omissions.skippedFiles.forEach((skippedFile) => skippedFiles.push(skippedFile));
+    excludedCount += omissions.excludedCount;
+  }
+
   function getRemainingTime(): number | null {
-    const elapsedMs = checkingStartedAt === null ? 0 : clock.getElapsedTime() - checkingStartedAt;
+    const elapsedMs = checkingStartedAt === null ? 0 : gate.getActiveTime() - checkingStartedAt;
     return elapsedMs < MIN_EXTRAPOLATION_TIME_MS || finishedCost === 0
       ? null
-      : (elapsedMs * (totalCost - finishedCost)) / finishedCost;
+      : (elapsedMs * Math.max(0, totalCost - finishedCost)) / finishedCost;
   }
 
   function getSectionState(index: number): SectionProgress['state'] {
@@ -61,42 +70,36 @@ export function createScanTracker(clock: Clock, onChange: () => void): ScanTrack
   return {
     skippedFiles,
     getTotals,
+    addOmissions,
 
     setSections(names) {
       sections = names.map((name) => ({ name, filesChecked: 0, threatsFound: 0 }));
       onChange();
     },
 
-    onTargetFound(target) {
-      estimatedFileCount += 1;
-      totalCost += getCost(target);
-      currentPath = target.path;
+    addToEstimate(targets) {
+      estimatedFileCount += targets.length;
+      totalCost += getCost(targets);
+      currentPath = targets.at(-1)?.path ?? currentPath;
       onChange();
     },
 
-    onSkipped(skippedFile) {
-      skippedFiles.push(skippedFile);
-    },
-
-    onExcluded(count) {
-      excludedCount += count;
-    },
-
     startBatch(sectionName, [firstTarget]) {
-      checkingStartedAt ??= clock.getElapsedTime();
+      checkingStartedAt ??= gate.getActiveTime();
       activeIndex = sections.findIndex(({ name }) => name === sectionName);
       currentPath = firstTarget?.path ?? currentPath;
       onChange();
     },
 
-    finishBatch(batch, filesChecked, threatsFound) {
+    finishBatch(batch, result) {
       const section = sections[activeIndex];
       if (section !== undefined) {
-        section.filesChecked += filesChecked;
-        section.threatsFound += threatsFound;
+        section.filesChecked += result.checkedCount;
+        section.threatsFound += result.threatCount;
       }
-      estimatedFileCount -= batch.length - filesChecked;
-      finishedCost += batch.reduce((sum, target) => sum + getCost(target), 0);
+      addOmissions(result);
+      estimatedFileCount -= batch.length - result.checkedCount;
+      finishedCost += getCost(batch);
       onChange();
     },
 
@@ -104,8 +107,10 @@ export function createScanTracker(clock: Clock, onChange: () => void): ScanTrack
       const { filesChecked, threatsFound } = getTotals();
       return {
         phase: checkingStartedAt === null ? 'listing' : 'checking',
+        pauseReason: gate.getReason(),
         filesChecked,
-        estimatedFileCount,
+        // Files can be added between the count and the check.
+        estimatedFileCount: Math.max(estimatedFileCount, filesChecked),
         threatsFound,
         currentPath,
         remainingMs: getRemainingTime(),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { PickedDocument } from '../../platform/document-picker';
-import type { FileErrorCode } from '../../platform/file-system';
+import type { FileErrorCode, FileInfo } from '../../platform/file-system';
+import type { ContentSkipReason } from '../analysis/facts';
 import type { DetectionSubject } from '../detections/detection';
 
 export type ScanRequest =
@@ -37,15 +38,11 @@ export type ScanFailure = NonNullable<Scan['failure']>;
 /** Sections are checked in this order. */
 export type ScanSectionName = 'apps' | 'downloads' | 'other';
 
-export interface ScanTarget {
-  path: string;
-  sizeBytes: number;
+export interface ScanTarget extends Pick<
+  FileInfo,
+  'path' | 'sizeBytes' | 'fingerprint' | 'changedAt'
+> {
   subject: DetectionSubject;
-}
-
-export interface ScanSection {
-  name: ScanSectionName;
-  targets: ScanTarget[];
 }
 
 /**
@@ -54,7 +51,7 @@ export interface ScanSection {
  * - `link`: a symbolic link, which could lead out of the scan's scope or into a loop.
  * - `special_file`: a device, socket or pipe.
  */
-export type SkipReason = 'unreadable' | 'vanished' | 'restricted' | 'link' | 'special_file';
+export type SkipReason = ContentSkipReason | 'vanished' | 'restricted' | 'link' | 'special_file';
 
 export interface SkippedFile {
   path: string;

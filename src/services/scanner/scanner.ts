@@ -6,6 +6,7 @@ import { getStorageFailure } from '../files/storage-failure';
 import type { ServiceContext } from '../service-context';
 import { NoThreatDatabaseError, type ThreatDatabase } from '../threat-db/threat-database';
 import { type CheckDependencies, checkScope, type ScanRun } from './check-scope';
+import { createPauseGate, type PauseReason } from './pause-gate';
 import type { Scan, ScanFailure, ScanRequest, SkippedFile } from './scan';
 import type { ScanHistory } from './scan-history';
 import { createProgressPublisher, type ScanProgress } from './scan-progress';
@@ -24,6 +25,11 @@ export interface Scanner {
   /** One scan runs at a time: during a scan, this returns the running one. */
   startScan(request: ScanRequest): ScanHandle;
   cancelScan(): void;
+  /** The running scan finishes the batches that it has started and then waits. It can still be cancelled. */
+  pauseScan(reason: PauseReason): void;
+  resumeScan(): void;
+  /** Marks the scan that the end of the previous process interrupted. Call it before `startScan`. */
+  recoverScans(): Promise<void>;
   findScan(scanId: string): Promise<Scan | null>;
   /** Newest first. */
   listScans(): Promise<Scan[]>;
@@ -34,6 +40,11 @@ interface Dependencies extends CheckDependencies {
   scanHistory: ScanHistory;
   threatActions: ThreatActions;
   threatDb: ThreatDatabase;
+}
+
+interface RunningScan extends ScanHandle {
+  cancel(): void;
+  setPauseReason(reason: PauseReason | null): void;
 }
 
 type Outcome = Pick<Scan, 'state' | 'failure'>;
@@ -61,13 +72,18 @@ function isStorageUnreadable(tracker: ScanTracker): boolean {
 }
 
 export function createScanner(context: ServiceContext, dependencies: Dependencies): Scanner {
-  const { platform, changes } = context;
+  const { platform, changes, logs } = context;
   const { clock, files, logger, permissions } = platform;
   const { scanHistory, threatActions, threatDb } = dependencies;
   const progress = createStore<ScanProgress | null>(() => null);
-  let running: (ScanHandle & { cancel(): void }) | null = null;
+  let running: RunningScan | null = null;
   /** Keeps the last result readable when a full disk prevents saving it. */
   let lastScan: Scan | null = null;
+
+  logs.addClearHandler(() => {
+    lastScan = null;
+    return scanHistory.clearFinishedScans();
+  });
 
   async function runChecks(scan: Scan, request: ScanRequest, run: ScanRun): Promise<Outcome> {
     await scanHistory.saveScan(scan, []);
@@ -136,7 +152,8 @@ export function createScanner(context: ServiceContext, dependencies: Dependencie
     const scanId = createUuid();
     const controller = new AbortController();
     const publisher = createProgressPublisher(clock, publishProgress);
-    const tracker = createScanTracker(clock, publisher.schedulePublish);
+    const gate = createPauseGate(clock);
+    const tracker = createScanTracker(gate, publisher.schedulePublish);
 
     function publishProgress(): void {
       const current = tracker.getProgress();
@@ -155,10 +172,19 @@ export function createScanner(context: ServiceContext, dependencies: Dependencie
 
     running = {
       scanId,
-      finished: runScan(request, { scanId, tracker, signal: controller.signal }).then(finishScan),
+      finished: runScan(request, { scanId, tracker, gate, signal: controller.signal }).then(
+        finishScan,
+      ),
       cancel() {
         controller.abort();
+        gate.setReason(null);
         publishProgress();
+      },
+      setPauseReason(reason) {
+        if (!controller.signal.aborted && reason !== gate.getReason()) {
+          gate.setReason(reason);
+          publishProgress();
+        }
       },
     };
     publishProgress();
@@ -175,6 +201,9 @@ export function createScanner(context: ServiceContext, dependencies: Dependencie
     startScan,
     listScans,
     cancelScan: () => running?.cancel(),
+    pauseScan: (reason) => running?.setPauseReason(reason),
+    resumeScan: () => running?.setPauseReason(null),
+    recoverScans: scanHistory.failInterruptedScans,
     listSkippedFiles: scanHistory.listSkippedFiles,
     findScan: async (scanId) =>
       lastScan?.id === scanId

@@ -8,6 +8,10 @@ export const DETECTIONS_MIGRATION = `
     threat_name TEXT NOT NULL,
     kind TEXT NOT NULL,
     verdict TEXT NOT NULL,
+    reasons TEXT NOT NULL,
+    member_path TEXT,
+    facts TEXT NOT NULL,
+    facts_version INTEGER NOT NULL,
     action TEXT NOT NULL,
     detected_at INTEGER NOT NULL
   );

@@ -1,0 +1,3 @@
+import type { Stats } from 'node:fs';
+
+export function getFingerprint(stats: Stats): string;

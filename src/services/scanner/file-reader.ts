@@ -1,0 +1,129 @@
+import type { FileHash } from '../../platform/file-system';
+import type { Platform } from '../../platform/platform';
+import type { Analyzer } from '../analysis/analyzer';
+import type { FileFacts } from '../analysis/facts';
+import type { JudgedFile } from '../analysis/judgement';
+import { getFileContext } from '../detections/detection';
+import { NoThreatDatabaseError } from '../threat-db/threat-database';
+import type { CacheEntry, FileCache } from './file-cache';
+import { createSkippedFile, type ScanTarget, type SkippedFile } from './scan';
+
+/**
+ * FAT stores times in steps of 2 s, and some Android versions report whole seconds. A second write within one step
+ * leaves the fingerprint as it was, so a fingerprint counts only once its step has passed.
+ */
+export const MIN_FINGERPRINT_AGE_MS = 3000;
+
+export interface KnownFile extends JudgedFile {
+  target: ScanTarget;
+}
+
+/** Gets the facts of files. The cache only saves time: a failure of it is logged, and the files are read. */
+export interface FileReader {
+  findCachedFiles(
+    targets: readonly ScanTarget[],
+  ): Promise<{ knownFiles: KnownFile[]; uncachedTargets: ScanTarget[] }>;
+  /** Reads the content and updates the cache. After `signal` aborts, unfinished files are in neither list. */
+  readFiles(
+    targets: readonly ScanTarget[],
+    signal: AbortSignal,
+  ): Promise<{ knownFiles: KnownFile[]; skippedFiles: SkippedFile[] }>;
+}
+
+function createKnownFile(target: ScanTarget, facts: FileFacts): KnownFile {
+  return { target, facts, context: getFileContext(target.path, target.subject) };
+}
+
+export function createFileReader(
+  { clock, files, logger }: Platform,
+  analyzer: Analyzer,
+  cache: FileCache,
+): FileReader {
+  /** A file that triggers a defect in a parser must not end the scan of all the others. */
+  async function readArchive(
+    { path, subject }: ScanTarget,
+    hash: FileHash,
+    signal: AbortSignal,
+  ): Promise<FileFacts> {
+    try {
+      return await analyzer.readFacts(hash, getFileContext(path, subject), signal);
+    } catch (error) {
+      if (error instanceof NoThreatDatabaseError) {
+        throw error;
+      }
+      logger.logError(`Cannot analyze the file at path "${path}"`, error);
+      return { sha256: hash.sha256, skipReason: 'unreadable' };
+    }
+  }
+
+  async function isUnchanged({ path, fingerprint }: ScanTarget): Promise<boolean> {
+    const [info] = await files.resolvePaths([path]);
+    return info !== undefined && 'fingerprint' in info && info.fingerprint === fingerprint;
+  }
+
+  async function storeEntries(entries: readonly CacheEntry[]): Promise<void> {
+    if (entries.length > 0) {
+      await cache
+        .storeEntries(entries)
+        .catch((error: unknown) => logger.logError('Cannot write to the file cache', error));
+    }
+  }
+
+  return {
+    async findCachedFiles(targets) {
+      const factsByIndex = await cache.findFacts(targets).catch((error: unknown) => {
+        logger.logError('Cannot read the file cache', error);
+        return null;
+      });
+      const knownFiles: KnownFile[] = [];
+      const uncachedTargets: ScanTarget[] = [];
+      targets.forEach((target, index) => {
+        const facts = factsByIndex?.[index];
+        if (facts) {
+          knownFiles.push(createKnownFile(target, facts));
+        } else {
+          uncachedTargets.push(target);
+        }
+      });
+      return { knownFiles, uncachedTargets };
+    },
+
+    async readFiles(targets, signal) {
+      const startedAt = clock.getWallTime();
+      const hashes = await files.hashFiles(
+        targets.map(({ path }) => path),
+        signal,
+      );
+      const knownFiles: KnownFile[] = [];
+      const skippedFiles: SkippedFile[] = [];
+      const entries: CacheEntry[] = [];
+      for (const [index, target] of targets.entries()) {
+        const { path, subject, fingerprint, changedAt } = target;
+        const hash = hashes[index] ?? { path, error: 'io_error' };
+        if ('error' in hash) {
+          skippedFiles.push(createSkippedFile(path, hash.error));
+          continue;
+        }
+        const facts = hash.isZipCandidate
+          ? await readArchive(target, hash, signal)
+          : { sha256: hash.sha256 };
+        const isComplete = facts.skipReason !== 'unreadable';
+        if (isComplete || !signal.aborted) {
+          knownFiles.push(createKnownFile({ ...target, sizeBytes: hash.sizeBytes }, facts));
+        }
+        // The facts belong to the fingerprint only if it was the same before the first read and after the last.
+        const isStable =
+          isComplete &&
+          Math.abs(startedAt - changedAt) >= MIN_FINGERPRINT_AGE_MS &&
+          hash.fingerprint === fingerprint &&
+          (!hash.isZipCandidate || (await isUnchanged(target)));
+        if (subject.type !== 'document') {
+          const isApp = subject.type === 'app';
+          entries.push({ path, fingerprint: isStable ? fingerprint : null, isApp, facts });
+        }
+      }
+      await storeEntries(entries);
+      return { knownFiles, skippedFiles: signal.aborted ? [] : skippedFiles };
+    },
+  };
+}
