@@ -4,10 +4,10 @@ test('e-mail and code', async ({ camera, page }) => {
   await camera.openScenario('signed-out');
   await camera.pressButtons('Sign in');
   await camera.capturePhone('sign-in--email', 'Sign in to get threat updates');
-  await page.getByLabel('E-mail address').fill('maria@example');
+  await page.getByLabel('E-mail address').fill('owner@parapet');
   await camera.pressButtons('Send code');
   await camera.capturePhone('sign-in--invalid-email', 'Enter an address like');
-  await page.getByLabel('E-mail address').fill('maria@example.com');
+  await page.getByLabel('E-mail address').fill('owner@parapet.test');
   await camera.pressButtons('Send code');
   await camera.capturePhone('sign-in--code', 'Check your e-mail');
   await page.getByLabel('6-digit code').fill('000 000');
