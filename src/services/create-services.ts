@@ -2,18 +2,15 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/api-client';
 import type { Platform } from '../platform/platform';
-import { createAppDatabase } from '../storage/app-database';
-import { createDocumentStore } from '../storage/document-store';
 import { createSession, type Session } from './account/session';
 import { createSignIn, type SignIn } from './account/sign-in';
-import { createTaskRegistry } from './background/task-registry';
-import { type ChangeFeed, createChangeFeed } from './change-feed';
+import type { ChangeFeed } from './change-feed';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
-import { createLogRegistry, type LogRegistry } from './logs/log-registry';
-import { createNotifications, type Notifications } from './notifications/notifications';
-import { createSettingsGuard } from './parental-control/settings-guard';
+import type { LogRegistry } from './logs/log-registry';
+import type { Notifications } from './notifications/notifications';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
 import { createScanServices, type ScanServices } from './scanner/create-scan-services';
+import { createServiceContext } from './service-context';
 import { createThreatDatabase, type ThreatDatabase } from './threat-db/threat-database';
 import { createUpdateHistory } from './threat-db/update-history';
 import { startUpdateScheduler } from './threat-db/update-scheduler';
@@ -41,14 +38,8 @@ export interface Services extends ScanServices {
 
 /** Call once per process: screens and background tasks share the instance. */
 export function createServices(platform: Platform): Services {
-  const changes = createChangeFeed();
-  const documents = createDocumentStore(platform.keyValueStore, platform.logger);
-  const database = createAppDatabase(platform.sqlite);
-  const guard = createSettingsGuard();
-  const logs = createLogRegistry(guard);
-  const tasks = createTaskRegistry(platform, startServices);
-  const notifications = createNotifications(platform, tasks);
-  const context = { platform, changes, documents, database, guard, logs, notifications, tasks };
+  const context = createServiceContext(platform, startServices);
+  const { changes, documents, logs, notifications } = context;
 
   const api = createApiClient(platform);
   const session = createSession(context);

@@ -1,11 +1,12 @@
 import type { Platform } from '../platform/platform';
+import { createAppDatabase } from '../storage/app-database';
 import type { Database } from '../storage/database';
-import type { DocumentStore } from '../storage/document-store';
-import type { TaskRegistry } from './background/task-registry';
-import type { ChangeFeed } from './change-feed';
-import type { LogRegistry } from './logs/log-registry';
-import type { Notifications } from './notifications/notifications';
-import type { SettingsGuard } from './parental-control/settings-guard';
+import { createDocumentStore, type DocumentStore } from '../storage/document-store';
+import { createTaskRegistry, type TaskRegistry } from './background/task-registry';
+import { createChangeFeed, type ChangeFeed } from './change-feed';
+import { createLogRegistry, type LogRegistry } from './logs/log-registry';
+import { createNotifications, type Notifications } from './notifications/notifications';
+import { createSettingsGuard, type SettingsGuard } from './parental-control/settings-guard';
 
 /** What every service is built on. */
 export interface ServiceContext {
@@ -17,4 +18,19 @@ export interface ServiceContext {
   logs: LogRegistry;
   notifications: Notifications;
   tasks: TaskRegistry;
+}
+
+/** A background task awaits `startServices` before it runs. */
+export function createServiceContext(
+  platform: Platform,
+  startServices: () => Promise<void>,
+): ServiceContext {
+  const changes = createChangeFeed();
+  const documents = createDocumentStore(platform.keyValueStore, platform.logger);
+  const database = createAppDatabase(platform.sqlite);
+  const guard = createSettingsGuard();
+  const logs = createLogRegistry(guard);
+  const tasks = createTaskRegistry(platform, startServices);
+  const notifications = createNotifications(platform, tasks);
+  return { platform, changes, documents, database, guard, logs, notifications, tasks };
 }
