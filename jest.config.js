@@ -6,6 +6,7 @@ const ESM_PACKAGES = [
   '@react-navigation',
   'expo',
   '@expo',
+  '@exodus/bytes',
   '@noble',
   '@shopify/flash-list',
   'lucide-react-native',
