@@ -12,6 +12,7 @@ from fastapi.testclient import TestClient
 from dev.app import create_dev_app
 from dev.database import PYPROJECT_PATH
 from dev.seed import SEED_PATH, seed_database
+from parapet.feeds.merging import load_heuristic_rules
 from tests.support.api import get_error
 
 
@@ -43,7 +44,7 @@ def test_seeding_twice_publishes_one_version(api, device_headers, database_url):
     seed_database(database_url)
 
     snapshot = api.download_update(device_headers)
-    seed = json.loads(SEED_PATH.read_bytes())
+    seed = json.loads(SEED_PATH.read_bytes()) | {"heuristic_rules": load_heuristic_rules()}
     assert snapshot.manifest["version"] == 1
     assert snapshot.apply_to({}) == {name: table for name, table in seed.items() if table}
 

@@ -31,7 +31,8 @@ _SELECT_CONTENT = text("""
         UNION ALL
         SELECT 'file_hashes', :eicar_sha256, 0, 'malware', :eicar_threat_name
     )
-    SELECT table_name, key, jsonb_build_array(verdict, coalesce(threat_name, :default_threat_name))
+    SELECT table_name, key,
+        jsonb_build_array(verdict, coalesce(threat_name, :default_threat_name)) AS value
     FROM (
         SELECT DISTINCT ON (key, table_name) * FROM listed WHERE table_name <> 'domains'
         ORDER BY key, table_name, verdict, threat_name

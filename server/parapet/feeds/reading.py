@@ -169,7 +169,8 @@ def _validate_values(
     skip_counts = skip_log.counts - previous_counts
     if entry_count == 0:
         summary = ", ".join(f"{count} {reason}" for reason, count in skip_counts.most_common())
-        raise FeedError(f"no usable entry (skipped: {summary or 'none'})")
+        examples = "".join(f"; {skip_log.examples[reason][-1]}" for reason in skip_counts)
+        raise FeedError(f"no usable entry (skipped: {summary or 'none'}){examples}")
     value_count = entry_count + skip_counts.total()
     if skip_counts[SkipReason.MALFORMED] > value_count / 2:
         raise FeedError(

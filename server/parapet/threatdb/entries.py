@@ -11,41 +11,38 @@ from sqlalchemy import (
     Table,
     Text,
     bindparam,
+    func,
     insert,
+    select,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import col
 
 from parapet.threatdb.encoding import MAX_CHUNK_ROWS, Operation
-from parapet.threatdb.models import TableName
+from parapet.threatdb.models import PublishedEntry, TableName
 
-_STAGED_ENTRY = Table(
-    "staged_entry",
+# A null value stands for a removed key.
+_CHANGED_ENTRY = Table(
+    "changed_entry",
     MetaData(),
     Column("table_name", Text, nullable=False),
     Column("key", Text(collation="C"), nullable=False),
-    Column("value", JSONB, nullable=False),
+    Column("value", JSONB),
     prefixes=["TEMPORARY"],
 )
 
 _REMOVE_ENTRIES = text("""
     UPDATE published_entry AS entry SET removed_version = :version
-    WHERE removed_version IS NULL AND NOT EXISTS (
-        SELECT FROM staged_entry AS staged
-        WHERE (staged.table_name, staged.key, staged.value)
-            = (entry.table_name, entry.key, entry.value)
-    )
+    FROM changed_entry AS changed
+    WHERE (entry.table_name, entry.key) = (changed.table_name, changed.key)
+        AND entry.removed_version IS NULL
 """)
 
 # Inserting in key order lets a snapshot read the heap almost sequentially.
 _ADD_ENTRIES = text("""
     INSERT INTO published_entry (table_name, key, value, added_version)
-    SELECT table_name, key, value, :version FROM staged_entry AS staged
-    WHERE NOT EXISTS (
-        SELECT FROM published_entry AS entry
-        WHERE (entry.table_name, entry.key) = (staged.table_name, staged.key)
-            AND entry.removed_version IS NULL
-    )
+    SELECT table_name, key, value, :version FROM changed_entry WHERE value IS NOT NULL
     ORDER BY table_name, key
 """)
 
@@ -96,26 +93,46 @@ def select_literal_entries(tables: Mapping[str, Mapping[str, JsonValue]]) -> Sel
     document = {TableName(name).value: entries for name, entries in tables.items()}
     return (
         text("""
-            SELECT tables.key, entries.key, entries.value
+            SELECT tables.key AS table_name, entries.key, entries.value
             FROM jsonb_each(:document) AS tables, jsonb_each(tables.value) AS entries
         """)
         .bindparams(bindparam("document", document, type_=JSONB))
-        .columns(*(Column(column.name, column.type) for column in _STAGED_ENTRY.columns))
+        .columns(*(Column(column.name, column.type) for column in _CHANGED_ENTRY.columns))
     )
 
 
 def replace_entries(connection: Connection, entries: SelectBase, version: int) -> int:
     """Makes `entries` the content of `version`, and returns the number of rows that changed."""
-    _STAGED_ENTRY.create(connection)
-    connection.execute(insert(_STAGED_ENTRY).from_select(_STAGED_ENTRY.columns.keys(), entries))
+    _CHANGED_ENTRY.create(connection)
+    connection.execute(
+        insert(_CHANGED_ENTRY).from_select(_CHANGED_ENTRY.columns.keys(), _select_changes(entries))
+    )
     # Autovacuum sees neither temporary tables nor uncommitted rows. Without statistics the planner
     # can choose a quadratic nested loop.
-    connection.execute(text("ANALYZE staged_entry"))
+    connection.execute(text("ANALYZE changed_entry"))
     removed_count = connection.execute(_REMOVE_ENTRIES, {"version": version}).rowcount
     added_count = connection.execute(_ADD_ENTRIES, {"version": version}).rowcount
     connection.execute(text("ANALYZE published_entry"))
-    _STAGED_ENTRY.drop(connection)
+    _CHANGED_ENTRY.drop(connection)
     return removed_count + added_count
+
+
+def _select_changes(entries: SelectBase) -> SelectBase:
+    """Compares `entries` with the current content in one pass over both."""
+    new = entries.subquery()
+    table_name, key, value = new.c
+    current = select(PublishedEntry).where(col(PublishedEntry.removed_version).is_(None)).subquery()
+    return (
+        select(
+            func.coalesce(table_name, current.c.table_name),
+            func.coalesce(key, current.c.key),
+            value,
+        )
+        .join_from(
+            new, current, (table_name == current.c.table_name) & (key == current.c.key), full=True
+        )
+        .where(value.is_distinct_from(current.c.value))
+    )
 
 
 def count_entries(connection: Connection) -> dict[TableName, int]:

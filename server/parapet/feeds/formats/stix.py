@@ -68,7 +68,7 @@ def read_stix_bundle(stream: TextIO, now: datetime) -> Iterator[ParsedValue]:
         if item.relationship_type == "indicates" and item.target_ref in objects
     }
     for item in objects.values():
-        if item.type == "indicator":
+        if item.type == "indicator" or item.pattern is not None:
             yield from _read_indicator(item, threat_names.get(item.id), now)
 
 
