@@ -4,6 +4,7 @@ import { createRunningClock } from '../stand-ins/clock';
 import { createEmitter } from '../stand-ins/emitter';
 import { addNetworkFaults, type FaultyTransport } from '../stand-ins/network-faults';
 import { createSimulatedDevice, type SimulatedDevice } from '../stand-ins/simulated-device';
+import { standardTransport } from '../stand-ins/standard-transport';
 import { addInitialContent } from './initial-content';
 import type { PreviewOptions } from './options';
 import { deleteSession, loadSession, markRestart, saveSession } from './saved-session';
@@ -31,7 +32,7 @@ export async function startSession(options: PreviewOptions): Promise<PreviewSess
   const saved = await loadSession(options);
   const clock = createRunningClock(Date.now() + (saved?.clockOffsetMs ?? 0));
   const api = createApiStandIn({ clock, state: saved?.api });
-  const network = serverUrl ? addNetworkFaults({ fetch: (url, init) => fetch(url, init) }) : api;
+  const network = serverUrl ? addNetworkFaults(standardTransport) : api;
   const device = await createSimulatedDevice({
     http: network,
     clock,

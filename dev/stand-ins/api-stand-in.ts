@@ -2,12 +2,14 @@ import type { Clock } from '../../src/platform/clock';
 import type { HttpRequest } from '../../src/platform/http-transport';
 import { authRoutes, findLatestCode } from './api/auth-routes';
 import { deviceRoutes } from './api/device-routes';
+import { createEventSockets } from './api/event-sockets';
+import { createDesktopKey, licenseRoutes, revokeLicense } from './api/license-routes';
 import { createErrorResponse } from './api/route';
 import { type ApiState, createApiState, type Mail } from './api/state';
 import { publishRelease, type ThreatDbChanges, threatDbRoutes } from './api/threat-db-routes';
 import { addNetworkFaults, type FaultyTransport } from './network-faults';
 
-const ROUTES = [...authRoutes, ...deviceRoutes, ...threatDbRoutes];
+const ROUTES = [...authRoutes, ...deviceRoutes, ...licenseRoutes, ...threatDbRoutes];
 
 interface RecordedRequest extends Omit<HttpRequest, 'signal'> {
   url: string;
@@ -26,6 +28,10 @@ export interface ApiStandIn extends FaultyTransport {
   /** Publishes the next version and returns its number. The seed is version 1. */
   publishThreatDb(changes: ThreatDbChanges): number;
   revokeSessions(): void;
+  createDesktopKey(): string;
+  revokeLicense(email: string): void;
+  /** The number of open WebSockets. */
+  countSockets(): number;
   /** Makes activation answer 409 with five devices. Removing a device clears the switch. */
   setDeviceLimitForced(isForced: boolean): void;
 }
@@ -40,6 +46,7 @@ export function createApiStandIn({
   state = createApiState(clock.getWallTime()),
 }: ApiStandInOptions): ApiStandIn {
   const requests: RecordedRequest[] = [];
+  const { openSocket, notifyAccount, countSockets } = createEventSockets(state, clock);
 
   async function routeRequest(address: string, request: HttpRequest): Promise<Response> {
     const url = new URL(address);
@@ -53,11 +60,12 @@ export function createApiStandIn({
       url,
       body: request.body ? JSON.parse(request.body) : undefined,
       session: state.sessionsByToken.get(token ?? ''),
+      notifyAccount,
     });
     return response ?? createErrorResponse(404, 'not_found');
   }
 
-  const transport = addNetworkFaults({ fetch: routeRequest });
+  const transport = addNetworkFaults({ fetch: routeRequest, openSocket });
 
   return {
     ...transport,
@@ -77,7 +85,16 @@ export function createApiStandIn({
       }
       return code;
     },
-    publishThreatDb: (changes) => publishRelease(state, changes, clock.getWallTime()),
+    publishThreatDb(changes) {
+      notifyAccount(null, 'threat_db_published');
+      return publishRelease(state, changes, clock.getWallTime());
+    },
+    createDesktopKey: () => createDesktopKey(state),
+    revokeLicense(email) {
+      revokeLicense(state, email);
+      notifyAccount(email, 'license_changed');
+    },
+    countSockets,
     revokeSessions: () => state.sessionsByToken.clear(),
     setDeviceLimitForced(isForced) {
       state.isDeviceLimitForced = isForced;

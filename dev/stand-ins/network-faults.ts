@@ -1,5 +1,8 @@
 import type { HttpTransport } from '../../src/platform/http-transport';
+import type { Socket, SocketListener } from '../../src/platform/web-socket';
 import { createErrorResponse } from './api/route';
+
+const ABNORMAL_CLOSE_CODE = 1006;
 
 /** `timeout`: a request stays pending until the caller aborts it. */
 type NetworkFailure = 'offline' | 'timeout' | 'server_error';
@@ -19,14 +22,41 @@ function waitForAbort(signal: AbortSignal): Promise<never> {
   });
 }
 
-/** Wraps a transport, real or simulated, with a switch that makes its requests fail. */
+/** Wraps a transport, real or simulated, with a switch that makes its requests and sockets fail. */
 export function addNetworkFaults(transport: HttpTransport): FaultyTransport {
   let failure: NetworkFailure | null = null;
+  const sockets = new Map<SocketListener, Socket>();
+
+  function closeSocket(listener: SocketListener): boolean {
+    sockets.get(listener)?.close();
+    return sockets.delete(listener);
+  }
+
+  function dropSocket(listener: SocketListener): void {
+    if (closeSocket(listener)) {
+      listener.onClose(ABNORMAL_CLOSE_CODE);
+    }
+  }
 
   return {
     getFailure: () => failure,
     setFailure(value) {
       failure = value;
+      if (failure !== null) {
+        [...sockets.keys()].forEach(dropSocket);
+      }
+    },
+    openSocket(url, listener) {
+      const socket = transport.openSocket(url, {
+        ...listener,
+        onOpen: () => (failure === null ? listener.onOpen() : dropSocket(listener)),
+        onClose(code) {
+          sockets.delete(listener);
+          listener.onClose(code);
+        },
+      });
+      sockets.set(listener, socket);
+      return { sendText: socket.sendText, close: () => void closeSocket(listener) };
     },
     async fetch(url, request) {
       switch (failure) {

@@ -45,7 +45,8 @@ export interface ApiClient {
 
 function createResponseError({ error, response }: RequestResult<unknown>): ApiError {
   if (response.status < 500 && typeof error === 'object' && typeof error?.code === 'string') {
-    return new ApiError(error.code, { body: error });
+    const retryAfterSeconds = Number(response.headers.get('Retry-After')) || undefined;
+    return new ApiError(error.code, { body: error, retryAfterSeconds });
   }
   return new ApiError('server_error', { cause: new Error(`HTTP status ${response.status}`) });
 }

@@ -1,3 +1,5 @@
+import type { OpenSocket } from './web-socket';
+
 export interface HttpRequest {
   method: string;
   headers: Record<string, string>;
@@ -8,4 +10,5 @@ export interface HttpRequest {
 export interface HttpTransport {
   /** The `fetch` contract, with a streaming `Response.body`. */
   fetch(url: string, request: HttpRequest): Promise<Response>;
+  openSocket: OpenSocket;
 }

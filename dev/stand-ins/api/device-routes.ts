@@ -40,8 +40,14 @@ function addDevice(
   return record;
 }
 
-function fillDeviceLimit({ state, now }: RouteRequest, email: string): void {
-  OTHER_DEVICES.slice(listDevices(state, email).length).forEach((device, index) => {
+/** Adds sample devices until the account has `deviceCount`. */
+export function fillDevices(
+  state: ApiState,
+  email: string,
+  deviceCount: number,
+  now: number,
+): void {
+  OTHER_DEVICES.slice(listDevices(state, email).length, deviceCount).forEach((device, index) => {
     const activation = { ...device, installationId: createId(state) };
     addDevice(state, email, activation, now - (index + 1) ** 2 * DAY_MS);
   });
@@ -55,7 +61,7 @@ function activateDevice(request: RouteRequest, session: Session): Response {
     (record) => record.email === email && record.installationId === activation.installationId,
   );
   if (state.isDeviceLimitForced) {
-    fillDeviceLimit(request, email);
+    fillDevices(state, email, MAX_DEVICE_COUNT, now);
   }
   const devices = listDevices(state, email);
   if (state.isDeviceLimitForced || (!existing && devices.length >= MAX_DEVICE_COUNT)) {
@@ -66,23 +72,42 @@ function activateDevice(request: RouteRequest, session: Session): Response {
     });
   }
   const { device } = existing ?? addDevice(state, email, activation, now);
+  Object.assign(device, { name: activation.name, lastSeen: new Date(now).toISOString() });
   session.deviceId = device.id;
+  request.notifyAccount(email, 'devices_changed');
   return createJsonResponse(200, device);
 }
 
-function removeDevice({ state, url }: RouteRequest, { email }: Session): Response {
-  const deviceId = url.pathname.split('/').at(-1);
-  if (!listDevices(state, email).some(({ id }) => id === deviceId)) {
-    return createErrorResponse(404, 'not_found');
-  }
-  state.devices = state.devices.filter(({ device }) => device.id !== deviceId);
-  state.isDeviceLimitForced = false;
+export function deleteSessions(state: ApiState, isSelected: (session: Session) => boolean): void {
   for (const [token, session] of state.sessionsByToken) {
-    if (session.deviceId === deviceId) {
+    if (isSelected(session)) {
       state.sessionsByToken.delete(token);
     }
   }
+}
+
+/** Removes the selected devices of the account with their sessions, and answers 204. */
+export function deleteDevices(
+  { state, notifyAccount }: RouteRequest,
+  email: string,
+  isSelected: (deviceId: string) => boolean,
+): Response {
+  const deviceIds = listDevices(state, email)
+    .map(({ id }) => id)
+    .filter(isSelected);
+  state.devices = state.devices.filter(({ device }) => !deviceIds.includes(device.id));
+  deleteSessions(state, ({ deviceId }) => deviceId !== null && deviceIds.includes(deviceId));
+  notifyAccount(email, 'devices_changed');
   return new Response(null, { status: 204 });
+}
+
+function removeDevice(request: RouteRequest, { email }: Session): Response {
+  const deviceId = request.url.pathname.split('/').at(-1);
+  if (!listDevices(request.state, email).some(({ id }) => id === deviceId)) {
+    return createErrorResponse(404, 'not_found');
+  }
+  request.state.isDeviceLimitForced = false;
+  return deleteDevices(request, email, (id) => id === deviceId);
 }
 
 export const deviceRoutes: Route[] = [

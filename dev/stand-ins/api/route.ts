@@ -1,3 +1,4 @@
+import type { EventSockets } from './event-sockets';
 import type { ApiState, Schemas, Session } from './state';
 
 export interface RouteRequest {
@@ -7,6 +8,7 @@ export interface RouteRequest {
   url: URL;
   body: unknown;
   session: Session | undefined;
+  notifyAccount: EventSockets['notifyAccount'];
 }
 
 export interface Route {

@@ -1,4 +1,5 @@
 import seed from '../../../server/dev/seed.json';
+import heuristicRules from '../../../server/parapet/threatdb/heuristic_rules.json';
 import type { components } from '../../../src/api/schema.generated';
 import type { TableRows } from '../../threat-db/build-payload';
 
@@ -17,6 +18,11 @@ export interface Session {
   deviceId: string | null;
 }
 
+interface AccountRecord {
+  id: string;
+  license: Schemas['LicenseResponse'];
+}
+
 export interface DeviceRecord {
   email: string;
   installationId: string;
@@ -28,8 +34,12 @@ export interface ApiState {
   idCount: number;
   /** Oldest first. */
   mail: Mail[];
-  codesByEmail: Map<string, { code: string; expiresAt: number; attemptCount: number }>;
-  accountIdsByEmail: Map<string, string>;
+  /** Keyed by purpose and address, as is `codeFailures`. */
+  codes: Map<string, { code: string; expiresAt: number }>;
+  codeFailures: Map<string, { count: number; expiresAt: number }>;
+  accountsByEmail: Map<string, AccountRecord>;
+  /** Keyed by desktop key or receipt. */
+  entitlements: Map<string, { email: string | null; isRevoked: boolean }>;
   sessionsByToken: Map<string, Session>;
   devices: DeviceRecord[];
   isDeviceLimitForced: boolean;
@@ -41,13 +51,23 @@ export function createApiState(releasedAt: number): ApiState {
   return {
     idCount: 0,
     mail: [],
-    codesByEmail: new Map(),
-    accountIdsByEmail: new Map(),
+    codes: new Map(),
+    codeFailures: new Map(),
+    accountsByEmail: new Map(),
+    entitlements: new Map(),
     sessionsByToken: new Map(),
     devices: [],
     isDeviceLimitForced: false,
-    threatDbReleases: [{ releasedAt, rows: seed }],
+    threatDbReleases: [{ releasedAt, rows: { ...seed, heuristic_rules: heuristicRules } }],
   };
+}
+
+export function getAccount(state: ApiState, email: string): AccountRecord {
+  const account = state.accountsByEmail.get(email);
+  if (!account) {
+    throw new Error(`No account has email "${email}"`);
+  }
+  return account;
 }
 
 export function createId(state: ApiState): string {

@@ -5,8 +5,9 @@ import {
   type TableKeys,
   type TableRows,
 } from '../../threat-db/build-payload';
+import { getLicense } from './license-routes';
 import { createErrorResponse, requireSession, type Route, type RouteRequest } from './route';
-import type { ApiState } from './state';
+import type { ApiState, Session } from './state';
 
 export interface ThreatDbChanges {
   upserts?: TableRows;
@@ -39,7 +40,14 @@ function computeChanges(oldRows: TableRows, newRows: TableRows): ThreatDbChanges
   return { upserts, deletes };
 }
 
-function downloadThreatDb({ state, url }: RouteRequest): Response {
+function downloadThreatDb({ state, url, now }: RouteRequest, session: Session): Response {
+  if (session.deviceId === null) {
+    return createErrorResponse(401, 'unauthorized');
+  }
+  const { status } = getLicense(state, session.email, now);
+  if (status === 'expired' || status === 'revoked') {
+    return createErrorResponse(403, 'license_required');
+  }
   const releases = state.threatDbReleases;
   const latest = releases.at(-1);
   if (!latest) {

@@ -1,4 +1,4 @@
-import type { Device } from '../../services/account/sign-in';
+import type { Device } from '../../services/account/devices';
 import { Stack } from '../routes';
 import { DeviceLimitScreen } from './DeviceLimitScreen';
 import { SignInCodeScreen } from './SignInCodeScreen';

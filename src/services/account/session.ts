@@ -7,6 +7,10 @@ import type { ServiceContext } from '../service-context';
 
 const TOKEN_KEY = 'session-token';
 
+const identitySchema = z.object({ email: z.string(), accountId: z.string(), deviceId: z.string() });
+
+export type Identity = z.infer<typeof identitySchema>;
+
 export type SessionState =
   | { status: 'signed_out' }
   | { status: 'signed_in'; email: string }
@@ -18,7 +22,11 @@ export interface Session {
   loadSession(): Promise<void>;
   /** Identifies this installation to the server. It is random, and stable across sign-ins. */
   getInstallationId(): Promise<string>;
-  saveSession(token: string, email: string): Promise<void>;
+  /** The account and device of the last sign-in. It outlasts an expiry, but not a sign-out. */
+  getIdentity(): Promise<Identity | null>;
+  saveSession(token: string, identity: Identity): Promise<void>;
+  /** Runs `revokeToken` like `runAuthorized`, and signs out if it succeeds. */
+  endSession(revokeToken: (token: string) => Promise<unknown>): Promise<void>;
   /** Runs `operation` with the session token. A 401 expires the session and is rethrown. */
   runAuthorized<Result>(operation: (token: string) => Promise<Result>): Promise<Result>;
 }
@@ -29,10 +37,11 @@ export function createSession({ platform, documents }: ServiceContext): Session 
   const account = documents.openDocument({
     key: 'account',
     version: 1,
-    schema: z.object({ installationId: z.string(), email: z.string().nullable() }),
-    createDefault: () => ({ installationId: createUuid(), email: null }),
+    schema: z.object({ installationId: z.string(), identity: identitySchema.nullable() }),
+    createDefault: () => ({ installationId: createUuid(), identity: null }),
   });
   let currentToken: string | null = null;
+  let isEndingSession = false;
 
   async function expireSession(refusedToken: string): Promise<void> {
     const session = state.getState();
@@ -44,14 +53,34 @@ export function createSession({ platform, documents }: ServiceContext): Session 
     }
   }
 
+  async function runAuthorized<Result>(
+    operation: (token: string) => Promise<Result>,
+  ): Promise<Result> {
+    const token = currentToken;
+    if (token === null) {
+      throw new ApiError('unauthorized');
+    }
+    try {
+      return await operation(token);
+    } catch (error) {
+      // The WebSocket can report a sign-out's own revocation before the sign-out's response arrives.
+      if (isApiError(error, 'unauthorized') && !isEndingSession) {
+        await expireSession(token);
+      }
+      throw error;
+    }
+  }
+
   return {
     state,
+    runAuthorized,
 
     async loadSession() {
-      const { email } = await account.read();
-      if (email === null) {
+      const { identity } = await account.read();
+      if (identity === null) {
         return;
       }
+      const { email } = identity;
       currentToken = await secureStore.getItem(TOKEN_KEY).catch((error: unknown) => {
         // The Keystore can lose its key, for example when the screen lock is reset.
         logger.logError('Cannot read the session token', error);
@@ -63,26 +92,28 @@ export function createSession({ platform, documents }: ServiceContext): Session 
     // The update stores a newly generated id before the server sees it.
     getInstallationId: async () => (await account.update((value) => value)).installationId,
 
-    async saveSession(token, email) {
+    getIdentity: async () => (await account.read()).identity,
+
+    async saveSession(token, identity) {
       await secureStore.setItem(TOKEN_KEY, token);
-      await account.update((value) => ({ ...value, email }));
+      await account.update((value) => ({ ...value, identity }));
       currentToken = token;
-      state.setState({ status: 'signed_in', email }, true);
+      state.setState({ status: 'signed_in', email: identity.email }, true);
     },
 
-    async runAuthorized(operation) {
-      const token = currentToken;
-      if (token === null) {
-        throw new ApiError('unauthorized');
-      }
-      try {
-        return await operation(token);
-      } catch (error) {
-        if (isApiError(error, 'unauthorized')) {
-          await expireSession(token);
+    async endSession(revokeToken) {
+      await runAuthorized(async (token) => {
+        isEndingSession = true;
+        try {
+          await revokeToken(token);
+          await account.update((value) => ({ ...value, identity: null }));
+        } finally {
+          isEndingSession = false;
         }
-        throw error;
-      }
+      });
+      currentToken = null;
+      state.setState({ status: 'signed_out' }, true);
+      await secureStore.removeItem(TOKEN_KEY);
     },
   };
 }

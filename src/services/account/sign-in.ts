@@ -1,10 +1,8 @@
 import type { ApiClient } from '../../api/api-client';
 import { ApiError } from '../../api/api-error';
-import type { components } from '../../api/schema.generated';
 import type { ServiceContext } from '../service-context';
+import { deleteDevice, type Device } from './devices';
 import type { Session } from './session';
-
-export type Device = components['schemas']['DeviceResponse'];
 
 export type SignInResult = { type: 'signed_in' } | { type: 'device_limit'; devices: Device[] };
 
@@ -20,34 +18,39 @@ export interface SignIn {
 /** A session whose device is not active yet. It is never stored. */
 interface VerifiedSession {
   token: string;
+  accountId: string;
   email: string;
   code: string;
 }
 
 export function createSignIn(
-  { platform }: ServiceContext,
+  { platform, guard }: ServiceContext,
   api: ApiClient,
   session: Session,
 ): SignIn {
   let verified: VerifiedSession | null = null;
 
-  async function activateDevice({ token, email }: VerifiedSession): Promise<SignInResult> {
+  async function activateDevice({
+    token,
+    email,
+    accountId,
+  }: VerifiedSession): Promise<SignInResult> {
     const body = {
       installationId: await session.getInstallationId(),
       name: platform.device.name,
       platform: platform.device.kind,
     };
     try {
-      await api.request(token, (client, options) =>
+      const device = await api.request(token, (client, options) =>
         client.POST('/devices/activate', { ...options, body }),
       );
+      await session.saveSession(token, { email, accountId, deviceId: device.id });
     } catch (error) {
       if (error instanceof ApiError && error.body !== null && 'devices' in error.body) {
         return { type: 'device_limit', devices: error.body.devices };
       }
       throw error;
     }
-    await session.saveSession(token, email);
     verified = null;
     return { type: 'signed_in' };
   }
@@ -62,10 +65,10 @@ export function createSignIn(
     async verifyCode(email, code) {
       // A code is single use, so a retry after a failed activation reuses the token that the code bought.
       if (verified?.email !== email || verified.code !== code) {
-        const { token } = await api.request(null, (client, options) =>
+        const { token, account } = await api.request(null, (client, options) =>
           client.POST('/auth/verify', { ...options, body: { email, code } }),
         );
-        verified = { token, email, code };
+        verified = { token, accountId: account.id, email, code };
       }
       return activateDevice(verified);
     },
@@ -75,16 +78,8 @@ export function createSignIn(
         throw new ApiError('unauthorized');
       }
       const pendingSession = verified;
-      try {
-        await api.request(pendingSession.token, (client, options) =>
-          client.DELETE('/devices/{deviceId}', { ...options, params: { path: { deviceId } } }),
-        );
-      } catch (error) {
-        // An earlier attempt, or another device, has already removed it.
-        if (!(error instanceof ApiError && error.failure === 'not_found')) {
-          throw error;
-        }
-      }
+      await guard.requireSettingsAccess();
+      await deleteDevice(api, pendingSession.token, deviceId);
       return activateDevice(pendingSession);
     },
   };
