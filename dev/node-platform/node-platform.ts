@@ -10,6 +10,7 @@ import type { InstalledApps } from '../../src/platform/installed-apps';
 import type { Platform } from '../../src/platform/platform';
 import { createLifecycle } from '../stand-ins/app-lifecycle';
 import { createBackgroundStandIns } from '../stand-ins/background';
+import { createBilling } from '../stand-ins/billing';
 import { createClipboard } from '../stand-ins/clipboard';
 import { createRunningClock } from '../stand-ins/clock';
 import { createKeyValueStore } from '../stand-ins/key-value-store';
@@ -36,6 +37,10 @@ const noApps: InstalledApps = {
   requestUninstall: async () => {},
   openAppSettings: async () => {},
 };
+
+function throwNoNetwork(): never {
+  throw new TypeError('The Node platform has no network');
+}
 
 function listPublicKeys(): string[] {
   const configuredKeys = process.env.PARAPET_THREATDB_PUBLIC_KEYS?.match(/[^\s,]+/g);
@@ -64,13 +69,14 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
       cache: createDirectory('cache'),
     },
     apps: noApps,
+    billing: createBilling(),
     clipboard: createClipboard(),
     clock,
     codec,
     documentPicker: { pickDocuments: async () => [] },
     files,
     zipEntries: createNodeZipEntries(files),
-    http: { fetch: () => Promise.reject(new TypeError('The Node platform has no network')) },
+    http: { fetch: async () => throwNoNetwork(), openSocket: throwNoNetwork },
     keyValueStore: createFileStore(createDirectory('documents')),
     lifecycle,
     logger: { logError: (message, error) => console.error(message, error) },

@@ -6,6 +6,12 @@ import { containsPath } from '../../src/services/files/paths';
 import { createLifecycle, type SimulatedLifecycle } from './app-lifecycle';
 import { type BackgroundStandIns, createBackgroundStandIns } from './background';
 import { createInMemoryChangeSource } from './background/change-source';
+import {
+  type BillingRecord,
+  createBilling,
+  createBillingRecord,
+  type SimulatedBilling,
+} from './billing';
 import { portableCodec } from './binary-codec';
 import { createClipboard, type SimulatedClipboard } from './clipboard';
 import { createManualClock, type SimulatedClock } from './clock';
@@ -22,6 +28,7 @@ import { createKeyValueStore, type InMemoryKeyValueStore } from './key-value-sto
 import { createLogger, type RecordingLogger } from './logger';
 import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES, SHARED_STORAGE_ROOT } from './paths';
 import { createPermissions, type SimulatedPermissions } from './permissions';
+import { createProcessTransport } from './process-transport';
 import { createSharedStorage, type SimulatedSharedStorage } from './shared-storage';
 import { createSqlite, type InMemorySqlite } from './sqlite';
 import { createPortableZipEntries } from './zip-entries';
@@ -32,6 +39,7 @@ export { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from './paths';
 export interface DeviceState {
   rootDirectory: DirectoryNode;
   apps: AppRecords;
+  billing: BillingRecord;
   permissions: Map<PermissionName, PermissionStatus>;
   keyValueItems: Map<string, string>;
   secureItems: Map<string, string>;
@@ -41,6 +49,7 @@ export interface DeviceState {
 export interface SimulatedDevice
   extends Omit<Platform, keyof BackgroundStandIns>, BackgroundStandIns {
   apps: SimulatedInstalledApps;
+  billing: SimulatedBilling;
   clipboard: SimulatedClipboard;
   clock: SimulatedClock;
   documentPicker: SimulatedDocumentPicker;
@@ -76,6 +85,7 @@ function createEmptyState(): DeviceState {
   return {
     rootDirectory: createDirectoryNode(0),
     apps: new Map(),
+    billing: createBillingRecord(),
     permissions: new Map(),
     keyValueItems: new Map(),
     secureItems: new Map(),
@@ -94,6 +104,7 @@ export async function createSimulatedDevice({
   const changes = createEmitter();
   const onChange = changes.emit;
   const lifecycle = createLifecycle();
+  const transport = createProcessTransport(http);
   const permissions = createPermissions(state.permissions, onChange);
   const sqlite = await createSqlite(state.databaseImages, onChange);
   const files = new InMemoryFileSystem({
@@ -115,12 +126,13 @@ export async function createSimulatedDevice({
     device: { name, kind },
     privateDirectories: PRIVATE_DIRECTORIES,
     apps: createInstalledApps({ records: state.apps, files, clock, onChange }),
+    billing: createBilling(state.billing, onChange),
     clipboard: createClipboard(onChange),
     clock,
     codec: portableCodec,
     documentPicker: createDocumentPicker(files),
     files,
-    http,
+    http: transport,
     keyValueStore: createKeyValueStore(state.keyValueItems, onChange),
     lifecycle,
     logger: createLogger(onChange),
@@ -135,6 +147,7 @@ export async function createSimulatedDevice({
       background.protectionService.reset();
       lifecycle.removeListeners();
       sqlite.dropConnections();
+      transport.closeSockets();
     },
     getState() {
       sqlite.updateImages();

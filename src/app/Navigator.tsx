@@ -9,6 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { exclusionsRoutes } from '../screens/exclusions/routes';
 import { fileBrowserRoutes } from '../screens/file-browser/routes';
 import { homeRoutes } from '../screens/home/routes';
+import { licenseRoutes } from '../screens/license/routes';
 import { onboardingRoutes } from '../screens/onboarding/routes';
 import { quarantineRoutes } from '../screens/quarantine/routes';
 import { type ParameterList, Stack } from '../screens/routes';
@@ -47,6 +48,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
       >
         {onboardingRoutes}
         {signInRoutes}
+        {licenseRoutes}
         {homeRoutes}
         {scannerRoutes}
         {fileBrowserRoutes}

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './app-lifecycle';
 import type { BackgroundTasks } from './background-tasks';
+import type { Billing } from './billing';
 import type { BinaryCodec } from './binary-codec';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
@@ -45,6 +46,7 @@ export interface Platform {
   privateDirectories: PrivateDirectories;
   apps: InstalledApps;
   backgroundTasks: BackgroundTasks;
+  billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
   codec: BinaryCodec;

@@ -1,6 +1,9 @@
 /** A group of stored data. A query's key starts with the topic that invalidates it. */
 export type ChangeTopic =
+  | 'available-updates'
   | 'detections'
+  | 'devices'
+  | 'license'
   | 'exclusions'
   | 'permissions'
   | 'protection'

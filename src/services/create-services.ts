@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/api-client';
 import type { Platform } from '../platform/platform';
+import { type AccountServices, createAccountServices } from './account/create-account-services';
 import { createSession, type Session } from './account/session';
 import { createSignIn, type SignIn } from './account/sign-in';
 import type { ChangeFeed } from './change-feed';
@@ -16,7 +17,7 @@ import { createUpdateHistory } from './threat-db/update-history';
 import { startUpdateScheduler } from './threat-db/update-scheduler';
 import { createUpdater, type Updater } from './threat-db/updater';
 
-export interface Services extends ScanServices {
+export interface Services extends AccountServices, ScanServices {
   /** The capabilities that screens use directly. */
   platform: Pick<
     Platform,
@@ -45,7 +46,12 @@ export function createServices(platform: Platform): Services {
   const session = createSession(context);
   const threatDb = createThreatDatabase(context);
   const updateHistory = createUpdateHistory(context);
-  const updater = createUpdater(context, { api, session, threatDb, updateHistory });
+  const { account, license, startLiveEvents } = createAccountServices(context, {
+    api,
+    session,
+    threatDb,
+  });
+  const updater = createUpdater(context, { api, license, session, threatDb, updateHistory });
 
   const scanServices = createScanServices(context, threatDb);
   const { quarantine, recheck, scanner, threatActions } = scanServices;
@@ -66,6 +72,7 @@ export function createServices(platform: Platform): Services {
       quarantine.recoverItems(),
     ]);
     recheck.start();
+    startLiveEvents();
     startUpdateScheduler(context, { session, threatDb, updater });
     platform.lifecycle.onForegroundChange((isInForeground) => {
       if (isInForeground) {
@@ -88,6 +95,8 @@ export function createServices(platform: Platform): Services {
   return {
     ...scanServices,
     platform,
+    account,
+    license,
     changes,
     fileBrowser: createFileBrowser(platform),
     logs,

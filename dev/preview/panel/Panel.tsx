@@ -4,6 +4,7 @@ import { useSessionChanges } from '../useSessionChanges';
 import { AppsSection } from './AppsSection';
 import { DeviceSection } from './DeviceSection';
 import { FilesSection } from './FilesSection';
+import { LicenseSection } from './LicenseSection';
 import { LogSection } from './LogSection';
 import { MailSection } from './MailSection';
 import { NetworkSection } from './NetworkSection';
@@ -22,6 +23,7 @@ export function Panel({ session }: SectionProps): ReactElement {
       <AppsSection session={session} />
       <PermissionsSection session={session} />
       <NetworkSection session={session} />
+      <LicenseSection session={session} />
       <TimeSection session={session} />
       <LogSection session={session} />
     </div>

@@ -1,4 +1,5 @@
 import { accountScenarios } from './account';
+import { licenseScenarios } from './license';
 import { protectionScenarios } from './protection';
 import { scannerScenarios } from './scanner';
 import type { Scenario, ScenarioContext } from './scenario';
@@ -7,6 +8,7 @@ import { screenStateScenarios } from './screen-states';
 const SCENARIOS = new Map<string, Scenario>(
   Object.entries({
     ...accountScenarios,
+    ...licenseScenarios,
     ...protectionScenarios,
     ...scannerScenarios,
     ...screenStateScenarios,

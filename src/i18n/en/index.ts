@@ -4,6 +4,7 @@ import { exclusions } from './exclusions';
 import { fileBrowser } from './file-browser';
 import { format } from './format';
 import { home } from './home';
+import { license } from './license';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
 import { quarantine } from './quarantine';
@@ -22,6 +23,7 @@ export const en = {
   fileBrowser,
   format,
   home,
+  license,
   onboarding,
   permissions,
   quarantine,

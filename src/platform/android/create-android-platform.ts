@@ -4,6 +4,7 @@ import { ParapetFiles } from '../../../modules/parapet-files';
 import type { Platform } from '../platform';
 import { lifecycle } from './app-lifecycle';
 import { backgroundTasks } from './background-tasks';
+import { billing } from './billing';
 import { codec } from './binary-codec';
 import { readBuildConfiguration } from './build-configuration';
 import { clipboard } from './clipboard';
@@ -32,6 +33,7 @@ export function createAndroidPlatform(): Platform {
     privateDirectories: { quarantine, cache },
     apps,
     backgroundTasks,
+    billing,
     clipboard,
     clock,
     codec,

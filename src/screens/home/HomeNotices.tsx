@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import type { ProtectionStatus } from '../../services/protection/protection-status';
 import { Notice } from '../../ui/Notice';
+import { LicenseNotice } from '../license/LicenseNotice';
 import { useStackNavigation } from '../routes';
 import { StoragePermissionNotice } from '../shared/PermissionNotice';
 import { useServices } from '../shared/services-context';
@@ -29,6 +30,8 @@ export function HomeNotices({ status }: { status: ProtectionStatus }): ReactElem
           action={status === 'database_outdated' ? undefined : signInAction}
         />
       )}
+      {/* While the database is outdated, the status card says why. */}
+      {status !== 'database_outdated' && <LicenseNotice />}
       {hasUnreadableSettings && (
         <Notice
           icon={TriangleAlert}

@@ -10,6 +10,7 @@ import { TileGrid } from '../../ui/Tile';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Wordmark } from '../../ui/Wordmark';
+import { AccountButton } from '../license/AccountButton';
 import { QuarantineTile } from '../quarantine/QuarantineTile';
 import { useStackNavigation } from '../routes';
 import { RunningScanCard } from '../scanner/RunningScanCard';
@@ -27,12 +28,15 @@ export function HomeScreen(): ReactElement {
     <ScrollScreen
       headerContent={<Wordmark />}
       headerActions={
-        <IconButton
-          variant="card"
-          icon={Settings}
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <AccountButton />
+          <IconButton
+            variant="card"
+            icon={Settings}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
       maxWidth={SIZES.wideColumn}
       query={query}
