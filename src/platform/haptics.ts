@@ -1,0 +1,6 @@
+export type HapticEffect = 'key' | 'confirm' | 'reject';
+
+export interface Haptics {
+  /** Follows the system's touch feedback setting. */
+  playEffect(effect: HapticEffect): Promise<void>;
+}
