@@ -4,6 +4,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { createServices, type Services } from '../../src/services/create-services';
 import type { ScanRequest } from '../../src/services/scanner/scan';
 import { type ApiStandIn, createApiStandIn } from '../stand-ins/api-stand-in';
+import type { ThreatDbChanges } from '../stand-ins/api/threat-db-routes';
 import { createManualClock } from '../stand-ins/clock';
 import { createEicarBytes } from '../stand-ins/eicar';
 import { DOWNLOADS_PATH } from '../stand-ins/paths';
@@ -48,6 +49,13 @@ export async function createProtectedApp(): Promise<TestApp> {
   await signIn(app);
   await app.services.updater.checkForUpdate();
   return app;
+}
+
+/** Publishes the next database version, installs it, and waits for the re-check that follows. */
+export async function publishUpdate({ api, services }: TestApp, changes: ThreatDbChanges) {
+  api.publishThreatDb(changes);
+  await services.updater.checkForUpdate();
+  await services.recheck.runIfNeeded();
 }
 
 export function runScan({ services }: TestApp, request: ScanRequest = { type: 'quick' }) {

@@ -48,3 +48,9 @@ test('result without a database', async ({ camera }) => {
   await camera.pressButtons(/^Scanner/, /^Quick scan/);
   await camera.capturePhone('scan-result--no-database', 'No threat database');
 });
+
+test('paused scan', async ({ camera }) => {
+  await camera.openScenario('scan-paused');
+  await camera.pressButtons(/^Scanner/, /battery is low/);
+  await camera.capturePhone('scan--paused', 'Cancel');
+});

@@ -24,3 +24,13 @@ test('no pending threats', async ({ camera }) => {
   await camera.pressButtons('Review threats', 'Ignore');
   await camera.capturePhone('threats--empty', 'Nothing to review');
 });
+
+test('reasons, an archive member and a skipped archive', async ({ camera }) => {
+  await camera.openScenario('suspicious-app');
+  await camera.pressButtons(/^Scanner/, /2 threats/);
+  await camera.capturePhone('scan-result--reasons', 'Why it looks suspicious');
+  await camera.pressButtons(/^Details of (?!EICAR)/);
+  await camera.capturePhone('scan-result--all-reasons', 'SHA-256');
+  await camera.pressButtons('Close', /could not be checked/);
+  await camera.capturePhone('skipped-files--archive', /protected by a password/);
+});

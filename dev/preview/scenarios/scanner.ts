@@ -2,6 +2,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { strToU8 } from 'fflate';
 
+import { ACCESSIBILITY_SERVICE, buildSample } from '../../apk-builder/samples';
+import { buildZip } from '../../apk-builder/zip';
+import { createEicarBytes } from '../../stand-ins/eicar';
 import { DOWNLOADS_PATH } from '../../stand-ins/simulated-device';
 import { combineSteps, type Scenario, type ScenarioContext } from './scenario';
 import { addMalwareFile, checkForUpdate, runQuickScan, setUpDevice } from './steps';
@@ -33,6 +36,28 @@ async function addTestThreats({ api, device }: ScenarioContext): Promise<void> {
   api.publishThreatDb({ upserts: { file_hashes: fileHashes } });
 }
 
+/** Adds inert apps and archives that only the analysis of their content can judge. */
+async function addAnalysisSamples({ device }: ScenarioContext): Promise<void> {
+  const label = 'System Sync';
+  device.apps.installApp({
+    packageName: 'test.parapet.stalkerware',
+    label,
+    apkBytes: buildSample('stalkerware', { label, components: [ACCESSIBILITY_SERVICE] }),
+  });
+  device.files.writeFile(
+    `${DOWNLOADS_PATH}/wallpapers.zip`,
+    buildZip([{ name: 'extras/installer.com', content: createEicarBytes() }]),
+  );
+  device.files.writeFile(
+    `${DOWNLOADS_PATH}/tax-return.zip`,
+    buildZip([{ name: 'return.pdf', content: 'Encrypted content', hasEncryptionFlag: true }]),
+  );
+}
+
+async function pauseScan({ services }: ScenarioContext): Promise<void> {
+  services.scanner.pauseScan('low_battery');
+}
+
 async function addUnreadableFiles({ device }: ScenarioContext): Promise<void> {
   for (const path of device.files.listFilePaths(DOWNLOADS_PATH).slice(0, 3)) {
     device.files.setPathError(path, 'permission_denied');
@@ -54,6 +79,8 @@ async function startSlowScan({ device, services }: ScenarioContext): Promise<voi
 
 export const scannerScenarios: Record<string, Scenario> = {
   scanning: combineSteps(setUpDevice, addMalwareFile, startSlowScan),
+  'scan-paused': combineSteps(setUpDevice, startSlowScan, pauseScan),
+  'suspicious-app': combineSteps(setUpDevice, addAnalysisSamples, runQuickScan),
   'several-threats': combineSteps(
     setUpDevice,
     addMalwareFile,

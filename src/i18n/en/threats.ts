@@ -8,21 +8,21 @@ export const threats = {
   verdicts: { malware: 'Malware', suspicious: 'Suspicious' },
   installedApp: 'Installed app',
   systemApp: 'System app',
-  explanations: {
-    file: {
-      malware: 'This file matches known malware. Quarantine it, and do not open it.',
-      suspicious: 'This file has traits of malware. Keep it only if you trust its source.',
-    },
-    app: {
-      malware: 'This app matches known malware. Remove it from this device.',
-      suspicious: 'This app has traits of malware. Keep it only if you trust its source.',
-    },
-    document: {
-      malware: 'This file matches known malware. Delete it in the app you picked it from.',
-      suspicious:
-        'This file has traits of malware. You can delete it in the app you picked it from.',
-    },
+  advice: {
+    file: 'This file matches known malware. Quarantine it, and do not open it.',
+    app: 'This app matches known malware. Remove it from this device.',
+    document: 'This file matches known malware. Delete it in the app you picked it from.',
   },
+  containerAdvice: {
+    file: 'This file contains known malware. Quarantine it, and do not open it.',
+    app: 'This app contains known malware. Remove it from this device.',
+    document: 'This file contains known malware. Delete it in the app you picked it from.',
+  },
+  documentHint: 'You can delete it in the app you picked it from.',
+  member: 'Found inside: {{path}}',
+  reasonsTitles: { malware: 'Why it is flagged', suspicious: 'Why it looks suspicious' },
+  moreReasons_one: '{{count}} more reason in the details',
+  moreReasons_other: '{{count}} more reasons in the details',
   quarantine: 'Quarantine',
   delete: 'Delete',
   ignore: 'Ignore',
@@ -54,9 +54,11 @@ export const threats = {
     open: 'Details of {{name}}',
     path: 'Path',
     name: 'File name',
+    member: 'Found inside',
     hash: 'SHA-256',
     copyPath: 'Copy path',
     copyName: 'Copy file name',
+    copyMember: 'Copy the inner file’s path',
     copyHash: 'Copy hash',
     copied: 'Copied',
     copyFailed: 'Could not copy. Try again.',

@@ -9,7 +9,11 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { useStackNavigation } from '../routes';
-import { describeFileProgress, getProgressFraction } from '../scan/describe-progress';
+import {
+  describeFileProgress,
+  describePhase,
+  getProgressFraction,
+} from '../scan/describe-progress';
 import { useServices } from '../shared/services-context';
 
 /** The link to the running scan. Renders nothing while none runs. */
@@ -25,7 +29,7 @@ export function RunningScanCard(): ReactElement | null {
       <ListRow
         leading={<IconTile icon={ScanSearch} tone="scanner" />}
         title={t('scanner.runningTitle', { type: t(`scanner.types.${progress.type}`) })}
-        subtitle={describeFileProgress(progress)}
+        subtitle={progress.pauseReason ? describePhase(progress) : describeFileProgress(progress)}
         trailing={
           <Text variant="value" isTabular>
             {formatPercent(getProgressFraction(progress))}

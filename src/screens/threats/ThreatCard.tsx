@@ -1,7 +1,6 @@
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '../../i18n/format';
 import type { Detection } from '../../services/detections/detection';
@@ -9,12 +8,11 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
-import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { AppIcon } from '../shared/AppIcon';
 import { usePathFormatter } from '../shared/useVolumes';
+import { ThreatExplanation } from './ThreatExplanation';
 import { ThreatHeading } from './ThreatHeading';
 import type { ThreatAction } from './useThreatActions';
 import { VERDICT_ICONS } from './verdicts';
@@ -91,23 +89,13 @@ function ThreatButtons({ detection, isBusy, onAction }: ThreatCardProps): ReactE
 }
 
 export function ThreatCard(props: ThreatCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { subject, verdict, action, threatName } = props.detection;
+  const { detection, onShowDetails } = props;
   return (
     <Card style={styles.card}>
-      <DetectionHeading detection={props.detection} />
-      {action === 'pending' && (
+      <DetectionHeading detection={detection} />
+      {detection.action === 'pending' && (
         <>
-          <View style={styles.explanation}>
-            <Text style={styles.explanationText}>
-              {t(`threats.explanations.${subject.type}.${verdict}`)}
-            </Text>
-            <IconButton
-              icon={Info}
-              label={t('threats.details.open', { name: threatName })}
-              onPress={props.onShowDetails}
-            />
-          </View>
+          <ThreatExplanation detection={detection} onShowDetails={onShowDetails} />
           <ThreatButtons {...props} />
         </>
       )}
@@ -115,8 +103,4 @@ export function ThreatCard(props: ThreatCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  explanation: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.sm },
-  explanationText: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: SPACING.sm } });

@@ -9,6 +9,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { CopyableValue } from './CopyableValue';
+import { ReasonList } from './ReasonList';
 
 interface ThreatDetailsSheetProps {
   detection: Detection;
@@ -18,7 +19,7 @@ interface ThreatDetailsSheetProps {
 export function ThreatDetailsSheet({ detection, onClose }: ThreatDetailsSheetProps): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const { subject } = detection;
+  const { subject, memberPath } = detection;
   const isDocument = subject.type === 'document';
   return (
     <Sheet title={detection.threatName} onClose={onClose}>
@@ -29,12 +30,21 @@ export function ThreatDetailsSheet({ detection, onClose }: ThreatDetailsSheetPro
           formatDayAndTime(detection.detectedAt, now),
         )}
       </Text>
+      <Text variant="label">{t(`threats.reasonsTitles.${detection.verdict}`)}</Text>
+      <ReasonList reasons={detection.reasons} />
       <ListGroup>
         <CopyableValue
           label={t(isDocument ? 'threats.details.name' : 'threats.details.path')}
           copyLabel={t(isDocument ? 'threats.details.copyName' : 'threats.details.copyPath')}
           value={isDocument ? subject.name : detection.path}
         />
+        {memberPath !== null && (
+          <CopyableValue
+            label={t('threats.details.member')}
+            copyLabel={t('threats.details.copyMember')}
+            value={memberPath}
+          />
+        )}
         <CopyableValue
           label={t('threats.details.hash')}
           copyLabel={t('threats.details.copyHash')}

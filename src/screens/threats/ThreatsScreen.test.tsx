@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
+import { buildSample } from '../../../dev/apk-builder/samples';
+import { buildZip } from '../../../dev/apk-builder/zip';
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
 import { DOWNLOADS_PATH } from '../../../dev/stand-ins/paths';
 import { pressButtons, renderApp } from '../../../dev/testing/render-app';
@@ -121,4 +123,25 @@ it('uninstalls an app', async () => {
 
   expect(await screen.findByText('App uninstalled')).toBeOnTheScreen();
   expect(app.device.apps.readApps()).toEqual([]);
+});
+
+async function openFileThreat(content) {
+  const app = await createProtectedApp();
+  app.device.files.writeFile(THREAT_PATH, content);
+  await runScan(app);
+  await renderApp(app);
+  await pressButtons('Review threats');
+}
+
+it('says why a file looks suspicious', async () => {
+  await openFileThreat(buildSample('impersonator'));
+
+  expect(await screen.findByText('Why it looks suspicious')).toBeOnTheScreen();
+  expect(screen.getByText(/name of a well-known app/)).toBeOnTheScreen();
+});
+
+it('names the member of an archive, without its control characters', async () => {
+  await openFileThreat(buildZip([{ name: 'a/b\u202E.com', content: createEicarBytes() }]));
+
+  expect(await screen.findByText('Found inside: a/b\uFFFD.com')).toBeOnTheScreen();
 });
