@@ -94,3 +94,22 @@ it('uses the given threat database when the state directory holds another', () =
 
   expect(report.detections).toMatchObject([{ threatName: 'Notes' }]);
 });
+
+it('refuses a state directory that a running process has locked', () => {
+  mkdirSync(join(directory, 'state/parapet/lock'), { recursive: true });
+  writeFileSync(join(directory, `state/parapet/lock/${process.pid}`), '');
+
+  expect(runScan('--state-directory', 'state', 'files')).toMatchObject({
+    status: 2,
+    stderr: expect.stringContaining(`Process ${process.pid} holds the lock`),
+  });
+});
+
+it('takes over the locks of a killed process', () => {
+  const { pid } = spawnSync('true');
+  mkdirSync(join(directory, 'state/parapet/databases/parapet.db.lock'), { recursive: true });
+  mkdirSync(join(directory, 'state/parapet/lock'));
+  writeFileSync(join(directory, `state/parapet/lock/${pid}`), '');
+
+  expect(runScan('--state-directory', 'state', 'files').status).toBe(0);
+});

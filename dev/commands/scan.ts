@@ -4,10 +4,16 @@ import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { FileError } from '../../src/platform/file-system';
-import { createServices, type Services } from '../../src/services/create-services';
+import {
+  createScanServices,
+  type ScanServices,
+} from '../../src/services/scanner/create-scan-services';
+import { createServiceContext } from '../../src/services/service-context';
 import { InvalidPayloadError } from '../../src/services/threat-db/payload';
+import { createThreatDatabase } from '../../src/services/threat-db/threat-database';
 import { createNodePlatform } from '../node-platform/node-platform';
 import { selectThreatDb } from '../node-platform/select-threat-db';
+import { lockDirectory } from './lock-directory';
 import { CommandError, runCommand } from './run-command';
 
 const USAGE = 'Usage: npm run -s scan -- [--threatdb FILE] [--state-directory DIR] PATH...';
@@ -66,7 +72,7 @@ function parseOptions(): ScanOptions {
   }
 }
 
-async function scanPaths({ scanner, detections }: Services, paths: string[]): Promise<number> {
+async function scanPaths({ scanner, detections }: ScanServices, paths: string[]): Promise<number> {
   const { finished } = scanner.startScan({ type: 'custom', paths });
   process.once('SIGINT', scanner.cancelScan).once('SIGTERM', scanner.cancelScan);
   const scan = await finished;
@@ -84,13 +90,17 @@ async function scanPaths({ scanner, detections }: Services, paths: string[]): Pr
 }
 
 async function runScan(options: ScanOptions, stateDirectory: string): Promise<number> {
+  lockDirectory(join(stateDirectory, 'parapet', 'lock'));
   const platform = createNodePlatform(stateDirectory);
+  platform.sqlite.deleteStaleLocks();
   process.prependOnceListener('exit', platform.sqlite.closeConnections);
   try {
     const installThreatDb = await selectThreatDb(platform, options.threatDbPath);
-    const services = createServices(platform);
-    await services.start();
-    await installThreatDb(services.threatDb);
+    const context = createServiceContext(platform, () => Promise.resolve());
+    const threatDb = createThreatDatabase(context);
+    const services = createScanServices(context, threatDb);
+    await Promise.all([threatDb.openDatabase(), services.scanner.recoverScans()]);
+    await installThreatDb(threatDb);
     return await scanPaths(services, options.paths);
   } catch (error) {
     throw error instanceof InvalidPayloadError || error instanceof FileError

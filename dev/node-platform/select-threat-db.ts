@@ -2,8 +2,9 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import seed from '../../server/dev/seed.json';
+import heuristicRules from '../../server/parapet/threatdb/heuristic_rules.json';
 import { openPayload } from '../../src/services/threat-db/payload';
-import type { ThreatDatabase } from '../../src/services/threat-db/threat-database';
+import { FILE_NAMES, type ThreatDatabase } from '../../src/services/threat-db/threat-database';
 import { buildPayload } from '../threat-db/build-payload';
 import type { NodePlatform } from './node-platform';
 
@@ -11,16 +12,14 @@ const MANIFEST_KEY = 'installed-manifest';
 
 function writeSeedPayload(directory: string): string {
   const path = join(directory, 'seed.ptdb');
-  writeFileSync(
-    path,
-    buildPayload({ fromVersion: null, version: 1, releasedAt: 0, upserts: seed }),
-  );
+  const upserts = { ...seed, heuristic_rules: heuristicRules };
+  writeFileSync(path, buildPayload({ fromVersion: null, version: 1, releasedAt: 0, upserts }));
   return path;
 }
 
 /**
- * Verifies the payload at `payloadPath` (default: the test signatures), and returns the function
- * that installs it once the services have started. Call it before any database is open.
+ * Verifies the payload at `payloadPath` (default: the test signatures and the rules), and returns the function
+ * that installs it once the threat database is open. Call it before any database is open.
  */
 export async function selectThreatDb(
   platform: NodePlatform,
@@ -32,7 +31,7 @@ export async function selectThreatDb(
   // The app refuses a version that is not newer, but here the caller's snapshot always applies.
   if (!isInstalled && payload.manifest.fromVersion === null) {
     await platform.keyValueStore.removeItem(MANIFEST_KEY);
-    platform.sqlite.deleteAllDatabases();
+    await Promise.all(FILE_NAMES.map((name) => platform.sqlite.deleteDatabase(name)));
   }
 
   return async (threatDb) => {

@@ -10,7 +10,7 @@ import { InvalidPayloadError, type Payload } from './payload';
 import { buildKeySql, CREATE_SCHEMA_SQL, SCHEMA_VERSION, type TableName } from './threat-db-schema';
 
 /** A snapshot is built in the unused file, so lookups continue meanwhile and its commit is the switch. */
-const FILE_NAMES = ['threats-a.db', 'threats-b.db'] as const;
+export const FILE_NAMES = ['threats-a.db', 'threats-b.db'] as const;
 
 export class NoThreatDatabaseError extends Error {
   override name = 'NoThreatDatabaseError';
