@@ -6,6 +6,7 @@ import {
 import { type ReactElement, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { aboutRoutes } from '../screens/about/routes';
 import { exclusionsRoutes } from '../screens/exclusions/routes';
 import { fileBrowserRoutes } from '../screens/file-browser/routes';
 import { homeRoutes } from '../screens/home/routes';
@@ -57,6 +58,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {quarantineRoutes}
         {exclusionsRoutes}
         {settingsRoutes}
+        {aboutRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

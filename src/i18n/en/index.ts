@@ -1,3 +1,4 @@
+import { about } from './about';
 import { common } from './common';
 import { errors } from './errors';
 import { exclusions } from './exclusions';
@@ -17,6 +18,7 @@ import { threats } from './threats';
 import { updates } from './updates';
 
 export const en = {
+  about,
   common,
   errors,
   exclusions,

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../ui/ListGroup';
-import { ListRow } from '../../ui/ListRow';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
-import { Text } from '../../ui/Text';
+import { AboutRow } from '../about/AboutRow';
 import { ExclusionsRow } from '../exclusions/ExclusionsRow';
-import { useServices } from '../shared/services-context';
 import { AccountSection } from './AccountSection';
 import { DatabaseSection } from './DatabaseSection';
 import { PermissionsSection } from './PermissionsSection';
@@ -14,7 +12,6 @@ import { PermissionsSection } from './PermissionsSection';
 /** Each section reads its own data. */
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { appVersion } = useServices().platform.configuration;
   return (
     <ScrollScreen title={t('settings.title')}>
       <AccountSection />
@@ -24,10 +21,7 @@ export function SettingsScreen(): ReactElement {
       </ListGroup>
       <PermissionsSection />
       <ListGroup title={t('settings.about')}>
-        <ListRow
-          title={t('settings.version')}
-          trailing={<Text color="secondary">{appVersion}</Text>}
-        />
+        <AboutRow />
       </ListGroup>
     </ScrollScreen>
   );
