@@ -32,8 +32,7 @@ const SAMPLE_OPTIONS = {
   }),
   smsFraud: () => ({
     label: 'Free Ringtones',
-    extraActivityCount: 0,
-    permissions: ['SEND_SMS', 'RECEIVE_SMS'],
+    permissions: ['SEND_SMS', 'RECEIVE_SMS', 'INTERNET', 'READ_PHONE_STATE'],
     components: [SMS_INTERCEPTOR],
     codeStrings: ['abortBroadcast'],
   }),

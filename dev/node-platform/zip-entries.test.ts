@@ -13,7 +13,11 @@ const files = createNodeFileSystem();
 const { signal } = new AbortController();
 const SMALL = Buffer.from('small content');
 // The marker lies across the boundary of two chunks.
-const LARGE = Buffer.concat([randomBytes(256 * 1024 - 3), Buffer.from('marker'), Buffer.alloc(2e6)]);
+const LARGE = Buffer.concat([
+  randomBytes(256 * 1024 - 3),
+  Buffer.from('marker'),
+  Buffer.alloc(2e6),
+]);
 const CONTENTS = [SMALL, LARGE, SMALL, LARGE];
 
 let directory;

@@ -26,9 +26,12 @@ export const reasons = {
   reads_contacts: 'It can read your contacts.',
   reads_messages: 'It can read your text messages, including sign-in codes.',
   reads_other_apps: 'It can read what other apps show you.',
+  reads_phone_identity: 'It can read your phone number and carrier.',
   records_audio: 'It can record with the microphone.',
   reversed_file_name: 'Its file name is written partly backwards, to hide that it is an app.',
   sends_messages: 'It can send text messages, which can cost you money.',
+  sends_to_fixed_numbers:
+    'It sends text messages without using your contacts, unlike a messaging app.',
   skips_permission_prompts:
     'It is built for an old Android version, which gives it permissions without asking you.',
   starts_at_boot: 'It starts by itself when the device turns on.',

@@ -5,13 +5,13 @@ import { buildSample } from '../../../dev/apk-builder/samples';
 import { buildCertificate } from '../../../dev/apk-builder/signatures';
 import { buildZip } from '../../../dev/apk-builder/zip';
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
-import { createProtectedApp } from '../../../dev/testing/test-app';
 import {
   createInstalledContext,
   createTestAnalyzer,
   hashBytes,
   SIDELOADED,
 } from '../../../dev/testing/test-analyzer';
+import { createProtectedApp } from '../../../dev/testing/test-app';
 import { createAnalyzer } from './analyzer';
 
 const MALWARE = ['malware', 'Test.Malware'];
@@ -21,7 +21,9 @@ describe('signatures', () => {
   it('names the member of a nested archive that is in the installed database', async () => {
     const { device, services } = await createProtectedApp();
     const inner = buildZip([{ name: 'test.com', content: createEicarBytes() }]);
-    const facts = await createTestAnalyzer().readFacts(buildZip([{ name: 'a.zip', content: inner }]));
+    const facts = await createTestAnalyzer().readFacts(
+      buildZip([{ name: 'a.zip', content: inner }]),
+    );
 
     const [{ threat }] = await createAnalyzer(device, services.threatDb).judgeFiles([
       { facts, context: SIDELOADED },
@@ -53,17 +55,24 @@ describe('signatures', () => {
   });
 
   it('reports malware before an earlier suspicious member', async () => {
-    const { findThreat } = createTestAnalyzer({ file_hashes: { [hashBytes(buildApk())]: MALWARE } });
+    const { findThreat } = createTestAnalyzer({
+      file_hashes: { [hashBytes(buildApk())]: MALWARE },
+    });
     const archive = buildZip([
       { name: 'first.apk', content: buildSample('locker') },
       { name: 'second.apk', content: buildApk() },
     ]);
 
-    expect(await findThreat(archive)).toMatchObject({ verdict: 'malware', memberPath: 'second.apk' });
+    expect(await findThreat(archive)).toMatchObject({
+      verdict: 'malware',
+      memberPath: 'second.apk',
+    });
   });
 
   it('applies signatures to a system app', async () => {
-    const { findThreat } = createTestAnalyzer({ certificates: { [hashBytes(CERTIFICATE)]: MALWARE } });
+    const { findThreat } = createTestAnalyzer({
+      certificates: { [hashBytes(CERTIFICATE)]: MALWARE },
+    });
 
     const threat = await findThreat(buildApk(), createInstalledContext(null, true));
 

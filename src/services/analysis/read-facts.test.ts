@@ -62,7 +62,9 @@ describe('archives', () => {
   it.each([true, false])('reads an APK in a nested archive (isStored %s)', async (isStored) => {
     const bundle = buildZip([{ name: 'base.apk', content: buildApk(), isStored }]);
 
-    const facts = await analyzer.readFacts(buildZip([{ name: 'a.xapk', content: bundle, isStored }]));
+    const facts = await analyzer.readFacts(
+      buildZip([{ name: 'a.xapk', content: bundle, isStored }]),
+    );
 
     expect(facts.members[1]).toMatchObject({
       path: 'a.xapk/base.apk',
@@ -129,7 +131,9 @@ describe('skipping', () => {
   it('limits the nested archives of a file', async () => {
     const entry = { name: 'inner', content: buildZip([ENTRY]), isStored: true };
 
-    const facts = await analyzer.readFacts(buildZip(Array(MAX_NESTED_ARCHIVE_COUNT + 1).fill(entry)));
+    const facts = await analyzer.readFacts(
+      buildZip(Array(MAX_NESTED_ARCHIVE_COUNT + 1).fill(entry)),
+    );
 
     expect(facts.skipReason).toBe('too_many_entries');
   });
@@ -185,7 +189,9 @@ describe('members of an APK', () => {
   it('does not skip an app for an encrypted asset', async () => {
     const content = buildZip([{ ...ENTRY, hasEncryptionFlag: true }]);
 
-    const facts = await analyzer.readFacts(buildApk({ extraEntries: [{ name: 'assets/a', content }] }));
+    const facts = await analyzer.readFacts(
+      buildApk({ extraEntries: [{ name: 'assets/a', content }] }),
+    );
 
     expect(facts.skipReason).toBeUndefined();
   });

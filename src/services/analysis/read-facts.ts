@@ -30,7 +30,8 @@ import { getMemberContext } from './member-context';
 
 const HASH_BATCH_SIZE = 512;
 /** Entry names can have 65,535 bytes. The end is kept, for its extension. */
-const MAX_NAME_LENGTH = 255;
+const MAX_PATH_LENGTH = 300;
+const EMPTY_DEFLATE_STREAM_SIZE = 2;
 
 export interface ReadingPlatform {
   files: Pick<FileSystem, 'readRange' | 'deleteFile'>;
@@ -96,7 +97,7 @@ function selectArchiveEntries(
   { isInsideApk }: Container,
 ): ZipEntry[] {
   return entries.filter((entry) => {
-    if (entry.sizeBytes === 0 && entry.compressedSizeBytes === 0) {
+    if (entry.sizeBytes === 0 && entry.compressedSizeBytes <= EMPTY_DEFLATE_STREAM_SIZE) {
       return false;
     }
     if (entry.hasEncryptionFlag || !hasKnownMethod(entry)) {
@@ -156,8 +157,9 @@ async function readMembers(
         reportDefect(reading, isInsideApk, 'corrupt_archive');
       }
       if (hash) {
-        const name = decodeUtf8(entry.rawName.slice(-MAX_NAME_LENGTH));
-        const member = { path: parent.pathPrefix + name, sha256: hash.sha256 };
+        const name = decodeUtf8(entry.rawName.slice(-MAX_PATH_LENGTH));
+        const memberPath = (parent.pathPrefix + name).slice(-MAX_PATH_LENGTH);
+        const member = { path: memberPath, sha256: hash.sha256 };
         reading.members.push(member);
         if (hash.isZipCandidate) {
           nestedArchives.push([entry, hash, member]);
@@ -235,7 +237,7 @@ async function readArchive(
   apk.embeddedApkPaths = reading.members
     .slice(firstMemberIndex)
     .filter((member) => member.apk)
-    .map(({ path }) => path.slice(container.pathPrefix.length));
+    .map(({ path }) => path);
   apk.codeStrings = await searchCodeStrings(reading, archive, apk, container.context);
 }
 

@@ -12,6 +12,8 @@ const BUILD_OUTPUT_PATTERN =
 /** ZIP, DEX and ELF. */
 const CODE_MAGIC_NUMBERS = new Set([0x504b0304, 0x6465780a, 0x7f454c46]);
 const MAX_PROBED_COUNT = 2000;
+/** Bounds the work for a deflate stream that starts with empty blocks. */
+const MAX_PROBED_INPUT_BYTES = 4096;
 const MAX_PAYLOAD_SIZE_BYTES = 128 * 1024 * 1024;
 const FEW_ASSETS = { maxCount: 64, maxSizeBytes: 4 * 1024 * 1024 };
 
@@ -48,6 +50,12 @@ export async function selectPayloadEntries(
     .sort((first, second) => second.sizeBytes - first.sizeBytes)
     .slice(0, MAX_PROBED_COUNT)
     .flatMap(listInterpretations);
-  const magicNumbers = await zipEntries.readMagicNumbers(range.path, probedEntries);
+  const magicNumbers = await zipEntries.readMagicNumbers(
+    range.path,
+    probedEntries.map((entry) => ({
+      ...entry,
+      compressedSizeBytes: Math.min(entry.compressedSizeBytes, MAX_PROBED_INPUT_BYTES),
+    })),
+  );
   return probedEntries.filter((_, index) => CODE_MAGIC_NUMBERS.has(magicNumbers[index] ?? 0));
 }

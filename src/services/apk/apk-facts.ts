@@ -46,7 +46,7 @@ export interface ApkFacts extends ManifestFacts {
   /** Newest signature scheme first. Empty if unsigned. */
   signers: Signer[];
   anomalies: ApkAnomaly[];
-  /** The paths of the APKs inside this one, relative to it. */
+  /** The `MemberFacts.path` of each APK inside this one. */
   embeddedApkPaths: string[];
   /** Whether the DEX files contain each string that was searched for. Other strings are unknown. */
   codeStrings: Record<string, boolean>;

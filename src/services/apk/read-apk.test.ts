@@ -2,7 +2,11 @@ import { createHash } from 'node:crypto';
 
 import { buildApk, buildManifest, LAUNCHER_ACTIVITY } from '../../../dev/apk-builder/apk';
 import { joinBytes } from '../../../dev/apk-builder/bytes';
-import { buildBinaryXml, buildResourceTable, LABEL_RESOURCE_ID } from '../../../dev/apk-builder/resources';
+import {
+  buildBinaryXml,
+  buildResourceTable,
+  LABEL_RESOURCE_ID,
+} from '../../../dev/apk-builder/resources';
 import { DEVICE_ADMIN, SMS_INTERCEPTOR } from '../../../dev/apk-builder/samples';
 import { buildCertificate, buildPkcs7 } from '../../../dev/apk-builder/signatures';
 import { createTestAnalyzer, hashBytes } from '../../../dev/testing/test-analyzer';

@@ -43,7 +43,7 @@ async function parseEntry<Result>(
   parse: (bytes: Uint8Array) => Result,
 ): Promise<Result | null> {
   for (const entry of entries.flatMap(listInterpretations)) {
-    onExpand(Math.min(entry.sizeBytes, maxSizeBytes));
+    onExpand(Math.max(Math.min(entry.sizeBytes, maxSizeBytes), entry.compressedSizeBytes));
     const bytes = await zipEntries.readEntry(range.path, entry, maxSizeBytes);
     const result = bytes && tryParse(() => parse(bytes));
     if (result !== null) {

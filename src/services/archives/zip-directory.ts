@@ -115,7 +115,11 @@ function listEndRecords(tail: Uint8Array, tailOffset: number): EndRecord[] {
   // Most archives have no comment, and need no search.
   const lastIndex = tail.length - END_RECORD.size;
   const indexes = [];
-  if (decodeCodeUnits(tail.subarray(lastIndex, lastIndex + 4)) === END_RECORD.signature) {
+  if (
+    lastIndex >= 0 &&
+    decodeCodeUnits(tail.subarray(lastIndex, lastIndex + 4)) === END_RECORD.signature &&
+    createView(tail).getUint32(lastIndex + END_RECORD.directorySize, true) > 0
+  ) {
     indexes.push(lastIndex);
   } else {
     const text = decodeCodeUnits(tail);
@@ -146,7 +150,7 @@ function applyZip64Extra(entry: ZipEntry, view: DataView, start: number, end: nu
 }
 
 /** Returns the entries before any damage. Some writers let the entry count wrap, so it does not end the loop. */
-function parseEntries(directory: Uint8Array, baseOffset: number): ZipEntry[] {
+function parseEntries(directory: Uint8Array, range: FileRange, shift: number): ZipEntry[] {
   const view = createView(directory);
   const text = decodeCodeUnits(directory);
   const entries: ZipEntry[] = [];
@@ -173,7 +177,10 @@ function parseEntries(directory: Uint8Array, baseOffset: number): ZipEntry[] {
       ) {
         applyZip64Extra(entry, view, nameEnd, extraEnd);
       }
-      entry.headerOffset += baseOffset;
+      entry.headerOffset += range.offset + shift;
+      if (entry.compressedSizeBytes > range.sizeBytes) {
+        entry.compressedSizeBytes = range.sizeBytes;
+      }
       entries.push(entry);
       offset = extraEnd + view.getUint16(offset + CENTRAL_HEADER.commentLength, true);
     }
@@ -212,7 +219,7 @@ export async function readZipDirectory(
     // Prepending bytes to a finished archive shifts every offset that it declares.
     for (const shift of new Set([0, offset - directorySize - directoryOffset])) {
       const directory = await readBytes(directoryOffset + shift, directorySize);
-      const entries = parseEntries(directory, range.offset + shift);
+      const entries = parseEntries(directory, range, shift);
       if (entries.length > MAX_ENTRY_COUNT) {
         return 'too_many_entries';
       }

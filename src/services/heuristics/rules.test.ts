@@ -114,15 +114,21 @@ describe('disguises', () => {
   it('judges a member by its own name', async () => {
     const threat = await findThreat(buildZip([{ name: 'album/1.jpg', content: buildApk() }]));
 
-    expect(threat).toMatchObject({ threatName: 'Heuristic.DisguisedApp', memberPath: 'album/1.jpg' });
+    expect(threat).toMatchObject({
+      threatName: 'Heuristic.DisguisedApp',
+      memberPath: 'album/1.jpg',
+    });
   });
 });
 
 describe('legitimate sideloaded apps', () => {
   const COMMON = 'INTERNET RECEIVE_BOOT_COMPLETED QUERY_ALL_PACKAGES';
   const PERSONAL = `READ_SMS RECEIVE_SMS SEND_SMS READ_CONTACTS READ_CALL_LOG CAMERA RECORD_AUDIO
-    ACCESS_FINE_LOCATION`;
-  const NOTIFICATION_LISTENER = { tag: 'service', permission: 'BIND_NOTIFICATION_LISTENER_SERVICE' };
+    ACCESS_FINE_LOCATION READ_PHONE_STATE`;
+  const NOTIFICATION_LISTENER = {
+    tag: 'service',
+    permission: 'BIND_NOTIFICATION_LISTENER_SERVICE',
+  };
 
   it.each(
     Object.entries({
@@ -153,7 +159,9 @@ describe('legitimate sideloaded apps', () => {
         codeStrings: ['Ldalvik/system/DexClassLoader;'],
       },
       'an automation tool': {
-        permissions: splitNames(`${COMMON} ${PERSONAL} SYSTEM_ALERT_WINDOW REQUEST_INSTALL_PACKAGES`),
+        permissions: splitNames(
+          `${COMMON} ${PERSONAL} SYSTEM_ALERT_WINDOW REQUEST_INSTALL_PACKAGES`,
+        ),
         components: [DEVICE_ADMIN, ACCESSIBILITY_SERVICE, NOTIFICATION_LISTENER, SMS_INTERCEPTOR],
         codeStrings: ['lockNow', 'resetPassword', 'abortBroadcast'],
       },
