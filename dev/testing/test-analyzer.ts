@@ -12,6 +12,9 @@ import { createThreatTables } from '../stand-ins/threat-tables';
 import { createZipDetector } from '../stand-ins/zip-detector';
 import { createPortableZipEntries } from '../stand-ins/zip-entries';
 
+/** A ZIP writer that is independent of ours. */
+export { zipSync as buildLibraryZip } from 'fflate';
+
 export const SIDELOADED = { fileName: 'app.apk', installedApp: null };
 
 export function hashBytes(bytes) {

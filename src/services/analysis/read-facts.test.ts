@@ -1,14 +1,17 @@
-import { strToU8, zipSync } from 'fflate';
-
 import { buildApk } from '../../../dev/apk-builder/apk';
 import { joinBytes } from '../../../dev/apk-builder/bytes';
 import { buildZip } from '../../../dev/apk-builder/zip';
 import { PRIVATE_DIRECTORIES } from '../../../dev/stand-ins/paths';
-import { createTestAnalyzer, hashBytes, SIDELOADED } from '../../../dev/testing/test-analyzer';
+import {
+  buildLibraryZip,
+  createTestAnalyzer,
+  hashBytes,
+  SIDELOADED,
+} from '../../../dev/testing/test-analyzer';
 import { createView } from '../archives/bytes';
 import { MAX_DEPTH, MAX_ENTRY_COUNT, MAX_NESTED_ARCHIVE_COUNT } from '../archives/limits';
 
-const CONTENT = strToU8('The content of a member');
+const CONTENT = new TextEncoder().encode('The content of a member');
 const ENTRY = { name: 'member.txt', content: CONTENT };
 const MEMBER = { path: 'member.txt', sha256: hashBytes(CONTENT) };
 
@@ -31,7 +34,7 @@ describe('archives', () => {
   });
 
   it.each([
-    ['written by a library', zipSync({ 'empty/': {}, 'member.txt': CONTENT })],
+    ['written by a library', buildLibraryZip({ empty: {}, 'member.txt': CONTENT })],
     ['with a stored entry', buildZip([{ ...ENTRY, isStored: true }])],
     ['in ZIP64 format', buildZip([ENTRY], { isZip64: true })],
     ['with the longest comment', buildZip([ENTRY], { comment: 'c'.repeat(65_535) })],
