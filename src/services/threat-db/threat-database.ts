@@ -25,6 +25,11 @@ export interface ThreatDatabase {
   findEntries<Value>(table: TableName, keys: readonly string[]): Promise<Map<string, Value>>;
   /** Returns a whole table, which must be a small one with text keys. Rejects as `findEntries` does. */
   listEntries<Value>(table: 'heuristic_rules' | 'sources'): Promise<Map<string, Value>>;
+  /** Counts the domains per value among the first `rowCount` keys after `afterKey`. Rejects as `findEntries` does. */
+  countDomains(
+    afterKey: string,
+    rowCount: number,
+  ): Promise<{ value: number; count: number; lastKey: string }[]>;
   /** Atomic: if it rejects, the previous version is still in use. */
   installPayload(payload: Payload): Promise<ThreatDbInfo>;
 }
@@ -147,6 +152,16 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
       ),
 
     listEntries: (table) => selectEntries(`SELECT key, value FROM ${table}`, []),
+
+    countDomains: (afterKey, rowCount) =>
+      runOnInstalledFile(({ database }) =>
+        database.query(
+          `SELECT value, count(*) AS count, max(key) AS lastKey
+           FROM (SELECT key, value FROM domains WHERE key > ? ORDER BY key LIMIT ?)
+           GROUP BY value ORDER BY lastKey`,
+          [afterKey, rowCount],
+        ),
+      ),
 
     async installPayload(payload) {
       const { fromVersion, version } = payload.manifest;
