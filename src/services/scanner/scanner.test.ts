@@ -1,12 +1,10 @@
+import { buildSample } from '../../../dev/apk-builder/samples';
+import { buildZip } from '../../../dev/apk-builder/zip';
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
 import { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from '../../../dev/stand-ins/paths';
-import {
-  createFreshApp,
-  createProtectedApp,
-  restartApp,
-  runScan,
-  THREAT_PATH,
-} from '../../../dev/testing/test-app';
+import { createFreshApp, restartApp, runScan, THREAT_PATH } from '../../../dev/testing/test-app';
+import { createScanTestApp, scanIntoCache } from '../../../dev/testing/test-scans';
+import { MAX_RETAINED_TARGET_COUNT } from './check-scope';
 
 const APP_PATH = '/data/app/test.threat/base.apk';
 const PHOTO_PATH = `${INTERNAL_STORAGE_PATH}/DCIM/photo.jpg`;
@@ -16,7 +14,7 @@ const CARD_PATH = '/storage/1A2B-3C4D/backup.bin';
 
 let app;
 beforeEach(async () => {
-  app = await createProtectedApp();
+  app = await createScanTestApp();
 });
 
 function addThreatsEverywhere() {
@@ -78,6 +76,12 @@ describe('scope', () => {
     expect(scan.filesChecked).toBe(1);
   });
 
+  it('holds a picture in Downloads once', async () => {
+    app.device.files.writeFile(`${DOWNLOADS_PATH}/picture.jpg`, 'picture');
+
+    expect((await runScan(app)).filesChecked).toBe(4);
+  });
+
   it('omits an excluded directory', async () => {
     await app.services.exclusions.addExclusion({ path: DOCUMENTS_PATH, sha256: null });
 
@@ -123,6 +127,45 @@ it('deletes the copy of a picked document after checking it', async () => {
   expect(app.device.files.readFile(documents[0].copyPath)).toBeNull();
 });
 
+it('flags an APK that is named like a photo, with its reasons', async () => {
+  app.device.files.writeFile(PHOTO_PATH, buildSample('stalkerware'));
+
+  await runScan(app);
+
+  const [{ verdict, reasons }] = await app.services.detections.listPendingDetections();
+  expect(verdict).toBe('suspicious');
+  expect(reasons.map(({ id }) => id)).toEqual(
+    expect.arrayContaining(['disguised_extension', 'no_icon']),
+  );
+});
+
+it('finds a threat in a nested archive beside an encrypted entry', async () => {
+  const innerArchive = buildZip([{ name: 'threat.com', content: createEicarBytes() }]);
+  const entries = [
+    { name: 'secret', content: 'secret', hasEncryptionFlag: true },
+    { name: 'inner.zip', content: innerArchive },
+  ];
+  app.device.files.writeFile(THREAT_PATH, buildZip(entries));
+
+  await runScan(app);
+
+  expect(await app.services.detections.listPendingDetections()).toMatchObject([
+    { path: THREAT_PATH, verdict: 'malware', memberPath: 'inner.zip/threat.com' },
+  ]);
+});
+
+it('counts each file and link once in a section that is listed twice', async () => {
+  addCleanFiles(MAX_RETAINED_TARGET_COUNT);
+  app.device.files.writeFile(`${DOWNLOADS_PATH}/nested/threat`, createEicarBytes());
+  app.device.files.createLink(`${DOWNLOADS_PATH}/link`, DOWNLOADS_PATH);
+
+  expect(await runScan(app, { type: 'full' })).toMatchObject({
+    filesChecked: MAX_RETAINED_TARGET_COUNT + 1,
+    threatsFound: 1,
+    skippedCount: 1,
+  });
+}, 60_000);
+
 describe('skipped files', () => {
   beforeEach(() => addCleanFiles(1));
 
@@ -143,6 +186,16 @@ describe('skipped files', () => {
     app.device.files.setPathError(path, 'permission_denied');
 
     expect(await listSkippedFiles({ type: 'full' })).toEqual([{ path, reason: 'restricted' }]);
+  });
+
+  it('list an encrypted archive, also from the cache', async () => {
+    const archive = buildZip([{ name: 'secret', content: 'secret', hasEncryptionFlag: true }]);
+    app.device.files.writeFile(THREAT_PATH, archive);
+    await scanIntoCache(app);
+
+    expect(await listSkippedFiles({ type: 'quick' })).toEqual([
+      { path: THREAT_PATH, reason: 'encrypted_archive' },
+    ]);
   });
 
   it('list a link that forms a loop', async () => {
@@ -223,5 +276,39 @@ describe('during a scan', () => {
     const { scanId } = await startSlowScan(10);
 
     expect(app.services.scanner.startScan({ type: 'full' }).scanId).toBe(scanId);
+  });
+});
+
+describe('a paused scan', () => {
+  let scanner, finished;
+  beforeEach(async () => {
+    ({ scanner } = app.services);
+    ({ finished } = await startSlowScan(300));
+    scanner.pauseScan('low_battery');
+    await app.device.clock.advance(60_000);
+  });
+
+  it('starts no further batch, and reports the reason', () => {
+    expect(app.device.files.hashedPaths).toHaveLength(256);
+    expect(scanner.progress.getState().pauseReason).toBe('low_battery');
+  });
+
+  it('leaves the pause out of the remaining time', () => {
+    scanner.resumeScan();
+
+    expect(scanner.progress.getState()).toMatchObject({ pauseReason: null, remainingMs: null });
+  });
+
+  it('completes after it is resumed', async () => {
+    scanner.resumeScan();
+    await app.device.clock.advance(1000);
+
+    expect(await finished).toMatchObject({ state: 'completed', filesChecked: 300 });
+  });
+
+  it('can be cancelled', async () => {
+    scanner.cancelScan();
+
+    expect(await finished).toMatchObject({ state: 'cancelled', filesChecked: 256 });
   });
 });
