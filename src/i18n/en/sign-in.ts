@@ -21,8 +21,4 @@ export const signIn = {
   limitMessage_one: 'Your account covers {{count}} device. Remove it to use Parapet here.',
   limitMessage_other: 'Your account covers {{count}} devices. Remove one to use Parapet here.',
   devices: 'Your devices',
-  lastSeen: 'Last seen: {{age}}',
-  removeQuestion: 'Remove this device?',
-  removeConsequence: '“{{name}}” will be signed out and stop getting threat updates.',
-  removeConfirm: 'Remove device',
 } as const;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
+import { useLicense } from '../license/useLicense';
 import { useStackNavigation } from '../routes';
 import { useSession } from '../shared/useSession';
 
@@ -12,6 +13,7 @@ export function AccountSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const session = useSession();
+  const license = useLicense();
   const icon = <IconTile icon={User} tone="neutral" />;
   return (
     <ListGroup title={t('settings.account')}>
@@ -20,7 +22,8 @@ export function AccountSection(): ReactElement {
           leading={icon}
           title={session.email}
           untrusted="title"
-          subtitle={t('settings.signedIn')}
+          subtitle={license ? t(`license.titles.${license.state}`) : t('settings.signedIn')}
+          onPress={() => navigation.navigate('License')}
         />
       ) : (
         <ListRow

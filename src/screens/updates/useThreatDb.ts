@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { ThreatDbStatus, UpdateState } from '../../services/threat-db/updater';
 import type { Action } from '../../ui/Button';
 import { useToast } from '../../ui/toast-store';
+import { useLicense } from '../license/useLicense';
 import { useStackNavigation } from '../routes';
 import { useServices } from '../shared/services-context';
 import { useServiceQuery } from '../shared/useServiceQuery';
@@ -18,13 +19,14 @@ export function useUpdateState(): UpdateState {
   return useStore(useServices().updater.state);
 }
 
-/** "Update now", or "Sign in" while updates need a session. Show it with `UpdateStatus`, which reports a failure. */
+/** "Update now", or the step that updates need first. Show it with `UpdateStatus`, which reports a failure. */
 export function useUpdateAction(): Action {
   const { t } = useTranslation();
   const { updater } = useServices();
   const navigation = useStackNavigation();
   const showToast = useToast();
   const session = useSession();
+  const licenseState = useLicense()?.state;
   const isBusy = useStore(updater.state, ({ phase }) => phase !== 'idle' && phase !== 'failed');
   const { mutate } = useMutation({
     mutationFn: () => updater.checkForUpdate(),
@@ -34,7 +36,11 @@ export function useUpdateAction(): Action {
       }
     },
   });
-  return session.status === 'signed_in'
-    ? { label: t('updates.updateNow'), isBusy, onPress: () => mutate() }
-    : { label: t('signIn.submit'), onPress: () => navigation.navigate('SignIn') };
+  if (session.status !== 'signed_in') {
+    return { label: t('signIn.submit'), onPress: () => navigation.navigate('SignIn') };
+  }
+  if (licenseState === 'trial_ended' || licenseState === 'revoked') {
+    return { label: t('license.getLicense'), onPress: () => navigation.navigate('License') };
+  }
+  return { label: t('updates.updateNow'), isBusy, onPress: () => mutate() };
 }

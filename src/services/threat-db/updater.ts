@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '../../api/api-client';
-import { ApiError } from '../../api/api-error';
+import { ApiError, isApiError } from '../../api/api-error';
 import type { Session } from '../account/session';
 import { joinPath } from '../files/paths';
 import { getStorageFailure } from '../files/storage-failure';
+import { type LicenseService, LicenseUnverifiedError } from '../license/license-service';
 import type { ServiceContext } from '../service-context';
 import { EntryCountMismatchError, type ThreatDbInfo } from './apply-payload';
 import { saveDownload } from './download-payload';
@@ -17,6 +18,8 @@ export type UpdateFailure =
   | 'timeout'
   | 'server_error'
   | 'unauthorized'
+  | 'license_required'
+  | 'license_unverified'
   | 'invalid_payload'
   | 'disk_full'
   | 'unknown';
@@ -45,6 +48,7 @@ export interface Updater {
 
 interface Dependencies {
   api: ApiClient;
+  license: LicenseService;
   session: Session;
   threatDb: ThreatDatabase;
   updateHistory: UpdateHistory;
@@ -53,8 +57,15 @@ interface Dependencies {
 function getUpdateFailure(error: unknown): UpdateFailure {
   if (error instanceof ApiError) {
     const { failure } = error;
-    const isSpecific = failure === 'offline' || failure === 'timeout' || failure === 'unauthorized';
+    const isSpecific =
+      failure === 'offline' ||
+      failure === 'timeout' ||
+      failure === 'unauthorized' ||
+      failure === 'license_required';
     return isSpecific ? failure : 'server_error';
+  }
+  if (error instanceof LicenseUnverifiedError) {
+    return 'license_unverified';
   }
   if (error instanceof InvalidPayloadError || error instanceof EntryCountMismatchError) {
     return 'invalid_payload';
@@ -64,7 +75,7 @@ function getUpdateFailure(error: unknown): UpdateFailure {
 
 export function createUpdater(
   { platform }: ServiceContext,
-  { api, session, threatDb, updateHistory }: Dependencies,
+  { api, license, session, threatDb, updateHistory }: Dependencies,
 ): Updater {
   const { files, clock, logger } = platform;
   const payloadPath = joinPath(platform.privateDirectories.cache, 'threat-db.download');
@@ -123,16 +134,29 @@ export function createUpdater(
     }
   }
 
+  async function installIfLicensed(): Promise<UpdateRecord | null> {
+    await license.requireUpdateAccess();
+    try {
+      return await installDeltaOrSnapshot();
+    } catch (error) {
+      if (isApiError(error, 'license_required')) {
+        // The device's copy of the license is stale, and the screens explain the refusal from it.
+        await license.checkLicense();
+      }
+      throw error;
+    }
+  }
+
   async function runCheck(): Promise<UpdateResult> {
     state.setState({ phase: 'checking' }, true);
     try {
-      const update = await installDeltaOrSnapshot();
+      const update = await installIfLicensed();
       await updateHistory.recordCheck(update);
       state.setState({ phase: 'idle' }, true);
       return update === null ? 'current' : 'updated';
     } catch (error) {
       const failure = getUpdateFailure(error);
-      if (!(error instanceof ApiError)) {
+      if (!(error instanceof ApiError || error instanceof LicenseUnverifiedError)) {
         logger.logError('Threat database update failed', error);
       }
       state.setState({ phase: 'failed', failure }, true);
