@@ -67,6 +67,7 @@ it.each([
   [DEFINITION, '"Sample"', '"Other"', 'Name Sample is in TypeScript but not in Kotlin'],
   [DEFINITION, 'AsyncFunction', '// AsyncFunction', 'AsyncFunction readText is in TypeScript'],
   [DEFINITION, '"onChange"', '"onChange", "onStop"', 'Event onStop is in Kotlin'],
+  [DEFINITION, 'path: String ->', '', 'AsyncFunction readText needs "Coroutine { ->"'],
   ['index.ts', 'getCount', 'getTotal', 'Function getCount is in Kotlin but not in TypeScript'],
   ['index.ts', 'Promise<string>', 'string', 'AsyncFunction readText is in Kotlin'],
   ['index.ts', 'onChange', 'onUpdate', 'Event onUpdate is in TypeScript'],

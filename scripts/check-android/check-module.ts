@@ -10,6 +10,8 @@ import {
 import { listCaptures, readSourceFiles } from './source-files';
 
 const CORE_SOURCES_PATH = 'core/src/main/kotlin';
+/** Without `->`, a lambda fits both Expo's overload with no parameter and the one with one parameter. */
+const AMBIGUOUS_COROUTINE_PATTERN = /"(\w+)"\) Coroutine \{(?![^{}()]*->)/g;
 
 /** Checks the local Expo module in `directory`. `linkedClassNames` are the module classes that autolinking found. */
 export function checkModule(directory: string, linkedClassNames: readonly string[]): string[] {
@@ -25,6 +27,9 @@ export function checkModule(directory: string, linkedClassNames: readonly string
       readFileSync(path.join(directory, 'index.ts'), 'utf8'),
       definitionFiles.map(({ text }) => text).join('\n'),
     ),
+    ...definitionFiles
+      .flatMap(({ text }) => listCaptures(text, AMBIGUOUS_COROUTINE_PATTERN))
+      .map((name) => `AsyncFunction ${name} needs "Coroutine { ->" to compile`),
     ...definitionFiles
       .filter((file) => !listKotlinClasses([file]).some((name) => linkedClassNames.includes(name)))
       .map((file) => `${file.path} defines a module that is not autolinked`),
