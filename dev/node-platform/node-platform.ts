@@ -8,13 +8,16 @@ import signingKey from '../../server/dev/signing-key.json';
 import type { BinaryCodec } from '../../src/platform/binary-codec';
 import type { InstalledApps } from '../../src/platform/installed-apps';
 import type { Platform } from '../../src/platform/platform';
+import { createAccessibilityStandIns } from '../stand-ins/accessibility';
 import { createLifecycle } from '../stand-ins/app-lifecycle';
 import { createBackgroundStandIns } from '../stand-ins/background';
 import { createBilling } from '../stand-ins/billing';
 import { createClipboard } from '../stand-ins/clipboard';
 import { createRunningClock } from '../stand-ins/clock';
+import { createHaptics } from '../stand-ins/haptics';
 import { createKeyValueStore } from '../stand-ins/key-value-store';
 import { createPermissions } from '../stand-ins/permissions';
+import { createSecretHasher } from '../stand-ins/secret-hasher';
 import { createNodeFileSystem } from './file-system';
 import { createFileStore } from './key-value-store';
 import { createNodeSqlite, type NodeSqlite } from './sqlite';
@@ -62,6 +65,7 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
   const permissions = createPermissions(new Map([['storage', 'granted']]));
   return {
     ...createBackgroundStandIns({ clock, lifecycle, permissions }),
+    ...createAccessibilityStandIns({ apps: noApps, clock, lifecycle, permissions }),
     configuration: { apiUrl: '', threatDbPublicKeys: listPublicKeys(), appVersion: '0.0.0-dev' },
     device: { name: hostname(), kind: 'phone' },
     privateDirectories: {
@@ -77,10 +81,12 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
     files,
     zipEntries: createNodeZipEntries(files),
     http: { fetch: async () => throwNoNetwork(), openSocket: throwNoNetwork },
+    haptics: createHaptics(),
     keyValueStore: createFileStore(createDirectory('documents')),
     lifecycle,
     logger: { logError: (message, error) => console.error(message, error) },
     permissions,
+    secretHasher: createSecretHasher(),
     secureStore: createKeyValueStore(),
     sharedStorage: {
       listVolumes: async () => [{ path: homedir(), label: 'Home', isRemovable: false }],

@@ -3,6 +3,7 @@ import type { HttpTransport } from '../../src/platform/http-transport';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
 import type { DeviceInfo, Platform } from '../../src/platform/platform';
 import { containsPath } from '../../src/services/files/paths';
+import { type AccessibilityStandIns, createAccessibilityStandIns } from './accessibility';
 import { createLifecycle, type SimulatedLifecycle } from './app-lifecycle';
 import { type BackgroundStandIns, createBackgroundStandIns } from './background';
 import { createInMemoryChangeSource } from './background/change-source';
@@ -19,6 +20,7 @@ import { createDocumentPicker, type SimulatedDocumentPicker } from './document-p
 import { createEmitter } from './emitter';
 import { InMemoryFileSystem } from './file-system';
 import { createDirectoryNode, type DirectoryNode } from './file-tree';
+import { createHaptics, type RecordingHaptics } from './haptics';
 import {
   type AppRecords,
   createInstalledApps,
@@ -29,6 +31,7 @@ import { createLogger, type RecordingLogger } from './logger';
 import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES, SHARED_STORAGE_ROOT } from './paths';
 import { createPermissions, type SimulatedPermissions } from './permissions';
 import { createProcessTransport } from './process-transport';
+import { createSecretHasher } from './secret-hasher';
 import { createSharedStorage, type SimulatedSharedStorage } from './shared-storage';
 import { createSqlite, type InMemorySqlite } from './sqlite';
 import { createPortableZipEntries } from './zip-entries';
@@ -38,6 +41,7 @@ export { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from './paths';
 /** What a device keeps while it is switched off. It can be passed to `structuredClone`. */
 export interface DeviceState {
   rootDirectory: DirectoryNode;
+  accessibilityConfigurations: Map<string, string>;
   apps: AppRecords;
   billing: BillingRecord;
   permissions: Map<PermissionName, PermissionStatus>;
@@ -47,13 +51,17 @@ export interface DeviceState {
 }
 
 export interface SimulatedDevice
-  extends Omit<Platform, keyof BackgroundStandIns>, BackgroundStandIns {
+  extends
+    Omit<Platform, keyof BackgroundStandIns | keyof AccessibilityStandIns>,
+    BackgroundStandIns,
+    AccessibilityStandIns {
   apps: SimulatedInstalledApps;
   billing: SimulatedBilling;
   clipboard: SimulatedClipboard;
   clock: SimulatedClock;
   documentPicker: SimulatedDocumentPicker;
   files: InMemoryFileSystem;
+  haptics: RecordingHaptics;
   keyValueStore: InMemoryKeyValueStore;
   lifecycle: SimulatedLifecycle;
   logger: RecordingLogger;
@@ -84,6 +92,7 @@ const DEFAULT_NAMES = { phone: 'Simulated phone', tv: 'Simulated TV' };
 function createEmptyState(): DeviceState {
   return {
     rootDirectory: createDirectoryNode(0),
+    accessibilityConfigurations: new Map(),
     apps: new Map(),
     billing: createBillingRecord(),
     permissions: new Map(),
@@ -119,13 +128,24 @@ export async function createSimulatedDevice({
   }
   const source = createInMemoryChangeSource({ ...state, clock, subscribe: changes.subscribe });
   const background = createBackgroundStandIns({ clock, lifecycle, permissions, source, onChange });
+  const apps = createInstalledApps({ records: state.apps, files, clock, onChange });
+  const display = createAccessibilityStandIns({
+    apps,
+    clock,
+    lifecycle,
+    permissions,
+    state,
+    onChange,
+  });
+  changes.subscribe(display.accessibility.updateConnection);
 
   return {
     ...background,
+    ...display,
     configuration: { apiUrl, threatDbPublicKeys: [signingKey.publicKey], appVersion: '0.0.0-dev' },
     device: { name, kind },
     privateDirectories: PRIVATE_DIRECTORIES,
-    apps: createInstalledApps({ records: state.apps, files, clock, onChange }),
+    apps,
     billing: createBilling(state.billing, onChange),
     clipboard: createClipboard(onChange),
     clock,
@@ -133,10 +153,12 @@ export async function createSimulatedDevice({
     documentPicker: createDocumentPicker(files),
     files,
     http: transport,
+    haptics: createHaptics(),
     keyValueStore: createKeyValueStore(state.keyValueItems, onChange),
     lifecycle,
     logger: createLogger(onChange),
     permissions,
+    secretHasher: createSecretHasher(),
     secureStore: createKeyValueStore(state.secureItems, onChange),
     sharedStorage: createSharedStorage(files, permissions),
     sqlite,
@@ -147,6 +169,7 @@ export async function createSimulatedDevice({
       background.protectionService.reset();
       lifecycle.removeListeners();
       sqlite.dropConnections();
+      display.accessibility.restart();
       transport.closeSockets();
     },
     getState() {

@@ -5,6 +5,7 @@ export type ChangeTopic =
   | 'devices'
   | 'license'
   | 'exclusions'
+  | 'parental-control'
   | 'permissions'
   | 'protection'
   | 'quarantine'

@@ -21,7 +21,15 @@ export interface Services extends AccountServices, ScanServices {
   /** The capabilities that screens use directly. */
   platform: Pick<
     Platform,
-    'apps' | 'clipboard' | 'clock' | 'configuration' | 'device' | 'lifecycle' | 'logger'
+    | 'apps'
+    | 'clipboard'
+    | 'clock'
+    | 'configuration'
+    | 'device'
+    | 'lifecycle'
+    | 'logger'
+    | 'haptics'
+    | 'overlay'
   >;
   changes: ChangeFeed;
   fileBrowser: FileBrowser;

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { ParapetFiles } from '../../../modules/parapet-files';
 import type { Platform } from '../platform';
+import { accessibility } from './accessibility';
 import { lifecycle } from './app-lifecycle';
+import { appLock } from './app-lock';
 import { backgroundTasks } from './background-tasks';
 import { billing } from './billing';
 import { codec } from './binary-codec';
@@ -13,12 +15,15 @@ import { conditions } from './device-conditions';
 import { readDeviceInfo } from './device-info';
 import { documentPicker } from './document-picker';
 import { files } from './file-system';
+import { haptics } from './haptics';
 import { http } from './http-transport';
 import { apps } from './installed-apps';
 import { logger } from './logger';
 import { notifier } from './notifier';
+import { overlay } from './overlay';
 import { permissions } from './permissions';
 import { protectionService } from './protection-service';
+import { secretHasher } from './secret-hasher';
 import { secureStore } from './secure-store';
 import { sharedStorage } from './shared-storage';
 import { createSqlite } from './sqlite';
@@ -31,6 +36,8 @@ export function createAndroidPlatform(): Platform {
     configuration: readBuildConfiguration(),
     device: readDeviceInfo(),
     privateDirectories: { quarantine, cache },
+    accessibility,
+    appLock,
     apps,
     backgroundTasks,
     billing,
@@ -41,13 +48,16 @@ export function createAndroidPlatform(): Platform {
     documentPicker,
     files,
     zipEntries,
+    haptics,
     http,
     keyValueStore: AsyncStorage,
     lifecycle,
     logger,
     notifier,
+    overlay,
     permissions,
     protectionService,
+    secretHasher,
     secureStore,
     sharedStorage,
     sqlite: createSqlite(databases),
