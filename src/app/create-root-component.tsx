@@ -5,6 +5,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { i18n } from '../i18n/i18n';
 import { ServicesContext } from '../screens/shared/services-context';
@@ -24,7 +25,10 @@ export function createRootComponent(services: Services): ComponentType {
   });
 
   return function Root(): ReactElement {
-    const isDark = useColorScheme() === 'dark' || device.kind === 'tv';
+    const systemScheme = useColorScheme();
+    const { appearance } = useStore(services.protection.settings.values);
+    const isDark =
+      (appearance === 'system' ? systemScheme : appearance) === 'dark' || device.kind === 'tv';
     return (
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>

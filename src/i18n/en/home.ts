@@ -1,6 +1,12 @@
 export const home = {
   statuses: { protected: 'Protected', at_risk: 'At risk', database_outdated: 'Database outdated' },
-  protectedMessage: 'Up to date, with nothing to review.',
+  realtimeMessages: {
+    running: 'Up to date, with nothing to review.',
+    off: 'Real-time protection is off.',
+    permission_needed: 'Real-time protection needs file access.',
+    stopped: 'Android has stopped real-time protection.',
+  },
+  turnOnRealtime: 'Turn on protection',
   neverScannedMessage: 'Up to date and ready for your first scan.',
   atRiskMessage_one: '{{count, number}} threat is waiting for your decision.',
   atRiskMessage_other: '{{count, number}} threats are waiting for your decision.',

@@ -1,5 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import File from 'lucide-react-native/icons/file';
+import FolderMinus from 'lucide-react-native/icons/folder-minus';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,11 +12,13 @@ import { ListRow } from '../../ui/ListRow';
 import { MessageCard } from '../../ui/MessageCard';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Text } from '../../ui/Text';
+import { useStackNavigation } from '../routes';
 import { usePathFormatter } from '../shared/useVolumes';
 import { useExclusionRemoval, useExclusions } from './useExclusions';
 
 export function ExclusionsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const query = useExclusions();
   const removeExclusion = useExclusionRemoval();
   const formatPath = usePathFormatter();
@@ -27,7 +31,7 @@ export function ExclusionsScreen(): ReactElement {
       getKey={(exclusion) => exclusion.id}
       renderItem={(exclusion) => (
         <ListRow
-          leading={<IconTile icon={File} tone="muted" />}
+          leading={<IconTile icon={exclusion.sha256 === null ? FolderMinus : File} tone="muted" />}
           title={getFileName(exclusion.path)}
           subtitle={formatPath(exclusion.path)}
           untrusted="both"
@@ -42,8 +46,16 @@ export function ExclusionsScreen(): ReactElement {
           }
         />
       )}
+      beforeItems={
+        <Button
+          variant="tonal"
+          icon={Plus}
+          label={t('exclusions.add')}
+          onPress={() => navigation.navigate('AddExclusion')}
+        />
+      }
       afterItems={
-        Boolean(query.data?.length) && (
+        query.data?.some(({ sha256 }) => sha256 !== null) && (
           <Text variant="secondary" isCentered>
             {t('exclusions.contentNote')}
           </Text>

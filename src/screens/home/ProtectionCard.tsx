@@ -2,45 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatAge, formatCount, formatDay } from '../../i18n/format';
-import { i18n } from '../../i18n/i18n';
-import type { ProtectionStatus } from '../../services/protection/protection-status';
+import { STATUS_TONES } from '../../services/protection/protection-status';
+import { describeProtection } from '../../services/protection/status-content';
 import { type Action, Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { StatRow } from '../../ui/StatRow';
 import { StatusCard } from '../../ui/StatusCard';
-import type { Status } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
 import { useRunningScanId, useScanStart } from '../scanner/useScanner';
+import { useRealtimeFix } from '../settings/useRealtime';
 import { UpdateStatus } from '../updates/UpdateStatus';
 import { useUpdateAction } from '../updates/useThreatDb';
 import type { HomeSummary } from './useHome';
 
-const STATUS_COLORS: Record<ProtectionStatus, Status> = {
-  protected: 'success',
-  at_risk: 'danger',
-  database_outdated: 'warning',
-};
-
-function describeStatus({ status, pendingThreatCount, database, lastScan }: HomeSummary): string {
-  switch (status) {
-    case 'at_risk':
-      return i18n.t('home.atRiskMessage', { count: pendingThreatCount });
-    case 'database_outdated':
-      return i18n.t(database ? 'home.outdatedMessage' : 'home.noDatabaseMessage');
-    case 'protected':
-      return i18n.t(lastScan ? 'home.protectedMessage' : 'home.neverScannedMessage');
-  }
-}
-
-function useMainAction(status: ProtectionStatus): Action {
+function useMainAction({ status, facts }: HomeSummary): Action {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const updateAction = useUpdateAction();
   const startScan = useScanStart('navigate');
   const scanId = useRunningScanId();
+  const fixRealtime = useRealtimeFix();
   switch (status) {
     case 'at_risk':
-      return { label: t('home.reviewThreats'), onPress: () => navigation.navigate('Threats') };
+      return facts.pendingThreatCount > 0
+        ? { label: t('home.reviewThreats'), onPress: () => navigation.navigate('Threats') }
+        : { label: t('home.turnOnRealtime'), onPress: fixRealtime };
     case 'database_outdated':
       return updateAction;
     case 'protected':
@@ -52,13 +38,15 @@ function useMainAction(status: ProtectionStatus): Action {
 
 export function ProtectionCard({ summary }: { summary: HomeSummary }): ReactElement {
   const { t } = useTranslation();
-  const { status, now, lastScan, database } = summary;
-  const mainAction = useMainAction(status);
+  const { status, facts, lastScan, database } = summary;
+  const now = facts.currentTime;
+  const needsFirstScan = status === 'protected' && !lastScan;
+  const mainAction = useMainAction(summary);
   return (
     <StatusCard
-      status={STATUS_COLORS[status]}
+      status={STATUS_TONES[status]}
       title={t(`home.statuses.${status}`)}
-      message={describeStatus(summary)}
+      message={needsFirstScan ? t('home.neverScannedMessage') : describeProtection(facts)}
     >
       <UpdateStatus isCentered />
       <Button {...mainAction} />
@@ -75,7 +63,7 @@ export function ProtectionCard({ summary }: { summary: HomeSummary }): ReactElem
             label: t('home.database'),
             value: database ? formatDay(database.releasedAt, now) : t('home.none'),
           },
-          { label: t('home.threats'), value: formatCount(summary.pendingThreatCount) },
+          { label: t('home.threats'), value: formatCount(facts.pendingThreatCount) },
         ]}
       />
     </StatusCard>

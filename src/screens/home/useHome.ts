@@ -1,5 +1,6 @@
 import {
   getProtectionStatus,
+  type ProtectionFacts,
   type ProtectionStatus,
 } from '../../services/protection/protection-status';
 import type { Scan } from '../../services/scanner/scan';
@@ -7,20 +8,21 @@ import type { ThreatDbStatus } from '../../services/threat-db/updater';
 import { combineQueries } from '../../ui/screen/combine-queries';
 import type { ScreenQuery } from '../../ui/screen/QueryFallback';
 import { findLastCompletedScan, useFinishedScans } from '../scanner/useScanner';
+import { useRealtimeState } from '../settings/useRealtime';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { useServiceQuery } from '../shared/useServiceQuery';
 import { useThreatDbStatus } from '../updates/useThreatDb';
 
 export interface HomeSummary {
   status: ProtectionStatus;
-  now: number;
-  pendingThreatCount: number;
+  facts: ProtectionFacts;
   database: ThreatDbStatus['info'];
   lastScan: Scan | undefined;
 }
 
 export function useHome(): { query: ScreenQuery; summary: HomeSummary | null } {
   const now = useCurrentTime();
+  const realtimeState = useRealtimeState();
   const threatDb = useThreatDbStatus();
   const scans = useFinishedScans();
   const pendingCount = useServiceQuery(['detections', 'pending-count'], ({ detections }) =>
@@ -30,18 +32,18 @@ export function useHome(): { query: ScreenQuery; summary: HomeSummary | null } {
   if (!threatDb.isSuccess || !scans.isSuccess || !pendingCount.isSuccess) {
     return { query, summary: null };
   }
-  const status = getProtectionStatus({
+  const facts: ProtectionFacts = {
     pendingThreatCount: pendingCount.data,
     hasDatabase: threatDb.data.info !== null,
     lastCheckedAt: threatDb.data.lastCheckedAt,
     currentTime: now,
-  });
+    realtimeState,
+  };
   return {
     query,
     summary: {
-      status,
-      now,
-      pendingThreatCount: pendingCount.data,
+      status: getProtectionStatus(facts),
+      facts,
       database: threatDb.data.info,
       lastScan: findLastCompletedScan(scans.data),
     },

@@ -1,4 +1,5 @@
 import Database from 'lucide-react-native/icons/database';
+import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,18 +10,22 @@ import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { QueryFallback } from '../../ui/screen/QueryFallback';
+import { SwitchRow } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { useSession } from '../shared/useSession';
 import { UpdateStatus } from '../updates/UpdateStatus';
 import { useThreatDbStatus, useUpdateAction } from '../updates/useThreatDb';
+import { useSettings, useSettingsUpdate } from './useSettings';
 
 export function DatabaseSection(): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentTime();
   const updateAction = useUpdateAction();
   const isSignedIn = useSession().status === 'signed_in';
+  const { isWifiOnly } = useSettings();
+  const updateSettings = useSettingsUpdate();
   const query = useThreatDbStatus();
   if (!query.isSuccess) {
     return <QueryFallback query={query} />;
@@ -40,6 +45,13 @@ export function DatabaseSection(): ReactElement {
           info ? t('settings.databaseVersion', { version: info.version }) : t('settings.noDatabase')
         }
         subtitle={facts ?? undefined}
+      />
+      <SwitchRow
+        leading={<IconTile icon={Wifi} tone="scanner" />}
+        title={t('settings.wifiOnly')}
+        subtitle={t('settings.wifiOnlyHint')}
+        isOn={isWifiOnly}
+        onChange={(isOn) => updateSettings({ isWifiOnly: isOn })}
       />
       {isSignedIn && (
         <View style={styles.update}>

@@ -6,12 +6,22 @@ const MAX_CLOCK_CORRECTION_MS = millisecondsInHour;
 
 export type ProtectionStatus = 'protected' | 'at_risk' | 'database_outdated';
 
+export const STATUS_TONES = {
+  protected: 'success',
+  at_risk: 'danger',
+  database_outdated: 'warning',
+} as const;
+
+/** `stopped`: it is switched on, but the foreground service is not running. */
+export type RealtimeState = 'running' | 'off' | 'permission_needed' | 'stopped';
+
 export interface ProtectionFacts {
   pendingThreatCount: number;
   hasDatabase: boolean;
   /** Wall time of the last successful update check. */
   lastCheckedAt: number | null;
   currentTime: number;
+  realtimeState: RealtimeState;
 }
 
 function isDatabaseCurrent({ hasDatabase, lastCheckedAt, currentTime }: ProtectionFacts): boolean {
@@ -27,5 +37,8 @@ export function getProtectionStatus(facts: ProtectionFacts): ProtectionStatus {
   if (facts.pendingThreatCount > 0) {
     return 'at_risk';
   }
-  return isDatabaseCurrent(facts) ? 'protected' : 'database_outdated';
+  if (!isDatabaseCurrent(facts)) {
+    return 'database_outdated';
+  }
+  return facts.realtimeState === 'running' ? 'protected' : 'at_risk';
 }

@@ -1,0 +1,21 @@
+export const notifications = {
+  threat: {
+    file: { malware: 'Malware found', suspicious: 'Suspicious file found' },
+    app: { malware: 'Malware app installed', suspicious: 'Suspicious app installed' },
+    text: '{{name}} · {{threatName}}',
+  },
+  threatsFound_one: '{{count, number}} threat found',
+  threatsFound_other: '{{count, number}} threats found',
+  summaryText: 'Open Parapet to review them.',
+  quarantineMalware: 'Quarantine malware files',
+  quarantineFailed: 'A file could not be quarantined',
+  listing: 'Finding files',
+  paused: 'Paused – battery is low. It continues when you plug in.',
+  scanClean: 'No threats found',
+  scanFailed: 'The scan could not finish',
+  filesChecked_one: '{{count, number}} file checked',
+  filesChecked_other: '{{count, number}} files checked',
+  skipped: '{{count, number}} skipped',
+  lastScan: 'Last scan: {{date}}',
+  neverScanned: 'No scan yet',
+} as const;

@@ -1,0 +1,141 @@
+import { i18n } from '../../i18n/i18n';
+import type { AppLifecycle } from '../../platform/app-lifecycle';
+import { createSerialJob } from '../background/serial-job';
+import type { Detection } from '../detections/detection';
+import type { DetectionRepository } from '../detections/detection-repository';
+import type { ThreatActions } from '../detections/threat-actions';
+import { getStorageFailure } from '../files/storage-failure';
+import type { Quarantine } from '../quarantine/quarantine';
+import type { ServiceContext } from '../service-context';
+import {
+  createSummary,
+  createThreatNotification,
+  getNotificationId,
+  ID_PREFIX,
+  isMalwareFile,
+  QUARANTINE_ACTION,
+  QUARANTINE_MALWARE_ACTION,
+  SUMMARY_ID,
+  THREAT_DEFAULTS,
+  UNINSTALL_ACTION,
+} from './threat-content';
+
+const FAILURE_ID = 'quarantine-failure';
+/** Beyond this count, one summary replaces the separate notifications. */
+const MAX_SEPARATE_COUNT = 3;
+
+export interface ThreatNotifications {
+  /** Notifies of those `detections` that are still pending. Never rejects. */
+  announceThreats(detections: readonly Detection[]): Promise<void>;
+}
+
+interface Dependencies {
+  detections: DetectionRepository;
+  quarantine: Quarantine;
+  threatActions: ThreatActions;
+}
+
+function waitForForeground(lifecycle: AppLifecycle): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = lifecycle.onForegroundChange(resolveIfInForeground);
+    function resolveIfInForeground(): void {
+      if (lifecycle.isInForeground()) {
+        unsubscribe();
+        resolve();
+      }
+    }
+    resolveIfInForeground();
+  });
+}
+
+/** Keeps the notification shade in step with the pending detections. */
+export function createThreatNotifications(
+  { platform, changes, notifications }: ServiceContext,
+  { detections, quarantine, threatActions }: Dependencies,
+): ThreatNotifications {
+  const newIds = new Set<string>();
+
+  async function updateShade(): Promise<void> {
+    const announcedIds = new Set(newIds);
+    newIds.clear();
+    const shownIds = await notifications.listShownIds();
+    const separateIds = shownIds.filter((id) => id.startsWith(ID_PREFIX));
+    const hasSummary = shownIds.includes(SUMMARY_ID);
+    if (announcedIds.size === 0 && separateIds.length === 0 && !hasSummary) {
+      return;
+    }
+
+    const pending = await detections.listPendingDetections();
+    const pendingById = new Map(pending.map((threat) => [getNotificationId(threat), threat]));
+    const activeIds = [...new Set([...separateIds, ...announcedIds])].filter((id) =>
+      pendingById.has(id),
+    );
+    const isGrouped = pending.length > 0 && (hasSummary || activeIds.length > MAX_SEPARATE_COUNT);
+    separateIds.filter((id) => isGrouped || !pendingById.has(id)).forEach(notifications.cancel);
+    if (isGrouped) {
+      notifications.show(createSummary(pending, announcedIds.size === 0));
+      return;
+    }
+    if (hasSummary) {
+      notifications.cancel(SUMMARY_ID);
+    }
+    for (const [id, detection] of pendingById) {
+      if (announcedIds.has(id)) {
+        notifications.show(createThreatNotification(detection));
+      }
+    }
+  }
+
+  const job = createSerialJob(
+    platform.logger,
+    'Cannot update the threat notifications',
+    updateShade,
+  );
+
+  function announceThreats(newDetections: readonly Detection[]): Promise<void> {
+    newDetections.forEach((detection) => newIds.add(getNotificationId(detection)));
+    return job.run();
+  }
+
+  async function quarantineFiles(detectionIds: string[]): Promise<void> {
+    notifications.cancel(FAILURE_ID);
+    for (const detectionId of detectionIds) {
+      await quarantine.quarantineFile(detectionId).catch((error: unknown) => {
+        platform.logger.logError(`Cannot quarantine detection "${detectionId}"`, error);
+        notifications.show({
+          ...THREAT_DEFAULTS,
+          id: FAILURE_ID,
+          title: i18n.t('notifications.quarantineFailed'),
+          text: i18n.t(`errors.storage.${getStorageFailure(error)}`),
+          buttons: [],
+          isQuietUpdate: true,
+        });
+      });
+    }
+    await job.run();
+  }
+
+  changes.subscribe((topic) => topic === 'detections' && job.request());
+  detections.onNewDetections((newDetections, origin) => {
+    // A scan reports its threats together, when it ends.
+    if (origin !== 'scan') {
+      void announceThreats(newDetections);
+    }
+  });
+  notifications.addActionHandler(QUARANTINE_ACTION, ({ detectionId = '' }) =>
+    quarantineFiles([detectionId]),
+  );
+  notifications.addActionHandler(QUARANTINE_MALWARE_ACTION, async () => {
+    const pending = await detections.listPendingDetections();
+    await quarantineFiles(pending.filter(isMalwareFile).map(({ id }) => id));
+  });
+  notifications.addActionHandler(UNINSTALL_ACTION, async ({ detectionId = '' }) => {
+    notifications.requestedScreen.setState({ name: 'Threats' }, true);
+    // The system dialog needs an Activity to return to.
+    await waitForForeground(platform.lifecycle);
+    await threatActions.uninstallApp(detectionId);
+    await job.run();
+  });
+
+  return { announceThreats };
+}

@@ -1,0 +1,54 @@
+import type { Session } from '../account/session';
+import { createOutdatedNotification } from '../notifications/outdated-notification';
+import { connectScanNotifications } from '../notifications/scan-notifications';
+import { createThreatNotifications } from '../notifications/threat-notifications';
+import { createRealtime, type Realtime, type RealtimeDependencies } from '../realtime/realtime';
+import type { Recheck } from '../scanner/recheck';
+import type { Scanner } from '../scanner/scanner';
+import { pauseScansOnLowBattery } from '../schedule/battery-pause';
+import { createScanScheduler } from '../schedule/scan-scheduler';
+import type { ServiceContext } from '../service-context';
+import { createSettings, type Settings } from '../settings/settings';
+import { createUpdateScheduler } from '../threat-db/update-scheduler';
+import type { Updater } from '../threat-db/updater';
+import { createServiceController, type ServiceController } from './service-controller';
+
+/** Everything that protects the device while no screen is open. */
+export interface Protection extends ServiceController {
+  realtime: Realtime;
+  settings: Settings;
+  /** Call after the session and the threat database have loaded. */
+  start(): Promise<void>;
+}
+
+interface Dependencies extends RealtimeDependencies {
+  recheck: Recheck;
+  scanner: Scanner;
+  session: Session;
+  updater: Updater;
+}
+
+export function createProtection(context: ServiceContext, services: Dependencies): Protection {
+  const settings = createSettings(context);
+  const threatNotifications = createThreatNotifications(context, services);
+  const dependencies = { ...services, settings, threatNotifications };
+  const realtime = createRealtime(context, dependencies);
+  const controller = createServiceController(context, dependencies);
+  const updateScheduler = createUpdateScheduler(context, dependencies);
+  const scanScheduler = createScanScheduler(context, dependencies);
+  const outdatedNotification = createOutdatedNotification(context, services.updater);
+  connectScanNotifications(context, dependencies);
+  pauseScansOnLowBattery(context, services.scanner);
+
+  return {
+    ...controller,
+    realtime,
+    settings,
+    async start() {
+      await settings.loadSettings();
+      await updateScheduler.start();
+      realtime.start();
+      await Promise.all([controller.start(), scanScheduler.start(), outdatedNotification.start()]);
+    },
+  };
+}
