@@ -22,6 +22,7 @@ import { signInRoutes } from '../screens/sign-in/routes';
 import { threatsRoutes } from '../screens/threats/routes';
 import { useColors } from '../ui/theme';
 import { ScreenBoundary } from './ScreenBoundary';
+import { useRequestedScreen } from './useRequestedScreen';
 
 export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding' }): ReactElement {
   const colors = useColors();
@@ -29,6 +30,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
   const container = useNavigationContainerRef<ParameterList>();
   const [isReady, setIsReady] = useState(false);
   const isSessionExpired = useSession().status === 'expired';
+  useRequestedScreen(container, isReady);
 
   useEffect(() => {
     if (isReady && isSessionExpired) {

@@ -7,9 +7,7 @@ export type ChangeTopic =
   | 'exclusions'
   | 'parental-control'
   | 'permissions'
-  | 'protection'
   | 'quarantine'
-  | 'settings'
   | 'scans'
   | 'threat-db';
 

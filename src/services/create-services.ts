@@ -10,11 +10,11 @@ import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import type { LogRegistry } from './logs/log-registry';
 import type { Notifications } from './notifications/notifications';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
+import { createProtection, type Protection } from './protection/create-protection';
 import { createScanServices, type ScanServices } from './scanner/create-scan-services';
 import { createServiceContext } from './service-context';
 import { createThreatDatabase, type ThreatDatabase } from './threat-db/threat-database';
 import { createUpdateHistory } from './threat-db/update-history';
-import { startUpdateScheduler } from './threat-db/update-scheduler';
 import { createUpdater, type Updater } from './threat-db/updater';
 
 export interface Services extends AccountServices, ScanServices {
@@ -36,6 +36,7 @@ export interface Services extends AccountServices, ScanServices {
   logs: LogRegistry;
   notifications: Notifications;
   permissions: PermissionService;
+  protection: Protection;
   session: Session;
   signIn: SignIn;
   threatDb: ThreatDatabase;
@@ -63,6 +64,7 @@ export function createServices(platform: Platform): Services {
 
   const scanServices = createScanServices(context, threatDb);
   const { quarantine, recheck, scanner, threatActions } = scanServices;
+  const protection = createProtection(context, { ...scanServices, session, threatDb, updater });
 
   /** Permissions and files can change while the user is in another app. */
   function refreshDeviceState(): void {
@@ -79,9 +81,9 @@ export function createServices(platform: Platform): Services {
       scanner.recoverScans(),
       quarantine.recoverItems(),
     ]);
+    await protection.start();
     recheck.start();
     startLiveEvents();
-    startUpdateScheduler(context, { session, threatDb, updater });
     platform.lifecycle.onForegroundChange((isInForeground) => {
       if (isInForeground) {
         refreshDeviceState();
@@ -111,6 +113,7 @@ export function createServices(platform: Platform): Services {
     notifications,
     permissions: createPermissionService(context),
     session,
+    protection,
     signIn: createSignIn(context, api, session),
     threatDb,
     unreadableDocumentKeys: documents.unreadableKeys,

@@ -6,6 +6,7 @@ import { fileBrowser } from './file-browser';
 import { format } from './format';
 import { home } from './home';
 import { license } from './license';
+import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
 import { quarantine } from './quarantine';
@@ -26,6 +27,7 @@ export const en = {
   format,
   home,
   license,
+  notifications,
   onboarding,
   permissions,
   quarantine,

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../ui/ListGroup';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
 import { AboutRow } from '../about/AboutRow';
-import { ExclusionsRow } from '../exclusions/ExclusionsRow';
 import { AccountSection } from './AccountSection';
+import { AppearanceSection } from './AppearanceSection';
 import { DatabaseSection } from './DatabaseSection';
 import { PermissionsSection } from './PermissionsSection';
+import { PrivacySection } from './PrivacySection';
+import { ProtectionSection } from './ProtectionSection';
 
 /** Each section reads its own data. */
 export function SettingsScreen(): ReactElement {
@@ -15,11 +17,11 @@ export function SettingsScreen(): ReactElement {
   return (
     <ScrollScreen title={t('settings.title')}>
       <AccountSection />
+      <ProtectionSection />
       <DatabaseSection />
-      <ListGroup title={t('settings.scanning')}>
-        <ExclusionsRow />
-      </ListGroup>
       <PermissionsSection />
+      <AppearanceSection />
+      <PrivacySection />
       <ListGroup title={t('settings.about')}>
         <AboutRow />
       </ListGroup>
