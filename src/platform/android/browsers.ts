@@ -1,0 +1,7 @@
+import { ParapetBrowsers } from '../../../modules/parapet-accessibility';
+import type { Browsers } from '../browsers';
+
+export const browsers: Browsers = {
+  listBrowserPackages: () => ParapetBrowsers.listBrowserPackages(),
+  openBlankPage: (packageName) => ParapetBrowsers.openBlankPage(packageName),
+};

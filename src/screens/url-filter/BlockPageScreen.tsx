@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { ListGroup } from '../../ui/ListGroup';
+import { ScreenFrame } from '../../ui/screen/ScreenFrame';
+import { StatusMark } from '../../ui/StatusMark';
+import { Text } from '../../ui/Text';
+import { SIZES, SPACING } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
+import { Wordmark } from '../../ui/Wordmark';
+import type { OverlayScreenProps } from '../shared/overlay-screen';
+import { useServices } from '../shared/services-context';
+
+const MAX_WIDTH = 480;
+const MARK_SIZE = 168;
+
+function DetailRow({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <Text>{label}</Text>
+      <View style={styles.value}>{children}</View>
+    </View>
+  );
+}
+
+/** Shown over a blocked site and, without `host`, over a locked browser. */
+export function BlockPageScreen({ request }: OverlayScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { overlay } = useServices().platform;
+  const { isCompact, isWide, isSpacious } = useLayout();
+  const leave = useMutation({ mutationFn: () => overlay.runCoverAction() });
+  const { host, reasonName = '', message } = request.parameters;
+  const isSpaceLimited = isCompact || (isWide && !isSpacious);
+  return (
+    <ScreenFrame
+      maxWidth={MAX_WIDTH}
+      headerContent={
+        <View style={styles.centered}>
+          <Wordmark />
+        </View>
+      }
+      footer={
+        <Button
+          label={request.cover.actionLabel}
+          isBusy={leave.isPending}
+          onPress={() => leave.mutate()}
+        />
+      }
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={[styles.centered, styles.summary]}>
+          <StatusMark status="danger" size={isSpaceLimited ? undefined : MARK_SIZE} />
+          <Text role="heading" variant="title" isCentered>
+            {request.cover.title}
+          </Text>
+          <Text isCentered>{message}</Text>
+        </View>
+        {host !== undefined && (
+          <ListGroup>
+            <DetailRow label={t('urlFilter.blockPage.site')}>
+              {/* In full and in punycode, so that a look-alike name cannot pass for another. */}
+              <Text variant="value" style={styles.host}>
+                {host}
+              </Text>
+            </DetailRow>
+            <DetailRow label={t('urlFilter.blockPage.reason')}>
+              <Badge label={reasonName} status="danger" />
+            </DetailRow>
+          </ListGroup>
+        )}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.lg },
+  centered: { alignItems: 'center' },
+  summary: { gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    minHeight: SIZES.button + SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  value: { flex: 1, alignItems: 'flex-end' },
+  host: { maxWidth: '100%', textAlign: 'right' },
+});

@@ -1,0 +1,26 @@
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+
+import type { EffectiveSettings, UrlFilter } from '../../services/url-filter/url-filter';
+import { useServices } from '../shared/services-context';
+import { useServiceQuery } from '../shared/useServiceQuery';
+
+export function useFilterSettings(): UseQueryResult<EffectiveSettings> {
+  return useServiceQuery(['url-filter', 'settings'], ({ urlFilter }) => urlFilter.getSettings());
+}
+
+/** Returns a function that runs a change. A failure is shown as a toast. */
+export function useFilterChange(): (change: (urlFilter: UrlFilter) => Promise<unknown>) => void {
+  const { urlFilter } = useServices();
+  return useMutation({
+    mutationFn: (change: (filter: UrlFilter) => Promise<unknown>) => change(urlFilter),
+  }).mutate;
+}
+
+/** False only once it is known that there is none. */
+export function useHasThreatDb(): boolean {
+  const query = useServiceQuery(
+    ['threat-db', 'is-installed'],
+    async ({ threatDb }) => threatDb.getInfo() !== null,
+  );
+  return query.data ?? true;
+}
