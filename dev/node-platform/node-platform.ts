@@ -74,6 +74,7 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
     },
     apps: noApps,
     billing: createBilling(),
+    browsers: { listBrowserPackages: async () => [], openBlankPage: async () => false },
     clipboard: createClipboard(),
     clock,
     codec,

@@ -14,6 +14,7 @@ import {
   type SimulatedBilling,
 } from './billing';
 import { portableCodec } from './binary-codec';
+import { createBrowsers, type SimulatedBrowsers } from './browsers';
 import { createClipboard, type SimulatedClipboard } from './clipboard';
 import { createManualClock, type SimulatedClock } from './clock';
 import { createDocumentPicker, type SimulatedDocumentPicker } from './document-picker';
@@ -57,6 +58,7 @@ export interface SimulatedDevice
     AccessibilityStandIns {
   apps: SimulatedInstalledApps;
   billing: SimulatedBilling;
+  browsers: SimulatedBrowsers;
   clipboard: SimulatedClipboard;
   clock: SimulatedClock;
   documentPicker: SimulatedDocumentPicker;
@@ -147,6 +149,7 @@ export async function createSimulatedDevice({
     privateDirectories: PRIVATE_DIRECTORIES,
     apps,
     billing: createBilling(state.billing, onChange),
+    browsers: createBrowsers({ ...display, ...background, apps }),
     clipboard: createClipboard(onChange),
     clock,
     codec: portableCodec,

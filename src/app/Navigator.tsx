@@ -20,6 +20,7 @@ import { settingsRoutes } from '../screens/settings/routes';
 import { useSession } from '../screens/shared/useSession';
 import { signInRoutes } from '../screens/sign-in/routes';
 import { threatsRoutes } from '../screens/threats/routes';
+import { urlFilterRoutes } from '../screens/url-filter/routes';
 import { useColors } from '../ui/theme';
 import { ScreenBoundary } from './ScreenBoundary';
 import { useRequestedScreen } from './useRequestedScreen';
@@ -59,6 +60,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {threatsRoutes}
         {quarantineRoutes}
         {exclusionsRoutes}
+        {urlFilterRoutes}
         {settingsRoutes}
         {aboutRoutes}
       </Stack.Navigator>

@@ -4,6 +4,7 @@ import type { AppLock } from './app-lock';
 import type { BackgroundTasks } from './background-tasks';
 import type { Billing } from './billing';
 import type { BinaryCodec } from './binary-codec';
+import type { Browsers } from './browsers';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DeviceConditions } from './device-conditions';
@@ -54,6 +55,7 @@ export interface Platform {
   apps: InstalledApps;
   backgroundTasks: BackgroundTasks;
   billing: Billing;
+  browsers: Browsers;
   clipboard: Clipboard;
   clock: Clock;
   codec: BinaryCodec;

@@ -1,6 +1,7 @@
 /** A group of stored data. A query's key starts with the topic that invalidates it. */
 export type ChangeTopic =
   | 'available-updates'
+  | 'blocked-sites'
   | 'detections'
   | 'devices'
   | 'license'
@@ -9,7 +10,8 @@ export type ChangeTopic =
   | 'permissions'
   | 'quarantine'
   | 'scans'
-  | 'threat-db';
+  | 'threat-db'
+  | 'url-filter';
 
 export interface ChangeFeed {
   publishChange(topic: ChangeTopic): void;

@@ -16,8 +16,12 @@ import { createServiceContext } from './service-context';
 import { createThreatDatabase, type ThreatDatabase } from './threat-db/threat-database';
 import { createUpdateHistory } from './threat-db/update-history';
 import { createUpdater, type Updater } from './threat-db/updater';
+import {
+  createUrlFilterServices,
+  type UrlFilterServices,
+} from './url-filter/create-url-filter-services';
 
-export interface Services extends AccountServices, ScanServices {
+export interface Services extends UrlFilterServices, AccountServices, ScanServices {
   /** The capabilities that screens use directly. */
   platform: Pick<
     Platform,
@@ -65,6 +69,10 @@ export function createServices(platform: Platform): Services {
   const scanServices = createScanServices(context, threatDb);
   const { quarantine, recheck, scanner, threatActions } = scanServices;
   const protection = createProtection(context, { ...scanServices, session, threatDb, updater });
+  const { startUrlFilter, ...urlFilterServices } = createUrlFilterServices(context, {
+    threatDb,
+    isParentalControlOn: async () => false,
+  });
 
   /** Permissions and files can change while the user is in another app. */
   function refreshDeviceState(): void {
@@ -82,6 +90,7 @@ export function createServices(platform: Platform): Services {
       quarantine.recoverItems(),
     ]);
     await protection.start();
+    await startUrlFilter();
     recheck.start();
     startLiveEvents();
     platform.lifecycle.onForegroundChange((isInForeground) => {
@@ -104,6 +113,7 @@ export function createServices(platform: Platform): Services {
 
   return {
     ...scanServices,
+    ...urlFilterServices,
     platform,
     account,
     license,

@@ -17,6 +17,7 @@ import { settings } from './settings';
 import { signIn } from './sign-in';
 import { threats } from './threats';
 import { updates } from './updates';
+import { urlFilter } from './url-filter';
 
 export const en = {
   about,
@@ -38,4 +39,5 @@ export const en = {
   signIn,
   threats,
   updates,
+  urlFilter,
 };

@@ -8,6 +8,7 @@ import { appLock } from './app-lock';
 import { backgroundTasks } from './background-tasks';
 import { billing } from './billing';
 import { codec } from './binary-codec';
+import { browsers } from './browsers';
 import { readBuildConfiguration } from './build-configuration';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
@@ -41,6 +42,7 @@ export function createAndroidPlatform(): Platform {
     apps,
     backgroundTasks,
     billing,
+    browsers,
     clipboard,
     clock,
     codec,

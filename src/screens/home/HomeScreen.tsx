@@ -15,6 +15,7 @@ import { QuarantineTile } from '../quarantine/QuarantineTile';
 import { useStackNavigation } from '../routes';
 import { RunningScanCard } from '../scanner/RunningScanCard';
 import { ScannerTile } from '../scanner/ScannerTile';
+import { UrlFilterTile } from '../url-filter/UrlFilterTile';
 import { HomeNotices } from './HomeNotices';
 import { ProtectionCard } from './ProtectionCard';
 import { useHome } from './useHome';
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactElement {
             <HomeNotices status={summary.status} />
             <TileGrid>
               <ScannerTile />
+              <UrlFilterTile />
               <QuarantineTile />
             </TileGrid>
           </View>

@@ -14,7 +14,7 @@ interface PermissionNoticeProps {
 }
 
 /** Renders nothing unless the permission is denied. */
-function PermissionNotice({
+export function PermissionNotice({
   name,
   message,
   actionLabel,
