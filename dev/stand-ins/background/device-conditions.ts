@@ -11,6 +11,8 @@ export interface ConditionFacts extends BatteryStatus {
 export interface SimulatedConditions extends DeviceConditions {
   readFacts(): ConditionFacts;
   setFacts(facts: Partial<ConditionFacts>): void;
+  /** Sends the broadcast that follows a change. `setFacts` does so itself, but the clock's `setWallTime` does not. */
+  broadcastChange(): void;
 }
 
 function getZoneOffset(wallTime: number, timeZone: string): number {
@@ -28,6 +30,7 @@ export function createConditions(onChange: () => void): SimulatedConditions {
   };
 
   return {
+    broadcastChange: onChange,
     readFacts: () => facts,
     setFacts(changedFacts) {
       facts = { ...facts, ...changedFacts };

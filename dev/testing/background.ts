@@ -1,0 +1,40 @@
+import { EVENT_DELAY_MS } from '../stand-ins/background/protection-service';
+import { createEicarBytes } from '../stand-ins/eicar';
+import { createProtectedApp, type TestApp, THREAT_PATH } from './test-app';
+
+/** Lets the service deliver the file and package changes made so far, and the tasks handle them. */
+export function deliverEvents({ device }: TestApp) {
+  return device.clock.advance(EVENT_DELAY_MS);
+}
+
+/** A protected app with the notification permission, and no screen open. */
+export async function createClosedApp(): Promise<TestApp> {
+  const app = await createProtectedApp();
+  app.device.permissions.setStatus('notifications', 'granted');
+  app.device.conditions.setFacts({ timeZone: 'UTC' });
+  app.device.lifecycle.setForeground(false);
+  await deliverEvents(app);
+  return app;
+}
+
+export async function downloadThreat(app: TestApp, path = THREAT_PATH) {
+  app.device.files.writeFile(path, createEicarBytes());
+  await deliverEvents(app);
+}
+
+export function listShownTitles({ device }: TestApp) {
+  return device.notifier.readShown().map(({ title }) => title);
+}
+
+export async function pressNotificationButton({ device }: TestApp, label: string) {
+  const buttons = device.notifier.readShown().flatMap((notification) => notification.buttons);
+  const button = buttons.find((candidate) => candidate.label === label);
+  if (button === undefined) {
+    throw new Error(`No shown notification has a button with label "${label}"`);
+  }
+  await device.notifier.pressAction(button);
+}
+
+export async function listPendingPaths({ services }: TestApp) {
+  return (await services.detections.listPendingDetections()).map(({ path }) => path);
+}
