@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useSessionChanges } from '../useSessionChanges';
 import { AppsSection } from './AppsSection';
+import { BackgroundSection } from './BackgroundSection';
 import { DeviceSection } from './DeviceSection';
 import { FilesSection } from './FilesSection';
 import { LicenseSection } from './LicenseSection';
@@ -20,6 +21,7 @@ export function Panel({ session }: SectionProps): ReactElement {
       <DeviceSection session={session} />
       <MailSection session={session} />
       <FilesSection session={session} />
+      <BackgroundSection session={session} />
       <AppsSection session={session} />
       <PermissionsSection session={session} />
       <NetworkSection session={session} />

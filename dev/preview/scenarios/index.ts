@@ -1,4 +1,5 @@
 import { accountScenarios } from './account';
+import { backgroundScenarios } from './background';
 import { licenseScenarios } from './license';
 import { protectionScenarios } from './protection';
 import { scannerScenarios } from './scanner';
@@ -9,6 +10,7 @@ const SCENARIOS = new Map<string, Scenario>(
   Object.entries({
     ...accountScenarios,
     ...licenseScenarios,
+    ...backgroundScenarios,
     ...protectionScenarios,
     ...scannerScenarios,
     ...screenStateScenarios,
