@@ -11,7 +11,13 @@ const STEPS = [
 ];
 
 export function TimeSection({ session }: SectionProps): ReactElement {
-  const { clock } = session.device;
+  const { clock, conditions } = session.device;
+
+  function setDateBack(): void {
+    clock.setWallTime(clock.getWallTime() - millisecondsInDay);
+    conditions.broadcastChange();
+  }
+
   return (
     <Section title="Time">
       <p>{new Date(clock.getWallTime()).toLocaleString()}</p>
@@ -21,9 +27,7 @@ export function TimeSection({ session }: SectionProps): ReactElement {
             {label}
           </button>
         ))}
-        <button onClick={() => clock.setWallTime(clock.getWallTime() - millisecondsInDay)}>
-          Set the date back a day
-        </button>
+        <button onClick={setDateBack}>Set the date back a day</button>
       </div>
     </Section>
   );
