@@ -10,7 +10,7 @@ test('a file from the computer reaches the scanner', async ({ page, screens, pan
   await (await fileChooser).setFiles({ name: 'invoice.pdf', mimeType: 'application/pdf', buffer });
   await expect(panel.getFile(`${DOWNLOADS_PATH}/invoice.pdf`)).toBeVisible();
 
-  await screens.pressButton('Quick scan');
+  await screens.startQuickScan();
 
   await expect(screens.getText('1 threat found')).toBeVisible();
 });

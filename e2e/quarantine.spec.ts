@@ -16,13 +16,13 @@ test(
     await panel.pressButton('Add test malware');
     await expect(panel.getFile(MALWARE_PATH)).toBeVisible();
 
-    await screens.pressButton('Quick scan');
+    await screens.startQuickScan();
     await expect(screens.getText('1 threat found')).toBeVisible();
     await expect(screens.getText('EICAR-Test-File')).toHaveCount(1);
 
     await screens.pressButton('Quarantine');
     await expect(panel.getFile(MALWARE_PATH)).toHaveCount(0);
-    await screens.pressButton('Back');
+    await screens.returnToHome();
     await screens.pressButton(QUARANTINE_TILE);
     await expect(screens.getText('eicar.com')).toBeVisible();
   },

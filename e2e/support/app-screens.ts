@@ -62,12 +62,25 @@ export class AppScreens {
     await expect(this.getText('Protected')).toBeVisible();
   }
 
+  /** Goes through the Scanner, because real-time protection replaces Home's own button once it finds a threat. */
+  async startQuickScan() {
+    await this.pressButton(/^Scanner/);
+    await this.pressButton(/^Quick scan/);
+  }
+
+  async returnToHome() {
+    await expect(async () => {
+      await this.getButton('Back').click({ timeout: 1000 });
+      await expect(this.getButton('Settings')).toBeVisible({ timeout: 500 });
+    }).toPass();
+  }
+
   /** Starts on Home and ends there. */
   async quarantineTestMalware() {
     await this.panel.pressButton('Add test malware');
-    await this.pressButton('Quick scan');
+    await this.startQuickScan();
     await this.pressButton('Quarantine');
     await expect(this.getText('Quarantined')).toBeVisible();
-    await this.pressButton('Back');
+    await this.returnToHome();
   }
 }
