@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButtons, renderApp } from '../../../dev/testing/render-app';
+import { fillField, pressButtons, renderApp } from '../../../dev/testing/render-app';
 import { createProtectedApp, hashText, THREAT_PATH } from '../../../dev/testing/test-app';
 
 async function openExclusions() {
@@ -37,4 +37,24 @@ it('keeps the exclusion and reports a failed write', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent('That did not work. Try again.');
   expect(screen.getByText('Download/invoice.apk')).toBeOnTheScreen();
+});
+
+it('adds a directory from the suggestions', async () => {
+  const { services } = await openExclusions();
+
+  await pressButtons('Add exclusion', 'Download', 'Exclude');
+
+  expect(await screen.findByRole('button', { name: 'Remove Download' })).toBeOnTheScreen();
+  expect((await services.exclusions.listExclusions())[0].sha256).toBeNull();
+});
+
+it('keeps a path that does not exist, and says so', async () => {
+  await openExclusions();
+  await pressButtons('Add exclusion');
+  await fillField('File or folder', 'Download/Missing');
+
+  await pressButtons('Exclude');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/no such file or folder/);
+  expect(screen.getByLabelText('File or folder')).toHaveDisplayValue('Download/Missing');
 });
