@@ -1,6 +1,10 @@
+import subprocess
+import sys
+
 import pytest
 from typer.testing import CliRunner
 
+from dev.database import PYPROJECT_PATH
 from dev.seed import load_signing_key
 from parapet.cli import app
 from tests.support.payloads import decode_payload
@@ -77,3 +81,11 @@ def test_the_production_command_refuses_the_development_key(monkeypatch):
 
     assert result.exit_code == 1
     assert "development key" in result.output
+
+
+def test_the_development_command_signs_with_the_development_key(operator):
+    command = [sys.executable, "-m", "dev.cli", "publish-threatdb"]
+
+    subprocess.run(command, cwd=PYPROJECT_PATH.parent, check=True)  # noqa: S603
+
+    assert operator.read_payload().manifest["version"] == 1
