@@ -14,10 +14,12 @@ import { createBackgroundStandIns } from '../stand-ins/background';
 import { createBilling } from '../stand-ins/billing';
 import { createClipboard } from '../stand-ins/clipboard';
 import { createRunningClock } from '../stand-ins/clock';
+import { createFirewall } from '../stand-ins/firewall';
 import { createHaptics } from '../stand-ins/haptics';
 import { createKeyValueStore } from '../stand-ins/key-value-store';
 import { createPermissions } from '../stand-ins/permissions';
 import { createSecretHasher } from '../stand-ins/secret-hasher';
+import { createSharing } from '../stand-ins/sharing';
 import { createNodeFileSystem } from './file-system';
 import { createFileStore } from './key-value-store';
 import { createNodeSqlite, type NodeSqlite } from './sqlite';
@@ -63,8 +65,9 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
   const clock = createRunningClock();
   const lifecycle = createLifecycle();
   const permissions = createPermissions(new Map([['storage', 'granted']]));
+  const background = createBackgroundStandIns({ clock, lifecycle, permissions });
   return {
-    ...createBackgroundStandIns({ clock, lifecycle, permissions }),
+    ...background,
     ...createAccessibilityStandIns({ apps: noApps, clock, lifecycle, permissions }),
     configuration: { apiUrl: '', threatDbPublicKeys: listPublicKeys(), appVersion: '0.0.0-dev' },
     device: { name: hostname(), kind: 'phone' },
@@ -80,6 +83,7 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
     codec,
     documentPicker: { pickDocuments: async () => [] },
     files,
+    firewall: createFirewall({ ...background, clock, permissions }),
     zipEntries: createNodeZipEntries(files),
     http: { fetch: async () => throwNoNetwork(), openSocket: throwNoNetwork },
     haptics: createHaptics(),
@@ -94,6 +98,7 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
       getDownloadsDirectory: async () => join(homedir(), 'Downloads'),
       listMediaPaths: async () => [],
     },
+    sharing: createSharing(files),
     sqlite: createNodeSqlite(createDirectory('databases')),
   };
 }

@@ -21,6 +21,12 @@ import { createDocumentPicker, type SimulatedDocumentPicker } from './document-p
 import { createEmitter } from './emitter';
 import { InMemoryFileSystem } from './file-system';
 import { createDirectoryNode, type DirectoryNode } from './file-tree';
+import {
+  createFirewall,
+  createFirewallRecord,
+  type FirewallRecord,
+  type SimulatedFirewall,
+} from './firewall';
 import { createHaptics, type RecordingHaptics } from './haptics';
 import {
   type AppRecords,
@@ -34,6 +40,7 @@ import { createPermissions, type SimulatedPermissions } from './permissions';
 import { createProcessTransport } from './process-transport';
 import { createSecretHasher } from './secret-hasher';
 import { createSharedStorage, type SimulatedSharedStorage } from './shared-storage';
+import { createSharing, type SimulatedSharing } from './sharing';
 import { createSqlite, type InMemorySqlite } from './sqlite';
 import { createPortableZipEntries } from './zip-entries';
 
@@ -45,6 +52,7 @@ export interface DeviceState {
   accessibilityConfigurations: Map<string, string>;
   apps: AppRecords;
   billing: BillingRecord;
+  firewall: FirewallRecord;
   permissions: Map<PermissionName, PermissionStatus>;
   keyValueItems: Map<string, string>;
   secureItems: Map<string, string>;
@@ -63,6 +71,7 @@ export interface SimulatedDevice
   clock: SimulatedClock;
   documentPicker: SimulatedDocumentPicker;
   files: InMemoryFileSystem;
+  firewall: SimulatedFirewall;
   haptics: RecordingHaptics;
   keyValueStore: InMemoryKeyValueStore;
   lifecycle: SimulatedLifecycle;
@@ -70,6 +79,7 @@ export interface SimulatedDevice
   permissions: SimulatedPermissions;
   secureStore: InMemoryKeyValueStore;
   sharedStorage: SimulatedSharedStorage;
+  sharing: SimulatedSharing;
   sqlite: InMemorySqlite;
   /** Ends the app's process: drops its connections, timers and listeners. Stored data stays. */
   restart(): void;
@@ -97,6 +107,7 @@ function createEmptyState(): DeviceState {
     accessibilityConfigurations: new Map(),
     apps: new Map(),
     billing: createBillingRecord(),
+    firewall: createFirewallRecord(),
     permissions: new Map(),
     keyValueItems: new Map(),
     secureItems: new Map(),
@@ -140,6 +151,14 @@ export async function createSimulatedDevice({
     onChange,
   });
   changes.subscribe(display.accessibility.updateConnection);
+  const firewall = createFirewall({
+    ...background,
+    clock,
+    permissions,
+    record: state.firewall,
+    onChange,
+  });
+  changes.subscribe(firewall.refreshState);
 
   return {
     ...background,
@@ -155,6 +174,7 @@ export async function createSimulatedDevice({
     codec: portableCodec,
     documentPicker: createDocumentPicker(files),
     files,
+    firewall,
     http: transport,
     haptics: createHaptics(),
     keyValueStore: createKeyValueStore(state.keyValueItems, onChange),
@@ -164,6 +184,7 @@ export async function createSimulatedDevice({
     secretHasher: createSecretHasher(),
     secureStore: createKeyValueStore(state.secureItems, onChange),
     sharedStorage: createSharedStorage(files, permissions),
+    sharing: createSharing(files, onChange),
     sqlite,
     zipEntries: createPortableZipEntries(files),
     restart() {
@@ -171,6 +192,7 @@ export async function createSimulatedDevice({
       background.backgroundTasks.reset();
       background.protectionService.reset();
       lifecycle.removeListeners();
+      firewall.removeListeners();
       sqlite.dropConnections();
       display.accessibility.restart();
       transport.closeSockets();

@@ -7,6 +7,7 @@ import { createSession, type Session } from './account/session';
 import { createSignIn, type SignIn } from './account/sign-in';
 import type { ChangeFeed } from './change-feed';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
+import { createFirewallService, type FirewallService } from './firewall/firewall-service';
 import type { LogRegistry } from './logs/log-registry';
 import type { Notifications } from './notifications/notifications';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
@@ -37,6 +38,7 @@ export interface Services extends UrlFilterServices, AccountServices, ScanServic
   >;
   changes: ChangeFeed;
   fileBrowser: FileBrowser;
+  firewall: FirewallService;
   logs: LogRegistry;
   notifications: Notifications;
   permissions: PermissionService;
@@ -73,6 +75,7 @@ export function createServices(platform: Platform): Services {
     threatDb,
     isParentalControlOn: async () => false,
   });
+  const firewall = createFirewallService(context);
 
   /** Permissions and files can change while the user is in another app. */
   function refreshDeviceState(): void {
@@ -91,6 +94,7 @@ export function createServices(platform: Platform): Services {
     ]);
     await protection.start();
     await startUrlFilter();
+    await firewall.start();
     recheck.start();
     startLiveEvents();
     platform.lifecycle.onForegroundChange((isInForeground) => {
@@ -119,6 +123,7 @@ export function createServices(platform: Platform): Services {
     license,
     changes,
     fileBrowser: createFileBrowser(platform),
+    firewall,
     logs,
     notifications,
     permissions: createPermissionService(context),

@@ -16,6 +16,7 @@ import { conditions } from './device-conditions';
 import { readDeviceInfo } from './device-info';
 import { documentPicker } from './document-picker';
 import { files } from './file-system';
+import { firewall } from './firewall';
 import { haptics } from './haptics';
 import { http } from './http-transport';
 import { apps } from './installed-apps';
@@ -27,6 +28,7 @@ import { protectionService } from './protection-service';
 import { secretHasher } from './secret-hasher';
 import { secureStore } from './secure-store';
 import { sharedStorage } from './shared-storage';
+import { sharing } from './sharing';
 import { createSqlite } from './sqlite';
 import { widget } from './widget';
 import { zipEntries } from './zip-entries';
@@ -49,6 +51,7 @@ export function createAndroidPlatform(): Platform {
     conditions,
     documentPicker,
     files,
+    firewall,
     zipEntries,
     haptics,
     http,
@@ -62,6 +65,7 @@ export function createAndroidPlatform(): Platform {
     secretHasher,
     secureStore,
     sharedStorage,
+    sharing,
     sqlite: createSqlite(databases),
     widget,
   };

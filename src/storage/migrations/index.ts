@@ -1,10 +1,12 @@
 import { DETECTIONS_MIGRATION } from './001-detections';
 import { DAILY_COUNTERS_MIGRATION } from './002-daily-counters';
 import { URL_BLOCK_EVENTS_MIGRATION } from './003-url-block-events';
+import { FIREWALL_MIGRATION } from './004-firewall';
 
 /** Append only: a database's `user_version` is the number of migrations that it has run. */
 export const MIGRATIONS: readonly string[] = [
   DETECTIONS_MIGRATION,
   DAILY_COUNTERS_MIGRATION,
   URL_BLOCK_EVENTS_MIGRATION,
+  FIREWALL_MIGRATION,
 ];
