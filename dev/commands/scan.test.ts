@@ -105,10 +105,9 @@ it('refuses a state directory that a running process has locked', () => {
   });
 });
 
-it('takes over the locks of a killed process', () => {
+it('takes over the lock of a killed process', () => {
   const { pid } = spawnSync('true');
-  mkdirSync(join(directory, 'state/parapet/databases/parapet.db.lock'), { recursive: true });
-  mkdirSync(join(directory, 'state/parapet/lock'));
+  mkdirSync(join(directory, 'state/parapet/lock'), { recursive: true });
   writeFileSync(join(directory, `state/parapet/lock/${pid}`), '');
 
   expect(runScan('--state-directory', 'state', 'files').status).toBe(0);

@@ -92,15 +92,13 @@ async function scanPaths({ scanner, detections }: ScanServices, paths: string[])
 async function runScan(options: ScanOptions, stateDirectory: string): Promise<number> {
   lockDirectory(join(stateDirectory, 'parapet', 'lock'));
   const platform = createNodePlatform(stateDirectory);
-  platform.sqlite.deleteStaleLocks();
   process.prependOnceListener('exit', platform.sqlite.closeConnections);
   try {
-    const installThreatDb = await selectThreatDb(platform, options.threatDbPath);
     const context = createServiceContext(platform, () => Promise.resolve());
     const threatDb = createThreatDatabase(context);
     const services = createScanServices(context, threatDb);
-    await Promise.all([threatDb.openDatabase(), services.scanner.recoverScans()]);
-    await installThreatDb(threatDb);
+    await selectThreatDb(platform, threatDb, options.threatDbPath);
+    await services.scanner.recoverScans();
     return await scanPaths(services, options.paths);
   } catch (error) {
     throw error instanceof InvalidPayloadError || error instanceof FileError

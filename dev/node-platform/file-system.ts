@@ -1,5 +1,5 @@
 import { constants, lstatSync, readdirSync, realpathSync, type Stats } from 'node:fs';
-import { copyFile, type FileHandle, link, open, rm, stat, unlink, utimes } from 'node:fs/promises';
+import { copyFile, link, open, rm, stat, unlink, utimes } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 import type {
@@ -12,6 +12,7 @@ import { joinPath } from '../../src/services/files/paths';
 import { getFileErrorCode, translateErrors } from './file-errors';
 import { getFingerprint } from './fingerprint';
 import { createHashPool } from './hash-pool';
+import { createRangeReader } from './range-reader';
 
 function getFileType(stats: Stats): FileInfo['type'] {
   if (stats.isFile()) {
@@ -60,21 +61,13 @@ function mapPaths<Result>(
   });
 }
 
-async function runWithHandle<Result>(
-  path: string,
-  operation: (handle: FileHandle) => Promise<Result>,
-): Promise<Result> {
-  // Without O_NONBLOCK, opening a FIFO waits for a writer.
-  const handle = await open(path, constants.O_RDONLY | constants.O_NONBLOCK);
+async function syncPath(path: string): Promise<void> {
+  const handle = await open(path);
   try {
-    return await operation(handle);
+    await handle.sync();
   } finally {
     await handle.close();
   }
-}
-
-function syncPath(path: string): Promise<void> {
-  return runWithHandle(path, (handle) => handle.sync());
 }
 
 async function copyAndSync(sourcePath: string, targetPath: string): Promise<void> {
@@ -93,21 +86,10 @@ async function copyAndSync(sourcePath: string, targetPath: string): Promise<void
 export function createNodeFileSystem(): FileSystem {
   return {
     ...createHashPool(),
+    ...createRangeReader(),
     resolvePaths: async (paths) =>
       mapPaths(paths, (path) => readFileInfo(realpathSync.native(path))),
     listDirectories: async (paths) => mapPaths(paths, listDirectory),
-    readRange: (path, offset, length) =>
-      translateErrors(path, () =>
-        runWithHandle(path, async (handle) => {
-          const { buffer, bytesRead } = await handle.read(
-            new Uint8Array(length),
-            0,
-            length,
-            offset,
-          );
-          return buffer.subarray(0, bytesRead);
-        }),
-      ),
     async openWriter(path) {
       const handle = await translateErrors(path, () => open(path, 'w'));
       return {

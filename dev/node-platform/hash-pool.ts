@@ -7,6 +7,9 @@ import { getFileErrorCode } from './file-errors';
 
 export type WorkerResult = FileHash | { path: string; code: string };
 
+/** A thread keeps nothing between batches, so a small heap costs it no time. */
+const WORKER_OPTIONS = { execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 1 } };
+
 /** Each batch has a thread of its own, so none waits for another. An idle thread lets the process exit. */
 export function createHashPool(): Pick<FileSystem, 'hashFiles'> {
   const idleWorkers: Worker[] = [];
@@ -16,7 +19,7 @@ export function createHashPool(): Pick<FileSystem, 'hashFiles'> {
     abortFlag: Int32Array,
   ): Promise<WorkerResult[]> {
     const worker =
-      idleWorkers.pop() ?? new Worker(join(__dirname, 'hash-worker.js'), { execArgv: [] });
+      idleWorkers.pop() ?? new Worker(join(__dirname, 'hash-worker.js'), WORKER_OPTIONS);
     worker.ref();
     worker.postMessage({ paths, abortFlag });
     const [results] = await once(worker, 'message');

@@ -12,20 +12,23 @@ const TAIL_SIZE_BYTES = 65_557;
 const buffer = Buffer.allocUnsafe(256 * 1024);
 
 /**
- * Reads both ends again, from the page cache, which is cheaper than copying them out of each chunk.
+ * A file of several chunks has its ends read again, which is cheaper than copying them out of each chunk.
  *
  * @param {number} descriptor
  * @param {number} sizeBytes
+ * @param {boolean} isInBuffer True if `buffer` holds the whole file.
  * @returns {boolean}
  */
-function isZipCandidate(descriptor, sizeBytes) {
-  const readBytes = (offset, length) =>
-    buffer.subarray(0, readSync(descriptor, buffer, 0, length, offset));
+function isZipCandidate(descriptor, sizeBytes, isInBuffer) {
+  const getBytes = (start, end) =>
+    isInBuffer
+      ? buffer.subarray(start, end)
+      : buffer.subarray(0, readSync(descriptor, buffer, 0, end - start, start));
   return (
-    readBytes(0, LOCAL_HEADER_SIGNATURE.length).equals(LOCAL_HEADER_SIGNATURE) ||
-    readBytes(Math.max(0, sizeBytes - TAIL_SIZE_BYTES), TAIL_SIZE_BYTES).includes(
-      END_RECORD_SIGNATURE,
-    )
+    getBytes(0, Math.min(sizeBytes, LOCAL_HEADER_SIGNATURE.length)).equals(
+      LOCAL_HEADER_SIGNATURE,
+    ) ||
+    getBytes(Math.max(0, sizeBytes - TAIL_SIZE_BYTES), sizeBytes).includes(END_RECORD_SIGNATURE)
   );
 }
 
@@ -43,14 +46,14 @@ function hashFile(path, abortFlag) {
     }
     const hash = createHash('sha256');
     let sizeBytes = 0;
-    while (Atomics.load(abortFlag, 0) === 0) {
-      const byteCount = readSync(descriptor, buffer);
+    for (let chunkCount = 0; Atomics.load(abortFlag, 0) === 0; chunkCount += 1) {
+      const byteCount = readSync(descriptor, buffer, 0, buffer.length, sizeBytes);
       if (byteCount === 0) {
         return {
           path,
           sha256: hash.digest('hex'),
           sizeBytes,
-          isZipCandidate: isZipCandidate(descriptor, sizeBytes),
+          isZipCandidate: isZipCandidate(descriptor, sizeBytes, chunkCount <= 1),
           fingerprint: getFingerprint(fstatSync(descriptor)),
         };
       }

@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
-import { closeSync, constants, openSync, readSync } from 'node:fs';
 import { pipeline } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { createInflateRaw, constants as zlibConstants, inflateRawSync } from 'node:zlib';
 
 import { FileError, type FileSystem } from '../../src/platform/file-system';
@@ -9,34 +7,11 @@ import type { ZipEntries } from '../../src/platform/zip-entries';
 import { FormatError } from '../../src/services/archives/bytes';
 import type { FileRange, RangeReader } from '../../src/services/archives/zip-directory';
 import { createStreamedZipEntries, readChunks } from '../stand-ins/streamed-zip-entries';
-import { translateErrors } from './file-errors';
+import { createRangeReader } from './range-reader';
 
 const CHUNK_SIZE_BYTES = 256 * 1024;
 /** Up to this size, one synchronous call is several times faster than a stream. */
 const MAX_SYNCHRONOUS_SIZE_BYTES = 1024 * 1024;
-const READS_PER_YIELD = 32;
-
-/** Synchronous, because a round trip through libuv's pool costs more than the system calls. */
-function createRangeReader(): RangeReader {
-  let readCount = 0;
-  return {
-    readRange: (path, offset, length) =>
-      translateErrors(path, async () => {
-        readCount += 1;
-        if (readCount % READS_PER_YIELD === 0) {
-          // Lets a cancellation arrive.
-          await setImmediate();
-        }
-        const descriptor = openSync(path, constants.O_RDONLY | constants.O_NONBLOCK);
-        try {
-          const buffer = Buffer.allocUnsafe(length);
-          return buffer.subarray(0, readSync(descriptor, buffer, 0, length, offset));
-        } finally {
-          closeSync(descriptor);
-        }
-      }),
-  };
-}
 
 async function* inflateRange(
   reader: RangeReader,

@@ -5,7 +5,7 @@ import type { ScanTarget } from './scan';
 import { splitIntoBatches } from './split-into-batches';
 
 /** Keeps the hashing threads busy while earlier batches are looked up. */
-const CONCURRENT_BATCH_COUNT = 4;
+const CONCURRENT_BATCH_COUNT = 3;
 
 /**
  * Passes the targets of all pages to `processBatch`, and reads a page only when the previous one is used up. Stops

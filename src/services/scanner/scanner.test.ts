@@ -261,14 +261,14 @@ describe('state', () => {
 
 describe('during a scan', () => {
   it('progress has the files checked, the estimate and the current path', async () => {
-    await startSlowScan(300);
+    await startSlowScan(1000);
 
-    await app.device.clock.advance(800);
+    await app.device.clock.advance(2700);
 
     expect(app.services.scanner.progress.getState()).toMatchObject({
-      filesChecked: 256,
-      estimatedFileCount: 300,
-      currentPath: `${DOWNLOADS_PATH}/256.txt`,
+      filesChecked: 768,
+      estimatedFileCount: 1000,
+      currentPath: `${DOWNLOADS_PATH}/768.txt`,
     });
   });
 
@@ -283,13 +283,13 @@ describe('a paused scan', () => {
   let scanner, finished;
   beforeEach(async () => {
     ({ scanner } = app.services);
-    ({ finished } = await startSlowScan(300));
+    ({ finished } = await startSlowScan(1000));
     scanner.pauseScan('low_battery');
     await app.device.clock.advance(60_000);
   });
 
   it('starts no further batch, and reports the reason', () => {
-    expect(app.device.files.hashedPaths).toHaveLength(256);
+    expect(app.device.files.hashedPaths).toHaveLength(768);
     expect(scanner.progress.getState().pauseReason).toBe('low_battery');
   });
 
@@ -301,14 +301,14 @@ describe('a paused scan', () => {
 
   it('completes after it is resumed', async () => {
     scanner.resumeScan();
-    await app.device.clock.advance(1000);
+    await app.device.clock.advance(3000);
 
-    expect(await finished).toMatchObject({ state: 'completed', filesChecked: 300 });
+    expect(await finished).toMatchObject({ state: 'completed', filesChecked: 1000 });
   });
 
   it('can be cancelled', async () => {
     scanner.cancelScan();
 
-    expect(await finished).toMatchObject({ state: 'cancelled', filesChecked: 256 });
+    expect(await finished).toMatchObject({ state: 'cancelled', filesChecked: 768 });
   });
 });

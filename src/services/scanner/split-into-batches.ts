@@ -1,6 +1,6 @@
 import type { ScanTarget } from './scan';
 
-const MAX_BATCH_FILE_COUNT = 64;
+const MAX_BATCH_FILE_COUNT = 256;
 const MAX_BATCH_SIZE_BYTES = 32 * 1024 * 1024;
 
 /** Small files share one native call and one lookup. The size limit keeps progress moving among large files. */

@@ -9,7 +9,7 @@ import { TABLE_NAMES } from './threat-db-schema';
 const MAGIC = 0x50544442; // "PTDB"
 const MANIFEST_SIZE_OFFSET = 4;
 const SIGNATURE_OFFSET = 8;
-const MANIFEST_OFFSET = 72;
+export const MANIFEST_OFFSET = 72;
 const MAX_MANIFEST_SIZE_BYTES = 1024 * 1024;
 const MAX_CHUNK_SIZE_BYTES = 8 * 1024 * 1024;
 
