@@ -2,6 +2,7 @@ export const scan = {
   progressLabel: 'Scan progress',
   phases: { listing: 'Finding files', checking: 'Checking files', cancelling: 'Stopping' },
   pauseReasons: { low_battery: 'Paused – battery is low' },
+  pauseRemedies: { low_battery: 'The scan continues when you plug in.' },
   underMinuteLeft: 'Less than a minute left',
   minutesLeft_one: 'About {{count}} minute left',
   minutesLeft_other: 'About {{count, number}} minutes left',

@@ -79,10 +79,16 @@ export function ScanProgressView({ progress }: { progress: ScanProgress }): Reac
             {describeFileProgress(progress)}
           </Text>
         </ProgressRing>
-        {/* The no-break space keeps the line's height before the first file. */}
-        <UntrustedText variant="secondary" isCentered>
-          {progress.currentPath === null ? '\u00A0' : formatPath(progress.currentPath)}
-        </UntrustedText>
+        {progress.pauseReason === null ? (
+          <UntrustedText variant="secondary" isCentered>
+            {/* The no-break space keeps the line's height before the first file. */}
+            {progress.currentPath === null ? '\u00A0' : formatPath(progress.currentPath)}
+          </UntrustedText>
+        ) : (
+          <Text color="warning" aria-live="polite" isCentered>
+            {t(`scan.pauseRemedies.${progress.pauseReason}`)}
+          </Text>
+        )}
       </Card>
       <ListGroup>
         {progress.sections.map((section) => {

@@ -35,6 +35,17 @@ it('shows the current path while it runs', async () => {
   expect(await screen.findByText('Download/notes.txt')).toBeOnTheScreen();
 });
 
+it('says why it is paused', async () => {
+  const app = await createAppWithFile();
+  app.device.files.setHashDelay(60_000);
+  await renderApp(app);
+  await pressButtons('Quick scan');
+
+  act(() => app.services.scanner.pauseScan('low_battery'));
+
+  expect(await screen.findByText('Paused – battery is low')).toBeOnTheScreen();
+});
+
 it('does not call a cancelled scan clean', async () => {
   const app = await createAppWithFile();
   app.device.files.setHashDelay(60_000);
