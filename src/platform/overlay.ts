@@ -9,7 +9,7 @@ export interface OverlayCover {
   title: string;
   message: string;
   actionLabel: string;
-  /** Runs without JavaScript, after the request is closed. `uninstall` opens the dialog for `packageName`. */
+  /** Closes the request and runs without JavaScript. `uninstall` opens the dialog for `packageName`. */
   action: 'back' | 'home' | 'uninstall';
 }
 

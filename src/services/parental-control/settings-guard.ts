@@ -4,7 +4,10 @@ export class SettingsLockedError extends Error {
 }
 
 export interface SettingsGuard {
-  /** Every service operation that weakens protection awaits this first. Rejects with `SettingsLockedError`. */
+  /**
+   * Every service operation that weakens protection awaits this first. It asks for the PIN if a screen is open, and
+   * otherwise, or if the user declines, rejects with `SettingsLockedError`.
+   */
   requireSettingsAccess(): Promise<void>;
   /** Registers a check that every later change must pass. */
   addAccessCheck(isAllowed: () => Promise<boolean>): void;
