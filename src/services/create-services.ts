@@ -10,6 +10,7 @@ import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { createFirewallService, type FirewallService } from './firewall/firewall-service';
 import type { LogRegistry } from './logs/log-registry';
 import type { Notifications } from './notifications/notifications';
+import { createParentalControl, type ParentalControl } from './parental-control/parental-control';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
 import { createProtection, type Protection } from './protection/create-protection';
 import { createScanServices, type ScanServices } from './scanner/create-scan-services';
@@ -41,6 +42,7 @@ export interface Services extends UrlFilterServices, AccountServices, ScanServic
   firewall: FirewallService;
   logs: LogRegistry;
   notifications: Notifications;
+  parentalControl: ParentalControl;
   permissions: PermissionService;
   protection: Protection;
   session: Session;
@@ -59,6 +61,7 @@ export function createServices(platform: Platform): Services {
 
   const api = createApiClient(platform);
   const session = createSession(context);
+  const parentalControl = createParentalControl(context, { api, session });
   const threatDb = createThreatDatabase(context);
   const updateHistory = createUpdateHistory(context);
   const { account, license, startLiveEvents } = createAccountServices(context, {
@@ -73,7 +76,7 @@ export function createServices(platform: Platform): Services {
   const protection = createProtection(context, { ...scanServices, session, threatDb, updater });
   const { startUrlFilter, ...urlFilterServices } = createUrlFilterServices(context, {
     threatDb,
-    isParentalControlOn: async () => false,
+    isParentalControlOn: parentalControl.isEnabled,
   });
   const firewall = createFirewallService(context);
 
@@ -92,6 +95,7 @@ export function createServices(platform: Platform): Services {
       scanner.recoverScans(),
       quarantine.recoverItems(),
     ]);
+    await parentalControl.start();
     await protection.start();
     await startUrlFilter();
     await firewall.start();
@@ -126,6 +130,7 @@ export function createServices(platform: Platform): Services {
     firewall,
     logs,
     notifications,
+    parentalControl,
     permissions: createPermissionService(context),
     session,
     protection,

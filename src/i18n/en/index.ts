@@ -8,6 +8,7 @@ import { home } from './home';
 import { license } from './license';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
+import { parentalControl } from './parental-control';
 import { permissions } from './permissions';
 import { quarantine } from './quarantine';
 import { reasons } from './reasons';
@@ -30,6 +31,7 @@ export const en = {
   license,
   notifications,
   onboarding,
+  parentalControl,
   permissions,
   quarantine,
   reasons,
