@@ -3,6 +3,7 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { ApiError } from '../api/api-error';
 import { describeError } from '../screens/shared/describe-error';
 import type { Services } from '../services/create-services';
+import { SettingsLockedError } from '../services/parental-control/settings-guard';
 import type { ToastStore } from '../ui/toast-store';
 
 declare module '@tanstack/react-query' {
@@ -26,11 +27,13 @@ export function createQueryClient(services: Services, toasts: ToastStore): Query
     }),
     mutationCache: new MutationCache({
       onError(error, _variables, _context, mutation) {
-        if (!(error instanceof ApiError)) {
+        // Declining the PIN prompt is the user's choice, not a failure.
+        const isError = !(error instanceof SettingsLockedError);
+        if (isError && !(error instanceof ApiError)) {
           logger.logError('Mutation failed', error);
         }
         if (!mutation.meta?.showsOwnError) {
-          toasts.setState({ toast: { message: describeError(error), isError: true } });
+          toasts.setState({ toast: { message: describeError(error), isError } });
         }
       },
     }),

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { chooseFiles } from '../choose-files';
 import { PERMISSION_LABELS } from '../permission-labels';
 import type { PreviewSession } from '../session';
+import { Display } from './Display';
 import { SystemBars } from './SystemBars';
 import { type Question, SystemDialog } from './SystemDialog';
 
@@ -48,6 +49,7 @@ export function SystemUi({ session }: { session: PreviewSession }): ReactElement
 
   return (
     <>
+      <Display session={session} />
       {options.profile.kind !== 'tv' && <SystemBars session={session} />}
       {question && <SystemDialog {...question} />}
     </>

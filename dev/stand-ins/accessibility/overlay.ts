@@ -1,7 +1,7 @@
 import type { Overlay, OverlayRequest, ShownOverlay } from '../../../src/platform/overlay';
 import { createEmitter } from '../emitter';
 
-/** `left`: the user went elsewhere or the screen went off. `action`: the cover's action is about to run. */
+/** `left`: the user went elsewhere or the screen went off. `action`: the user chose the cover's action. */
 export type CloseReason = 'hidden' | 'left' | 'action';
 
 export interface SimulatedOverlay extends Overlay {

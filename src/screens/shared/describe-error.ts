@@ -1,6 +1,7 @@
 import { ApiError } from '../../api/api-error';
 import { i18n } from '../../i18n/i18n';
 import { getStorageFailure } from '../../services/files/storage-failure';
+import { SettingsLockedError } from '../../services/parental-control/settings-guard';
 
 /** Rounds up, so that a retry at the stated time succeeds. */
 function formatDelay(delaySeconds: number): string {
@@ -12,6 +13,9 @@ function formatDelay(delaySeconds: number): string {
 
 /** Returns the cause of `error` in the user's words, never the exception's own text. */
 export function describeError(error: unknown): string {
+  if (error instanceof SettingsLockedError) {
+    return i18n.t('parentalControl.notChanged');
+  }
   if (!(error instanceof ApiError)) {
     return i18n.t(`errors.storage.${getStorageFailure(error)}`);
   }

@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+
+import type { WindowInfo } from '../../../src/platform/accessibility';
+import { LAUNCHER_PACKAGE } from '../../stand-ins/accessibility/windows';
+import type { PreviewSession } from '../session';
+import { Launcher } from './Launcher';
+
+export interface AppViewProps {
+  session: PreviewSession;
+  window: WindowInfo;
+}
+
+interface AppView {
+  matches(packageName: string): boolean;
+  View: ComponentType<AppViewProps>;
+}
+
+/** The content of simulated apps. Any other app shows only its name. */
+export const APP_VIEWS: AppView[] = [
+  { matches: (packageName) => packageName === LAUNCHER_PACKAGE, View: Launcher },
+];

@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+
+import { AppLockScreen } from '../screens/parental-control/AppLockScreen';
+import type { OverlayScreenProps } from '../screens/shared/overlay-screen';
+
+/** The screens that an `OverlayRequest` can name. */
+export const OVERLAY_ROUTES: Record<string, ComponentType<OverlayScreenProps>> = {
+  PinPrompt: AppLockScreen,
+};
