@@ -12,6 +12,7 @@ import { fileBrowserRoutes } from '../screens/file-browser/routes';
 import { homeRoutes } from '../screens/home/routes';
 import { licenseRoutes } from '../screens/license/routes';
 import { onboardingRoutes } from '../screens/onboarding/routes';
+import { parentalControlRoutes } from '../screens/parental-control/routes';
 import { quarantineRoutes } from '../screens/quarantine/routes';
 import { type ParameterList, Stack } from '../screens/routes';
 import { scanRoutes } from '../screens/scan/routes';
@@ -61,6 +62,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {quarantineRoutes}
         {exclusionsRoutes}
         {urlFilterRoutes}
+        {parentalControlRoutes}
         {settingsRoutes}
         {aboutRoutes}
       </Stack.Navigator>

@@ -10,6 +10,7 @@ import { LogSection } from './LogSection';
 import { MailSection } from './MailSection';
 import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
+import { ScreenSection } from './ScreenSection';
 import type { SectionProps } from './Section';
 import { TimeSection } from './TimeSection';
 
@@ -20,6 +21,7 @@ export function Panel({ session }: SectionProps): ReactElement {
     <div className="panel" onClick={session.notifyChange} onChange={session.notifyChange}>
       <DeviceSection session={session} />
       <MailSection session={session} />
+      <ScreenSection session={session} />
       <FilesSection session={session} />
       <BackgroundSection session={session} />
       <AppsSection session={session} />

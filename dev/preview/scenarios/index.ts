@@ -1,6 +1,7 @@
 import { accountScenarios } from './account';
 import { backgroundScenarios } from './background';
 import { licenseScenarios } from './license';
+import { parentalControlScenarios } from './parental-control';
 import { protectionScenarios } from './protection';
 import { scannerScenarios } from './scanner';
 import type { Scenario, ScenarioContext } from './scenario';
@@ -11,6 +12,7 @@ const SCENARIOS = new Map<string, Scenario>(
     ...accountScenarios,
     ...licenseScenarios,
     ...backgroundScenarios,
+    ...parentalControlScenarios,
     ...protectionScenarios,
     ...scannerScenarios,
     ...screenStateScenarios,

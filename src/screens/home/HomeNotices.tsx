@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import type { ProtectionStatus } from '../../services/protection/protection-status';
 import { Notice } from '../../ui/Notice';
 import { LicenseNotice } from '../license/LicenseNotice';
+import { PinResetNotice } from '../parental-control/PinResetNotice';
 import { useStackNavigation } from '../routes';
 import { StoragePermissionNotice } from '../shared/PermissionNotice';
 import { useServices } from '../shared/services-context';
@@ -20,6 +21,7 @@ export function HomeNotices({ status }: { status: ProtectionStatus }): ReactElem
   const signInAction = { label: t('signIn.submit'), onPress: () => navigation.navigate('SignIn') };
   return (
     <>
+      <PinResetNotice />
       <StoragePermissionNotice />
       {isSignedOut && (
         <Notice

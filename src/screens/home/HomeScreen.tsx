@@ -11,6 +11,7 @@ import { SIZES, SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Wordmark } from '../../ui/Wordmark';
 import { AccountButton } from '../license/AccountButton';
+import { ParentalControlTile } from '../parental-control/ParentalControlTile';
 import { QuarantineTile } from '../quarantine/QuarantineTile';
 import { useStackNavigation } from '../routes';
 import { RunningScanCard } from '../scanner/RunningScanCard';
@@ -54,6 +55,7 @@ export function HomeScreen(): ReactElement {
             <TileGrid>
               <ScannerTile />
               <UrlFilterTile />
+              <ParentalControlTile />
               <QuarantineTile />
             </TileGrid>
           </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../ui/ListGroup';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
 import { AboutRow } from '../about/AboutRow';
+import { useEntryPin } from '../parental-control/useEntryPin';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DatabaseSection } from './DatabaseSection';
@@ -14,6 +15,7 @@ import { ProtectionSection } from './ProtectionSection';
 /** Each section reads its own data. */
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  useEntryPin('requireSettingsAccess');
   return (
     <ScrollScreen title={t('settings.title')}>
       <AccountSection />
