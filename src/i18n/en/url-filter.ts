@@ -79,7 +79,7 @@ export const urlFilter = {
     hint: 'Paste sites or links, or import a text or hosts file.',
     nothingFound: 'There is no site in this text. Enter one like example.com.',
     too_large: 'This is too long: the limit is {{size}}. A list holds {{limit}} sites.',
-    not_text: 'This is not a text file. Save the list as plain text and try again.',
+    not_text: 'This is not a UTF-8 text file. Save the list as plain UTF-8 text and try again.',
     added_zero: 'No sites added',
     added_one: '{{count, number}} site added',
     added_other: '{{count, number}} sites added',

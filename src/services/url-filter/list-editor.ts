@@ -1,5 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-
 import type { StoredDocument } from '../../storage/document-store';
 import type { ServiceContext } from '../service-context';
 import type { FilterSettings, ListName, SiteLists } from './filter-settings';
@@ -57,7 +55,7 @@ export function createListEditor(
     if (bytes.length > MAX_IMPORT_SIZE) {
       throw new ImportError('too_large');
     }
-    const text = legacyHookDecode(bytes);
+    const text = new TextDecoder().decode(bytes);
     if (text.includes('\0')) {
       throw new ImportError('not_text');
     }
