@@ -2,7 +2,9 @@ import type { ComponentType } from 'react';
 
 import type { WindowInfo } from '../../../src/platform/accessibility';
 import { LAUNCHER_PACKAGE } from '../../stand-ins/accessibility/windows';
+import { isBrowserPackage } from '../../stand-ins/browsers';
 import type { PreviewSession } from '../session';
+import { Browser } from './Browser';
 import { Launcher } from './Launcher';
 
 export interface AppViewProps {
@@ -18,4 +20,5 @@ interface AppView {
 /** The content of simulated apps. Any other app shows only its name. */
 export const APP_VIEWS: AppView[] = [
   { matches: (packageName) => packageName === LAUNCHER_PACKAGE, View: Launcher },
+  { matches: isBrowserPackage, View: Browser },
 ];

@@ -4,12 +4,10 @@ import { OVERLAY_PRIORITIES, type OverlayRequest } from '../../platform/overlay'
 import type { BlockDecision } from './decide-access';
 import { describeBlockReason } from './describe-block';
 
-export const BLOCK_PAGE_ROUTE = 'BlockPage';
-
 const COMMON_FIELDS = {
   featureName: ADDRESS_BAR_FEATURE,
   priority: OVERLAY_PRIORITIES.blockPage,
-  route: BLOCK_PAGE_ROUTE,
+  route: 'BlockPage',
   isPersistent: false,
 };
 

@@ -36,14 +36,18 @@ function convertToAscii(text: string): string | null {
   if (decoded === null) {
     return null;
   }
-  return NON_ASCII.test(decoded) ? toASCII(decoded) : decoded.toLowerCase();
+  // `toASCII` is slow without a JIT, so it gets only the labels that need it.
+  const labels = decoded
+    .split('.')
+    .map((label) => (NON_ASCII.test(label) ? toASCII(label) : label.toLowerCase()));
+  return labels.includes(null) ? null : labels.join('.');
 }
 
 /** Most address bars hide `www.`, so an entry that kept it would never match. */
 function removeWwwLabel(domain: string): string {
   const isRemovable =
     domain.startsWith('www.') && getDomain(domain.slice(4), { allowPrivateDomains: true }) !== null;
-  return isRemovable ? domain.slice(4) : domain;
+  return isRemovable ? removeWwwLabel(domain.slice(4)) : domain;
 }
 
 function parseHostText(text: string, hasScheme: boolean): string | null {
