@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
+import { CHROME_PACKAGE } from '../stand-ins/browsers';
 import { INTERNAL_STORAGE_PATH, type SimulatedDevice } from '../stand-ins/simulated-device';
 
 /** `#` in a name stands for the file's number. */
@@ -18,7 +19,7 @@ const FILE_SERIES = [
   { name: 'Download/Holiday photos.zip', count: 1 },
 ];
 
-const SYSTEM_APPS = ['Browser', 'Calculator', 'Camera', 'Clock', 'Phone', 'Settings'];
+const SYSTEM_APPS = ['Browser', 'Calculator', 'Camera', 'Chrome', 'Clock', 'Phone', 'Settings'];
 const STORE_APPS = ['Bank', 'Maps', 'Messenger', 'Music', 'Notes', 'Puzzle', 'Weather'];
 
 /** Fills a new device with small generated files and apps. The result is the same on every run. */
@@ -34,7 +35,7 @@ export function addInitialContent({ apps, clock, files }: SimulatedDevice): void
   [...SYSTEM_APPS, ...STORE_APPS].forEach((label, index) => {
     const isSystem = SYSTEM_APPS.includes(label);
     apps.installApp({
-      packageName: `test.parapet.${label.toLowerCase()}`,
+      packageName: label === 'Chrome' ? CHROME_PACKAGE : `test.parapet.${label.toLowerCase()}`,
       label,
       isSystem,
       installerPackageName: isSystem ? null : 'com.android.vending',

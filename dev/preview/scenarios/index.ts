@@ -6,6 +6,7 @@ import { protectionScenarios } from './protection';
 import { scannerScenarios } from './scanner';
 import type { Scenario, ScenarioContext } from './scenario';
 import { screenStateScenarios } from './screen-states';
+import { urlFilterScenarios } from './url-filter';
 
 const SCENARIOS = new Map<string, Scenario>(
   Object.entries({
@@ -16,6 +17,7 @@ const SCENARIOS = new Map<string, Scenario>(
     ...protectionScenarios,
     ...scannerScenarios,
     ...screenStateScenarios,
+    ...urlFilterScenarios,
   }),
 );
 
