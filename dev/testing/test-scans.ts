@@ -5,7 +5,7 @@ import { createProtectedApp, runScan, type TestApp } from './test-app';
 /** A protected app that checks a file only when the test asks for it. */
 export async function createScanTestApp(): Promise<TestApp> {
   const app = await createProtectedApp();
-  await app.services.settings.updateSettings({ isRealtimeEnabled: false });
+  await app.services.protection.settings.updateSettings({ isRealtimeEnabled: false });
   await app.services.recheck.runIfNeeded();
   return app;
 }
