@@ -8,6 +8,7 @@ import { containsPorts, formatPorts } from './ports';
 import { containsAddresses } from './target';
 
 export const MAX_RULE_COUNT = 2000;
+export const NETWORK_TYPES = ['wifi', 'mobile'] as const;
 export const RULE_ACTIONS = ['block', 'allow'] as const;
 export const RULE_DIRECTIONS = ['both', 'out', 'in'] as const;
 
