@@ -9,6 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { aboutRoutes } from '../screens/about/routes';
 import { exclusionsRoutes } from '../screens/exclusions/routes';
 import { fileBrowserRoutes } from '../screens/file-browser/routes';
+import { firewallRoutes } from '../screens/firewall/routes';
 import { homeRoutes } from '../screens/home/routes';
 import { licenseRoutes } from '../screens/license/routes';
 import { onboardingRoutes } from '../screens/onboarding/routes';
@@ -63,6 +64,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {exclusionsRoutes}
         {urlFilterRoutes}
         {parentalControlRoutes}
+        {firewallRoutes}
         {settingsRoutes}
         {aboutRoutes}
       </Stack.Navigator>

@@ -5,6 +5,7 @@ import { AppsSection } from './AppsSection';
 import { BackgroundSection } from './BackgroundSection';
 import { DeviceSection } from './DeviceSection';
 import { FilesSection } from './FilesSection';
+import { FirewallSection } from './FirewallSection';
 import { LicenseSection } from './LicenseSection';
 import { LogSection } from './LogSection';
 import { MailSection } from './MailSection';
@@ -12,6 +13,7 @@ import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
 import { ScreenSection } from './ScreenSection';
 import type { SectionProps } from './Section';
+import { SharingSection } from './SharingSection';
 import { TimeSection } from './TimeSection';
 
 export function Panel({ session }: SectionProps): ReactElement {
@@ -27,6 +29,8 @@ export function Panel({ session }: SectionProps): ReactElement {
       <AppsSection session={session} />
       <PermissionsSection session={session} />
       <NetworkSection session={session} />
+      <FirewallSection session={session} />
+      <SharingSection session={session} />
       <LicenseSection session={session} />
       <TimeSection session={session} />
       <LogSection session={session} />

@@ -1,5 +1,6 @@
 import { accountScenarios } from './account';
 import { backgroundScenarios } from './background';
+import { firewallScenarios } from './firewall';
 import { licenseScenarios } from './license';
 import { parentalControlScenarios } from './parental-control';
 import { protectionScenarios } from './protection';
@@ -11,6 +12,7 @@ import { urlFilterScenarios } from './url-filter';
 const SCENARIOS = new Map<string, Scenario>(
   Object.entries({
     ...accountScenarios,
+    ...firewallScenarios,
     ...licenseScenarios,
     ...backgroundScenarios,
     ...parentalControlScenarios,

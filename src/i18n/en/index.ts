@@ -3,6 +3,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { exclusions } from './exclusions';
 import { fileBrowser } from './file-browser';
+import { firewall } from './firewall';
 import { format } from './format';
 import { home } from './home';
 import { license } from './license';
@@ -26,6 +27,7 @@ export const en = {
   errors,
   exclusions,
   fileBrowser,
+  firewall,
   format,
   home,
   license,

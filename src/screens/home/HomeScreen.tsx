@@ -10,6 +10,7 @@ import { TileGrid } from '../../ui/Tile';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Wordmark } from '../../ui/Wordmark';
+import { FirewallTile } from '../firewall/FirewallTile';
 import { AccountButton } from '../license/AccountButton';
 import { ParentalControlTile } from '../parental-control/ParentalControlTile';
 import { QuarantineTile } from '../quarantine/QuarantineTile';
@@ -55,6 +56,7 @@ export function HomeScreen(): ReactElement {
             <TileGrid>
               <ScannerTile />
               <UrlFilterTile />
+              <FirewallTile />
               <ParentalControlTile />
               <QuarantineTile />
             </TileGrid>
