@@ -6,7 +6,6 @@ const ESM_PACKAGES = [
   '@react-navigation',
   'expo',
   '@expo',
-  '@exodus/bytes',
   '@noble',
   '@shopify/flash-list',
   'lucide-react-native',
