@@ -182,6 +182,7 @@ export const firewall = {
     refused: 'Nothing was imported',
     problems: {
       too_large: 'The file is larger than 1 MB, so it is not a rule file.',
+      not_utf8: 'The file is not UTF-8 text. If you edited it, save it again as UTF-8.',
       not_json: 'The file is not valid JSON. It may be incomplete, or another kind of file.',
       not_rule_file: 'This is not a rule file from Parapet.',
       unsupported_version:

@@ -1,4 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
 import { formatPorts, parsePorts, type PortsProblem } from './ports';
@@ -20,6 +19,7 @@ export type RuleFileProblem =
   | {
       type:
         | 'too_large'
+        | 'not_utf8'
         | 'not_json'
         | 'not_rule_file'
         | 'unsupported_version'
@@ -70,7 +70,7 @@ type RuleFile = z.infer<typeof fileSchema>;
 
 function decodeJson(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(legacyHookDecode(bytes));
+    return JSON.parse(new TextDecoder().decode(bytes));
   } catch (cause) {
     throw new RuleFileError({ type: 'not_json' }, { cause });
   }
@@ -104,6 +104,10 @@ function parseRule(entry: RuleFile['rules'][number], index: number): RuleContent
 export function parseRuleFile(bytes: Uint8Array): RuleSet {
   if (bytes.length > MAX_RULE_FILE_SIZE) {
     throw new RuleFileError({ type: 'too_large' });
+  }
+  // UTF-16 text and binary files have zero bytes.
+  if (bytes.includes(0)) {
+    throw new RuleFileError({ type: 'not_utf8' });
   }
   const json = decodeJson(bytes);
   const header = headerSchema.safeParse(json);
