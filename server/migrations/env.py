@@ -11,7 +11,12 @@ database_url = (
 
 engine = create_sync_engine(database_url)
 with engine.connect() as connection:
-    context.configure(connection=connection, target_metadata=metadata)
+    context.configure(
+        connection=connection,
+        target_metadata=metadata,
+        # Celery's PostgreSQL broker creates its own tables.
+        include_name=lambda name, _type, _parents: not (name or "").startswith("kombu_"),
+    )
     with context.begin_transaction():
         context.run_migrations()
 engine.dispose()

@@ -2,6 +2,9 @@ import asyncio
 from collections.abc import Awaitable, Callable, Mapping
 from typing import Generic, TypeVar
 
+# While the callers of one batch do their work, the next batch is already loading.
+MAX_BATCH_SIZE = 32
+
 KeyT = TypeVar("KeyT")
 ValueT = TypeVar("ValueT")
 
@@ -30,10 +33,13 @@ class BatchLoader(Generic[KeyT, ValueT]):
 
     async def _run_batches(self) -> None:
         while self._waiters:
-            batch, self._waiters = self._waiters, []
+            batch = self._waiters[:MAX_BATCH_SIZE]
+            del self._waiters[:MAX_BATCH_SIZE]
             try:
                 values = await self._load_batch([key for key, _ in batch])
             except Exception as error:  # noqa: BLE001
+                # Failing the queue too keeps it from waiting for one timeout per batch.
+                batch, self._waiters = batch + self._waiters, []
                 for _, future in batch:
                     if not future.cancelled():
                         future.set_exception(error)

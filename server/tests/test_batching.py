@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from parapet.batching import BatchLoader
+from parapet.batching import MAX_BATCH_SIZE, BatchLoader
 
 pytestmark = pytest.mark.anyio
 
@@ -64,3 +64,10 @@ async def test_recovers_after_a_failed_batch(loader, source):
     source.error = None
 
     assert await loader.load_value("a") == "A"
+
+
+async def test_splits_many_lookups_into_bounded_batches(loader, source):
+    values = await asyncio.gather(*map(loader.load_value, "a" * (MAX_BATCH_SIZE + 1)))
+
+    assert set(values) == {"A"}
+    assert list(map(len, source.batches)) == [MAX_BATCH_SIZE, 1]

@@ -6,13 +6,33 @@ from datetime import datetime, timedelta
 from enum import Enum, auto
 from math import ceil
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import case, col, func, select, update
+from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from parapet.accounts.keys import compute_keyed_hash
-from parapet.accounts.models import RateLimitCounter
 from parapet.errors import ErrorCode, ServiceError
+
+# Both statements lock counters in key order, which prevents a deadlock.
+CHARGE_COUNTERS = text("""
+    INSERT INTO rate_limit_counter AS counter (key_hash, event_count, expires_at)
+    SELECT key_hash, 1, expires_at
+    FROM unnest(CAST(:keys AS bytea[]), CAST(:window_ends AS timestamptz[]))
+        AS new_counter (key_hash, expires_at)
+    ORDER BY key_hash
+    ON CONFLICT (key_hash) DO UPDATE SET
+        event_count = CASE WHEN counter.expires_at > :now THEN counter.event_count + 1 ELSE 1 END,
+        expires_at = CASE
+            WHEN counter.expires_at > :now THEN counter.expires_at ELSE excluded.expires_at
+        END
+    RETURNING key_hash, event_count, expires_at
+""")
+REFUND_COUNTERS = text("""
+    UPDATE rate_limit_counter SET event_count = greatest(event_count - 1, 0)
+    WHERE key_hash = ANY(ARRAY(
+        SELECT key_hash FROM rate_limit_counter WHERE key_hash = ANY(:keys)
+        ORDER BY key_hash FOR UPDATE
+    ))
+""")
 
 
 class Scope(Enum):
@@ -96,29 +116,12 @@ class Quota:
         Past a limit, rolls back and raises RateLimitError. A refused request therefore counts
         toward no limit, which keeps one client from exhausting the limit of an address.
         """
-        statement = insert(RateLimitCounter).values(
-            [
-                {"key_hash": key, "event_count": 1, "expires_at": now + limit.window}
-                # Key order is the lock order of both methods, which prevents a deadlock.
-                for key, limit in sorted(self._limits_by_key.items())
-            ]
-        )
-        is_open = col(RateLimitCounter.expires_at) > now
-        result = await database.exec(
-            statement.on_conflict_do_update(
-                index_elements=["key_hash"],
-                set_={
-                    "event_count": case((is_open, RateLimitCounter.event_count + 1), else_=1),
-                    "expires_at": case(
-                        (is_open, RateLimitCounter.expires_at), else_=statement.excluded.expires_at
-                    ),
-                },
-            ).returning(
-                col(RateLimitCounter.key_hash),
-                col(RateLimitCounter.event_count),
-                col(RateLimitCounter.expires_at),
-            )
-        )
+        parameters = {
+            "keys": list(self._limits_by_key),
+            "window_ends": [now + limit.window for limit in self._limits_by_key.values()],
+            "now": now,
+        }
+        result = await (await database.connection()).execute(CHARGE_COUNTERS, parameters)
         window_ends = [
             expires_at
             for key, event_count, expires_at in result
@@ -130,14 +133,5 @@ class Quota:
 
     async def refund_event(self, database: AsyncSession) -> None:
         """Takes back the event of `charge_event`. The caller commits."""
-        locked_keys = (
-            select(RateLimitCounter.key_hash)
-            .where(col(RateLimitCounter.key_hash).in_(self._limits_by_key))
-            .order_by(col(RateLimitCounter.key_hash))
-            .with_for_update()
-        )
-        await database.exec(
-            update(RateLimitCounter)
-            .where(col(RateLimitCounter.key_hash).in_(locked_keys))
-            .values(event_count=func.greatest(RateLimitCounter.event_count - 1, 0))
-        )
+        connection = await database.connection()
+        await connection.execute(REFUND_COUNTERS, {"keys": list(self._limits_by_key)})

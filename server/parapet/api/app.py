@@ -13,15 +13,16 @@ from parapet.accounts.models import CodePurpose
 from parapet.accounts.rate_limits import DEFAULT_RATE_LIMITS, RateLimits
 from parapet.accounts.receipts import NoStoreReceiptVerifier, ReceiptVerifier
 from parapet.accounts.sessions import SessionManager
-from parapet.api.body_limit import BODY_LIMIT_RESPONSES, BodyLimitMiddleware
 from parapet.api.dependencies import AppContext
-from parapet.api.errors import add_error_handlers, describe_errors
+from parapet.api.errors import BODY_LIMIT_RESPONSES, add_error_handlers, describe_errors
 from parapet.api.event_hub import EventHub
 from parapet.api.routes import account, auth, devices, events, feeds, health, licenses, threatdb
 from parapet.clock import Clock
-from parapet.database import create_api_engine, create_authentication_engine
+from parapet.database import create_api_engine
 from parapet.errors import ErrorCode
 from parapet.mail import Mailer
+
+MAX_BODY_SIZE_BYTES = 16 * 1024
 
 
 def create_app(
@@ -42,7 +43,7 @@ def create_app(
         operator_token=operator_token,
         rate_limits=rate_limits,
         receipt_verifier=receipt_verifier or NoStoreReceiptVerifier(),
-        sessions=SessionManager(create_authentication_engine(database_url), clock, secret_key),
+        sessions=SessionManager(database_url, clock, secret_key),
         sign_in_codes=CodeService(CodePurpose.SIGN_IN, mailer, rate_limits, secret_key),
         pin_reset_codes=CodeService(CodePurpose.PIN_RESET, mailer, rate_limits, secret_key),
         event_hub=EventHub(database_url),
@@ -66,10 +67,12 @@ def create_api() -> FastAPI:
         | BODY_LIMIT_RESPONSES,
     )
     add_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware)
     # Routes are matched in order, and update checks are nearly all of the traffic.
-    for module in (threatdb, auth, account, devices, licenses, events, feeds, health):
-        app.include_router(module.router)
+    threatdb.add_route(app)
+    for module in (auth, account, devices, licenses, events, health):
+        app.include_router(module.router, max_body_size=MAX_BODY_SIZE_BYTES)
+    # An upload has its own, higher limit.
+    app.include_router(feeds.router)
     return app
 
 

@@ -9,6 +9,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPBearer
+from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import SecretStr
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -64,20 +65,22 @@ async def open_database(context: ContextDep) -> AsyncIterator[AsyncSession]:
 DatabaseDep = Annotated[AsyncSession, Depends(open_database, scope="function")]
 
 
+async def get_principal(connection: HTTPConnection) -> Principal:
+    scheme, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
+    if scheme.lower() != "bearer":
+        raise ServiceError(ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token")
+    context = await get_context(connection)
+    return await context.sessions.authenticate_token(token)
+
+
 class SessionBearer(HTTPBearer):
-    """Authenticates without sub-dependencies, whose resolution would slow the update check."""
+    """Makes `get_principal` a dependency that OpenAPI describes as a security scheme."""
 
     async def __call__(self, request: HTTPConnection) -> Principal:  # type: ignore[override]
-        bearer = await super().__call__(request)
-        if bearer is None:
-            raise ServiceError(
-                ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token"
-            )
-        context = await get_context(request)
-        return await context.sessions.authenticate_token(bearer.credentials)
+        return await get_principal(request)
 
 
-PrincipalDep = Annotated[Principal, Depends(SessionBearer(auto_error=False))]
+PrincipalDep = Annotated[Principal, Depends(SessionBearer())]
 
 
 async def get_client_network(connection: HTTPConnection) -> str:

@@ -40,6 +40,12 @@ CODE_BY_ROUTING_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
 }
 
+BODY_LIMIT_RESPONSES: dict[int | str, dict[str, Any]] = {
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE.value: {
+        "description": "The request body is too large",
+        "content": {"text/plain": {"schema": {"type": "string"}}},
+    }
+}
 RETRY_AFTER_HEADER = {
     "Retry-After": {"description": "Seconds", "required": True, "schema": {"type": "integer"}}
 }

@@ -38,7 +38,7 @@ def test_rejects_a_malformed_token(api, authorization):
     assert get_error(response) == UNAUTHORIZED
 
 
-def test_rejects_a_token_signed_with_another_key(api, create_api):
+def test_rejects_a_token_issued_with_another_secret_key(api, create_api):
     headers = create_api(secret_key="other").sign_in()
 
     assert get_error(api.client.get("/devices", headers=headers)) == UNAUTHORIZED

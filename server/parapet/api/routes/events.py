@@ -6,7 +6,6 @@ from contextlib import suppress
 from anyio import CancelScope, create_task_group
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 
 from parapet.accounts.sessions import Principal
 from parapet.api.dependencies import AppContext, ContextDep
@@ -61,8 +60,6 @@ async def _send_events(websocket: WebSocket, context: AppContext, token: str) ->
                 version = (await _authenticate_device(context, token)).newest_threat_db_version
                 for event_type in event_types:
                     await websocket.send_json({"type": event_type, "threatDbVersion": version})
-    except OperationalError:
-        return status.WS_1013_TRY_AGAIN_LATER
     except ServiceError as error:
         is_unauthorized = error.code is ErrorCode.UNAUTHORIZED
         return UNAUTHORIZED_CLOSE_CODE if is_unauthorized else status.WS_1013_TRY_AGAIN_LATER
