@@ -65,14 +65,17 @@ export class AppScreens {
   /** Goes through the Scanner, because real-time protection replaces Home's own button once it finds a threat. */
   async startQuickScan() {
     await this.pressButton(/^Scanner/);
-    await this.pressButton(/^Quick scan/);
+    // A recent scan's row can have the same name.
+    await this.getButton(/^Quick scan/)
+      .first()
+      .click();
   }
 
+  /** Leaves the result of `startQuickScan`. */
   async returnToHome() {
-    await expect(async () => {
-      await this.getButton('Back').click({ timeout: 1000 });
-      await expect(this.getButton('Settings')).toBeVisible({ timeout: 500 });
-    }).toPass();
+    await this.pressButton('Back');
+    await expect(this.getButton(/^Full scan/)).toBeVisible();
+    await this.pressButton('Back');
   }
 
   /** Starts on Home and ends there. */
