@@ -50,7 +50,7 @@ function waitForForeground(lifecycle: AppLifecycle): Promise<void> {
 
 /** Keeps the notification shade in step with the pending detections. */
 export function createThreatNotifications(
-  { platform, changes, notifications }: ServiceContext,
+  { platform, changes, notifications, tasks }: ServiceContext,
   { detections, quarantine, threatActions }: Dependencies,
 ): ThreatNotifications {
   const newIds = new Set<string>();
@@ -119,7 +119,7 @@ export function createThreatNotifications(
   detections.onNewDetections((newDetections, origin) => {
     // A scan reports its threats together, when it ends.
     if (origin !== 'scan') {
-      void announceThreats(newDetections);
+      tasks.keepAwake(announceThreats(newDetections));
     }
   });
   notifications.addActionHandler(QUARANTINE_ACTION, ({ detectionId = '' }) =>

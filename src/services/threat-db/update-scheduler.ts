@@ -101,7 +101,7 @@ export function createUpdateScheduler(
       lifecycle.onForegroundChange((isInForeground) => isInForeground && requestCheck());
       changes.subscribe((topic) => {
         const wasDatabaseDiscarded = topic === 'threat-db' && threatDb.getInfo() === null;
-        if (wasDatabaseDiscarded) {
+        if (wasDatabaseDiscarded || topic === 'available-updates') {
           requestCheck();
         }
       });
