@@ -3,7 +3,8 @@ import BadgeAlert from 'lucide-react-native/icons/badge-alert';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +24,7 @@ import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/tokens';
 import { PurchaseOptions } from './PurchaseOptions';
 import { type LicenseSummary, useCheckAction } from './useLicense';
+import { usePurchase } from './usePurchase';
 
 export const LICENSE_PICTURES: Record<LicenseState, { icon: LucideIcon; tone: Tone }> = {
   trial: { icon: CalendarClock, tone: 'muted' },
@@ -65,29 +67,62 @@ function LicenseFacts({ check, now }: LicenseSummary): ReactElement {
   );
 }
 
-export function LicenseCard({ summary }: { summary: LicenseSummary }): ReactElement {
-  const { t } = useTranslation();
-  const checkAction = useCheckAction();
-  const { state, check, isPurchasePending } = summary;
+interface CardFrameProps extends PropsWithChildren {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+function CardFrame({ icon, tone, title, message, children }: CardFrameProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <IconTile {...LICENSE_PICTURES[state]} size={56} />
+        <IconTile icon={icon} tone={tone} size={56} />
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="section" isCentered>
-            {t(`license.titles.${state}`)}
+            {title}
           </Text>
-          <Text isCentered>{t(`license.messages.${state}`, { maxDevices: check.maxDevices })}</Text>
+          <Text isCentered>{message}</Text>
         </View>
       </View>
+      {children}
+    </Card>
+  );
+}
+
+export function LicenseCard({ summary }: { summary: LicenseSummary }): ReactElement {
+  const { t } = useTranslation();
+  const checkAction = useCheckAction();
+  const purchase = usePurchase();
+  const { state, check, isPurchasePending } = summary;
+  const isPaid = purchase.store?.type === 'active' && purchase.runningKind === undefined;
+  if (isPurchasePending && isPaid && state !== 'active') {
+    return (
+      <CardFrame
+        icon={Hourglass}
+        tone="muted"
+        title={t('license.pendingTitle')}
+        message={t('license.pendingMessage')}
+      >
+        <Button {...checkAction} />
+      </CardFrame>
+    );
+  }
+  return (
+    <CardFrame
+      {...LICENSE_PICTURES[state]}
+      title={t(`license.titles.${state}`)}
+      message={t(`license.messages.${state}`, { maxDevices: check.maxDevices })}
+    >
       {state === 'trial' && <TrialProgress {...summary} />}
       {state === 'unverified' && <Button {...checkAction} />}
       {state === 'active' || state === 'unverified' ? (
         <LicenseFacts {...summary} />
       ) : (
-        <PurchaseOptions isPurchasePending={isPurchasePending} />
+        <PurchaseOptions purchase={purchase} isRevoked={state === 'revoked'} />
       )}
-    </Card>
+    </CardFrame>
   );
 }
 

@@ -48,7 +48,10 @@ it('says that there is no purchase to restore', async () => {
 });
 
 it('does not offer a second payment while the first is pending', async () => {
-  await openLicense('license-purchase-pending');
+  const { api } = await openLicense('trial-ending');
+  api.setFailure('offline');
+
+  await pressButtons('Buy for $29.99');
 
   expect(await screen.findByText('Your purchase is safe')).toBeOnTheScreen();
   expect(screen.queryByText(/^Buy/)).toBeNull();

@@ -1,56 +1,31 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/Button';
-import { Divider } from '../../ui/Divider';
-import { IconTile } from '../../ui/IconTile';
-import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
-import { useServiceQuery } from '../shared/useServiceQuery';
-import { useCheckAction } from './useLicense';
-import { usePurchase } from './usePurchase';
+import type { Purchase } from './usePurchase';
 
-function PendingPurchase(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.buttons}>
-      <Divider />
-      <ListRow
-        leading={<IconTile icon={Hourglass} tone="muted" />}
-        title={t('license.pendingTitle')}
-        subtitle={t('license.pendingMessage')}
-      />
-      <Button {...useCheckAction()} />
-    </View>
-  );
+interface PurchaseOptionsProps {
+  purchase: Purchase;
+  /** A revocation also invalidates the store's purchase, so restoring it is not the main action. */
+  isRevoked: boolean;
 }
 
 /** The ways to get a license. The desktop key works whatever the state of the store. */
-export function PurchaseOptions({
-  isPurchasePending,
-}: {
-  isPurchasePending: boolean;
-}): ReactElement {
+export function PurchaseOptions({ purchase, isRevoked }: PurchaseOptionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { startPurchase, runningKind, errorMessage } = usePurchase();
-  const { data: store, isError } = useServiceQuery(['license', 'billing'], ({ license }) =>
-    license.getBillingStatus(),
-  );
-  if (isPurchasePending && store?.type === 'active' && runningKind === undefined) {
-    return <PendingPurchase />;
-  }
-  const isStoreUnavailable = store?.type === 'unavailable';
-  const alertMessage = errorMessage ?? (isError ? t('license.storeFailed') : undefined);
+  const { store, startPurchase, runningKind, errorMessage } = purchase;
+  const isRestoreMain = store?.type === 'active' && !isRevoked;
+  const isKeyMain = store !== undefined && store.type !== 'none' && !isRestoreMain;
   return (
     <View style={styles.buttons}>
-      {alertMessage !== undefined && (
+      {errorMessage !== undefined && (
         <Text role="alert" aria-live="polite" color="danger" isCentered>
-          {alertMessage}
+          {errorMessage}
         </Text>
       )}
       {store?.type === 'none' && (
@@ -62,17 +37,17 @@ export function PurchaseOptions({
         />
       )}
       <Button
-        variant={isStoreUnavailable ? 'filled' : 'tonal'}
+        variant={isKeyMain ? 'filled' : 'tonal'}
         label={t('license.enterKey')}
         onPress={() => navigation.navigate('DesktopKey')}
       />
-      {isStoreUnavailable ? (
+      {store?.type === 'unavailable' ? (
         <Text variant="secondary" isCentered>
           {t('license.storeUnavailable')}
         </Text>
       ) : (
         <Button
-          variant={store?.type === 'active' ? 'filled' : 'text'}
+          variant={isRestoreMain ? 'filled' : 'text'}
           label={t('license.restore')}
           isBusy={runningKind === 'restore'}
           isDisabled={runningKind === 'buy'}

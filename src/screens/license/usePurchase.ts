@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../api/api-error';
 import { i18n } from '../../i18n/i18n';
+import type { BillingStatus } from '../../platform/billing';
 import { BillingError } from '../../services/license/license-service';
 import { useToast } from '../../ui/toast-store';
 import { describeError } from '../shared/describe-error';
 import { useServices } from '../shared/services-context';
+import { useServiceQuery } from '../shared/useServiceQuery';
 
 type PurchaseKind = 'buy' | 'restore';
 
-interface Purchase {
+export interface Purchase {
+  /** Undefined while loading, and if the store failed. */
+  store: BillingStatus | undefined;
   startPurchase: (kind: PurchaseKind) => void;
   runningKind: PurchaseKind | undefined;
   errorMessage: string | undefined;
@@ -32,6 +36,7 @@ export function usePurchase(): Purchase {
   const { t } = useTranslation();
   const { license } = useServices();
   const showToast = useToast();
+  const storeQuery = useServiceQuery(['license', 'billing'], () => license.getBillingStatus());
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: (kind: PurchaseKind) =>
       kind === 'buy' ? license.purchaseLicense() : license.restorePurchase(),
@@ -44,9 +49,11 @@ export function usePurchase(): Purchase {
     },
     meta: { showsOwnError: true },
   });
+  const failure = error ?? storeQuery.error;
   return {
+    store: storeQuery.data,
     startPurchase: mutate,
     runningKind: isPending ? variables : undefined,
-    errorMessage: error ? describeFailure(error) : undefined,
+    errorMessage: failure ? describeFailure(failure) : undefined,
   };
 }

@@ -117,7 +117,12 @@ export function createLicenseService(
       // Stored first: Android can end the process while the store's payment screen is open, and a
       // store can report a failure after it has charged the user.
       await store.setPurchasePending(accountId, true);
-      return settlePurchase(accountId, await obtainReceipt().catch(throwBillingError));
+      try {
+        return await settlePurchase(accountId, await obtainReceipt().catch(throwBillingError));
+      } finally {
+        // The payment changes the store's status even if it changes nothing on the device.
+        context.changes.publishChange('license');
+      }
     });
   }
 
