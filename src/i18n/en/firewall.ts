@@ -183,17 +183,21 @@ export const firewall = {
     problems: {
       too_large: 'The file is larger than 1 MB, so it is not a rule file.',
       not_utf8: 'The file is not UTF-8 text. If you edited it, save it again as UTF-8.',
-      not_json: 'The file is not valid JSON. It may be incomplete, or another kind of file.',
+      empty: 'The file is empty.',
+      not_json:
+        'The file is not valid JSON. Check that it is complete, with no comments, extra commas or text around it.',
+      unknown_field:
+        'The file has a field “{{field}}” that Parapet does not know. Correct or remove it.',
       not_rule_file: 'This is not a rule file from Parapet.',
       unsupported_version:
         'This version of Parapet cannot read the file’s version. Update Parapet and try again.',
       too_many_rules: 'The file has more than {{maxCount, number}} rules.',
       several_files: 'Choose one file at a time.',
-      invalid_file_field: 'The file’s “{{field}}” is missing, unknown or not valid.',
+      invalid_file_field: 'The file’s “{{field}}” is missing or not a list.',
       invalid_rule_field:
-        'Rule {{entryNumber}} in the file: “{{field}}” is missing, unknown or not valid.',
+        'Rule {{entryNumber}} in the file: “{{field}}” is missing or not valid. A rule looks like “app”: “com.example.app”, “action”: “block”, “target”: “203.0.113.5”, “direction”: “both”.',
       invalid_app_field:
-        'App {{entryNumber}} in the file: “{{field}}” is missing, unknown or not valid.',
+        'App {{entryNumber}} in the file: “{{field}}” is missing or not valid. An app looks like “app”: “com.example.app”, “wifi”: true, “mobile”: false.',
       inRule: 'Rule {{entryNumber}} in the file: {{cause}}',
     },
   },

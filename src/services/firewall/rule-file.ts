@@ -11,6 +11,7 @@ import {
 import { formatTarget, parseTarget, type TargetProblem } from './target';
 
 export const MAX_RULE_FILE_SIZE = 1_000_000;
+const MAX_FIELD_NAME_LENGTH = 40;
 const FORMAT_NAME = 'parapet-firewall-rules';
 const FORMAT_VERSION = 1;
 
@@ -20,13 +21,14 @@ export type RuleFileProblem =
       type:
         | 'too_large'
         | 'not_utf8'
+        | 'empty'
         | 'not_json'
         | 'not_rule_file'
         | 'unsupported_version'
         | 'too_many_rules'
         | 'several_files';
     }
-  | { type: 'invalid_file_field'; field: string }
+  | { type: 'invalid_file_field' | 'unknown_field'; field: string }
   | { type: 'invalid_rule_field' | 'invalid_app_field'; entryNumber: number; field: string }
   | { type: 'invalid_target'; entryNumber: number; problem: TargetProblem }
   | { type: 'invalid_ports'; entryNumber: number; problem: PortsProblem };
@@ -77,8 +79,10 @@ function decodeJson(bytes: Uint8Array): unknown {
 }
 
 function convertIssue(issue: z.core.$ZodIssue | undefined): RuleFileProblem {
-  const unknownKeys = issue?.code === 'unrecognized_keys' ? issue.keys : [];
-  const [section, index, field = section] = [...(issue?.path ?? []), ...unknownKeys];
+  if (issue?.code === 'unrecognized_keys') {
+    return { type: 'unknown_field', field: String(issue.keys[0]).slice(0, MAX_FIELD_NAME_LENGTH) };
+  }
+  const [section, index, field = section] = issue?.path ?? [];
   if (typeof index !== 'number') {
     return { type: 'invalid_file_field', field: String(section) };
   }
@@ -104,6 +108,9 @@ function parseRule(entry: RuleFile['rules'][number], index: number): RuleContent
 export function parseRuleFile(bytes: Uint8Array): RuleSet {
   if (bytes.length > MAX_RULE_FILE_SIZE) {
     throw new RuleFileError({ type: 'too_large' });
+  }
+  if (bytes.length === 0) {
+    throw new RuleFileError({ type: 'empty' });
   }
   // UTF-16 text and binary files have zero bytes.
   if (bytes.includes(0)) {

@@ -48,7 +48,7 @@ async function upsertConnections(
   await transaction.query(
     `INSERT INTO firewall_log
      SELECT value ->> 'id', value ->> 'packageName', value ->> 'protocol', value ->> 'remoteAddress',
-       value ->> 'remoteAddressHex', value ->> 'remotePort', value ->> 'hostName', value ->> 'network',
+       value ->> 'remoteAddressHex', value ->> 'remotePort', lower(value ->> 'hostName'), value ->> 'network',
        value ->> 'verdict', value ->> 'ruleId', value ->> 'bytesIn', value ->> 'bytesOut', value ->> 'startedAt'
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET host_name = excluded.host_name, network = excluded.network,

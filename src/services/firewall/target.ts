@@ -20,6 +20,8 @@ export type TargetProblem =
   | 'mixed_families'
   | 'reversed_range';
 
+/** Bounds the time that the patterns take. The longest valid target has 95 characters. */
+const MAX_TARGET_LENGTH = 500;
 const IPV4_HEX_LENGTH = 8;
 const BITS_PER_HEX_DIGIT = 4;
 /** The first 96 bits of ::ffff:0:0/96 (RFC 4291, section 2.5.5.2). */
@@ -128,7 +130,10 @@ export function parseTarget(input: string): ParseResult<AddressRange, TargetProb
   if (text === '') {
     return reject('empty');
   }
-  if (/[.:].*[ ,;].*[.:].*[.:]/.test(text.slice(0, 200))) {
+  if (text.length > MAX_TARGET_LENGTH) {
+    return reject('malformed');
+  }
+  if (text.split(/[ ,;]/).filter((part) => /[.:].*[.:]/.test(part)).length > 1) {
     return reject('several_targets');
   }
   if (HOST_NAME.test(text)) {

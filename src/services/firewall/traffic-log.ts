@@ -63,16 +63,13 @@ function createAddressCondition(address: string): Condition {
     ];
   }
   const text = normalizeRangeText(address).toLowerCase();
-  return ['(instr(remote_address, ?) OR instr(lower(host_name), ?))', text, text];
+  return ['(instr(remote_address, ?) OR instr(host_name, ?))', text, text];
 }
 
 function listConditions({ packageNames, verdict, network, address = '' }: LogFilter): Condition[] {
   const conditions: Condition[] = [['true']];
   if (packageNames !== undefined) {
-    conditions.push([
-      'package_name IN (SELECT value FROM json_each(?))',
-      JSON.stringify(packageNames),
-    ]);
+    conditions.push([`package_name IN (${packageNames.map(() => '?').join()})`, ...packageNames]);
   }
   if (verdict !== undefined) {
     conditions.push(['verdict = ?', verdict]);

@@ -15,6 +15,7 @@ export const FIREWALL_MIGRATION = `
     at INTEGER NOT NULL
   );
   CREATE INDEX firewall_log_by_time ON firewall_log (at);
+  CREATE INDEX firewall_log_by_package ON firewall_log (package_name, at);
 
   CREATE TABLE firewall_traffic (
     day TEXT NOT NULL,
