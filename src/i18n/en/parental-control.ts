@@ -34,6 +34,8 @@ export const parentalControl = {
   pinChanged: 'The PIN was changed.',
   renewCode: 'New recovery code',
   renewCodeMessage: 'Replaces the code that resets a forgotten PIN',
+  resetAddress: 'A forgotten PIN can also be reset by e-mail to {{email}}.',
+  noResetAddress: 'To allow a reset by e-mail, sign in and then change the PIN.',
   turnedOff: 'Parental control is off, and its PIN was removed.',
   accessibilityOff: 'Without accessibility, locked apps and Android Settings open with no PIN.',
   allowAccessibility: 'Turn on accessibility',

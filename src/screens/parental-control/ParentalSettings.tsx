@@ -12,6 +12,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/Switch';
+import { Text } from '../../ui/Text';
 import { useStackNavigation } from '../routes';
 import { useServices } from '../shared/services-context';
 import { useKeyedMutation } from '../shared/useKeyedMutation';
@@ -77,6 +78,11 @@ export function ParentalSettings({ status }: { status: ParentalStatus }): ReactE
           onPress={() => runOperation('code', showNewCode)}
         />
       </ListGroup>
+      <Text variant="secondary" isCentered>
+        {status.owner
+          ? t('parentalControl.resetAddress', { email: status.owner.email })
+          : t('parentalControl.noResetAddress')}
+      </Text>
     </>
   );
 }

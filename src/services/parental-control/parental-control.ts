@@ -8,7 +8,7 @@ import { createPinAccess, type PinRequests } from './pin-requests';
 import { createPinStore, type PinResult, type PinTimers } from './pin-store';
 import { SettingsLockedError } from './settings-guard';
 
-export type ParentalStatus = Omit<ParentalSettings, 'recoveryCode' | 'owner'>;
+export type ParentalStatus = Omit<ParentalSettings, 'recoveryCode'>;
 
 /**
  * While parental control is on, each change asks for the PIN and rejects with `SettingsLockedError` without it.
@@ -78,9 +78,11 @@ export function createParentalControl(
   async function savePin(pin: string): Promise<void> {
     await pins.setPin(pin);
     const identity = await session.getIdentity();
-    await updateSettings({
-      owner: identity && { accountId: identity.accountId, email: identity.email },
-    });
+    const { owner } = await settings.read();
+    // Signing in needs no PIN, so a change of PIN must not hand the reset to whoever has signed in since.
+    if (identity !== null && (owner === null || owner.email === identity.email)) {
+      await updateSettings({ owner: { accountId: identity.accountId, email: identity.email } });
+    }
   }
 
   guard.addAccessCheck(async () => {

@@ -95,7 +95,9 @@ export function createPinRecovery(
 
     async requestEmailCode() {
       await session.runAuthorized((token) =>
-        api.request(token, (client, options) => client.POST('/auth/pin-reset/code', options)),
+        api.request(token, (client, options) =>
+          client.POST('/auth/pin-reset/code', { ...options }),
+        ),
       );
     },
 
