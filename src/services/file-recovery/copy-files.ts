@@ -1,0 +1,197 @@
+import { FileError, type FileHash } from '../../platform/file-system';
+import type { SqlExecutor } from '../../storage/database';
+import { compareContent, copyAndVerify, findFile, unwrapResult } from '../files/file-checks';
+import { BURST_WINDOW_MS, findAlertTime } from './attack-alert';
+import { type FileRecord, getUsedBytes, saveRecords, selectRecords } from './file-records';
+import { type ChangeVerdict, judgeChange } from './judge-change';
+import { deleteCopyIfUnused, thinVersions } from './prune-copies';
+import { getCopyPath, listActiveDirectories, type RecoveryContext } from './recovery-context';
+
+/** Twice the level at which Android reports that storage is running out. */
+export const RESERVED_FREE_BYTES = 1e9;
+const BATCH_FILE_COUNT = 64;
+const BATCH_SIZE_BYTES = 32e6;
+
+interface Capacity {
+  remainingBytes: number;
+  /** The status of a file that does not fit. */
+  limit: 'over_budget' | 'no_space';
+}
+
+interface CopyResult {
+  record: FileRecord;
+  newVersion?: { sha256: string; sizeBytes: number; isTrusted: boolean };
+}
+
+async function getCapacity({ database, platform, settings }: RecoveryContext): Promise<Capacity> {
+  const budgetBytes = (await settings.read()).budgetBytes - (await getUsedBytes(database));
+  const freeBytes = (await platform.recoveryStorage.getFreeBytes()) - RESERVED_FREE_BYTES;
+  return budgetBytes <= freeBytes
+    ? { remainingBytes: budgetBytes, limit: 'over_budget' }
+    : { remainingBytes: freeBytes, limit: 'no_space' };
+}
+
+/** Stores the content unless an intact copy of it exists. Returns false if it does not fit. */
+async function storeContent(
+  { platform }: RecoveryContext,
+  { path, sha256, sizeBytes }: FileHash,
+  capacity: Capacity,
+): Promise<boolean> {
+  const { files } = platform;
+  const copyPath = getCopyPath(platform, sha256);
+  const copyState = await compareContent(files, copyPath, sha256);
+  if (copyState === 'unchanged') {
+    return true;
+  }
+  if (sizeBytes > capacity.remainingBytes) {
+    return false;
+  }
+  if (copyState === 'changed') {
+    await files.deleteFile(copyPath);
+  }
+  try {
+    await copyAndVerify(files, path, copyPath, sha256);
+  } catch (error) {
+    await files.deleteFile(copyPath);
+    throw error;
+  }
+  capacity.remainingBytes -= sizeBytes;
+  return true;
+}
+
+/** Judges the stored bytes, because the file can change again after its inspection. */
+async function judgeStoredContent(
+  { platform }: RecoveryContext,
+  oldCopy: FileRecord['copy'],
+  { sha256, sizeBytes }: FileHash,
+): Promise<ChangeVerdict> {
+  if (oldCopy === null) {
+    return 'edited';
+  }
+  const oldPath = getCopyPath(platform, oldCopy.sha256);
+  if ((await findFile(platform.files, oldPath)) === null) {
+    return 'edited';
+  }
+  return judgeChange(
+    platform.files,
+    { path: oldPath, sizeBytes: oldCopy.sizeBytes },
+    { path: getCopyPath(platform, sha256), sizeBytes },
+  );
+}
+
+async function copyFile(
+  context: RecoveryContext,
+  record: FileRecord,
+  capacity: Capacity,
+): Promise<CopyResult> {
+  const { files, clock } = context.platform;
+  const hash = unwrapResult<FileHash>(record.path, await files.hashFiles([record.path]));
+  if (hash === null) {
+    throw new FileError('not_found', record.path);
+  }
+  if (!(await storeContent(context, hash, capacity))) {
+    return { record: { ...record, status: capacity.limit } };
+  }
+  const { sha256, sizeBytes } = hash;
+  const copiedRecord: FileRecord = { ...record, status: 'copied', evidenceAt: null };
+  if (sha256 === record.copy?.sha256) {
+    return { record: copiedRecord };
+  }
+  const verdict = await judgeStoredContent(context, record.copy, hash);
+  if (verdict === 'damaged') {
+    return { record: { ...record, status: 'damaged', evidenceAt: clock.getWallTime() } };
+  }
+  const isTrusted = verdict === 'edited' || verdict === 'converted';
+  return { record: copiedRecord, newVersion: { sha256, sizeBytes, isTrusted } };
+}
+
+/** Returns the hashes of the versions that it displaces. */
+async function addVersion(
+  transaction: SqlExecutor,
+  { record, newVersion }: CopyResult,
+  now: number,
+): Promise<string[]> {
+  if (newVersion === undefined) {
+    return [];
+  }
+  if (record.copy !== null) {
+    await transaction.query(
+      'UPDATE recovery_versions SET replaced_at = ? WHERE path = ? AND replaced_at IS NULL',
+      [now, record.path],
+    );
+  }
+  await transaction.query(
+    'INSERT INTO recovery_versions (path, sha256, size_bytes, is_trusted, copied_at) VALUES (?, ?, ?, ?, ?)',
+    [record.path, newVersion.sha256, newVersion.sizeBytes, Number(newVersion.isTrusted), now],
+  );
+  return record.copy === null ? [] : thinVersions(transaction, record.path);
+}
+
+/** Smallest first, so that a budget covers the most files. A suspicious change waits until no burst can follow. */
+async function selectBatch(context: RecoveryContext, capacity: Capacity): Promise<FileRecord[]> {
+  const { database, platform } = context;
+  const isReady = `status = 'pending' AND (evidence_at IS NULL OR abs(?1 - evidence_at) > ?2) AND EXISTS
+    (SELECT 1 FROM json_each(?3) WHERE file.path > value || '/' AND file.path < value || '0')`;
+  const directories = JSON.stringify(await listActiveDirectories(context));
+  const parameters = [platform.clock.getWallTime(), BURST_WINDOW_MS, directories];
+  // A file with the size of a copy may have been moved, and then needs no space.
+  await database.query(
+    `UPDATE recovery_files AS file SET status = ?4 WHERE ${isReady} AND size_bytes > ?5
+     AND NOT EXISTS (SELECT 1 FROM recovery_versions WHERE size_bytes = file.size_bytes)`,
+    [...parameters, capacity.limit, capacity.remainingBytes],
+  );
+  const records = await selectRecords(
+    database,
+    `${isReady} ORDER BY file.size_bytes LIMIT ${BATCH_FILE_COUNT}`,
+    parameters,
+  );
+  let batchSizeBytes = 0;
+  return records.filter(({ sizeBytes }, index) => {
+    batchSizeBytes += sizeBytes;
+    return index === 0 || batchSizeBytes <= BATCH_SIZE_BYTES;
+  });
+}
+
+/** Returns false if nothing is left to copy. A copy is on disk and verified before its version is recorded. */
+async function copyBatch(context: RecoveryContext): Promise<boolean> {
+  const { database, platform } = context;
+  if (!(await context.settings.read()).isEnabled || (await findAlertTime(database)) !== null) {
+    return false;
+  }
+  const capacity = await getCapacity(context);
+  const results: CopyResult[] = [];
+  for (const record of await selectBatch(context, capacity)) {
+    try {
+      results.push(await copyFile(context, record, capacity));
+    } catch (error) {
+      if (!(error instanceof FileError)) {
+        throw error;
+      }
+      const status = error.code === 'disk_full' ? 'no_space' : 'unreadable';
+      results.push({ record: { ...record, status } });
+    }
+  }
+  const displacedHashes: string[] = [];
+  await database.runTransaction(async (transaction) => {
+    await saveRecords(
+      transaction,
+      results.map(({ record }) => record),
+    );
+    for (const result of results) {
+      displacedHashes.push(
+        ...(await addVersion(transaction, result, platform.clock.getWallTime())),
+      );
+    }
+  });
+  for (const sha256 of displacedHashes) {
+    await deleteCopyIfUnused(context, sha256);
+  }
+  context.changes.publishChange('file-recovery');
+  return results.length > 0;
+}
+
+export async function copyPendingFiles(context: RecoveryContext): Promise<void> {
+  for (let hasCopied = true; hasCopied;) {
+    hasCopied = await context.runExclusively(() => copyBatch(context));
+  }
+}
