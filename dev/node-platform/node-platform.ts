@@ -22,6 +22,7 @@ import { createSecretHasher } from '../stand-ins/secret-hasher';
 import { createSharing } from '../stand-ins/sharing';
 import { createNodeFileSystem } from './file-system';
 import { createFileStore } from './key-value-store';
+import { createNodeRecoveryStorage } from './recovery-storage';
 import { createNodeSqlite, type NodeSqlite } from './sqlite';
 import { createNodeZipEntries } from './zip-entries';
 
@@ -91,6 +92,7 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
     lifecycle,
     logger: { logError: (message, error) => console.error(message, error) },
     permissions,
+    recoveryStorage: createNodeRecoveryStorage(createDirectory('recovery')),
     secretHasher: createSecretHasher(),
     secureStore: createKeyValueStore(),
     sharedStorage: {

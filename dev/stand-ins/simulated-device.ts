@@ -38,6 +38,7 @@ import { createLogger, type RecordingLogger } from './logger';
 import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES, SHARED_STORAGE_ROOT } from './paths';
 import { createPermissions, type SimulatedPermissions } from './permissions';
 import { createProcessTransport } from './process-transport';
+import { createRecoveryStorage, type SimulatedRecoveryStorage } from './recovery-storage';
 import { createSecretHasher } from './secret-hasher';
 import { createSharedStorage, type SimulatedSharedStorage } from './shared-storage';
 import { createSharing, type SimulatedSharing } from './sharing';
@@ -77,6 +78,7 @@ export interface SimulatedDevice
   lifecycle: SimulatedLifecycle;
   logger: RecordingLogger;
   permissions: SimulatedPermissions;
+  recoveryStorage: SimulatedRecoveryStorage;
   secureStore: InMemoryKeyValueStore;
   sharedStorage: SimulatedSharedStorage;
   sharing: SimulatedSharing;
@@ -181,6 +183,7 @@ export async function createSimulatedDevice({
     lifecycle,
     logger: createLogger(onChange),
     permissions,
+    recoveryStorage: createRecoveryStorage(files, apps),
     secretHasher: createSecretHasher(),
     secureStore: createKeyValueStore(state.secureItems, onChange),
     sharedStorage: createSharedStorage(files, permissions),

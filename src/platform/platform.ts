@@ -20,6 +20,7 @@ import type { Notifier } from './notifier';
 import type { Overlay } from './overlay';
 import type { Permissions } from './permissions';
 import type { ProtectionService } from './protection-service';
+import type { RecoveryStorage } from './recovery-storage';
 import type { SecretHasher } from './secret-hasher';
 import type { SharedStorage } from './shared-storage';
 import type { Sharing } from './sharing';
@@ -74,6 +75,7 @@ export interface Platform {
   overlay: Overlay;
   permissions: Permissions;
   protectionService: ProtectionService;
+  recoveryStorage: RecoveryStorage;
   secretHasher: SecretHasher;
   secureStore: KeyValueStore;
   sharedStorage: SharedStorage;

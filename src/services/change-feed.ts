@@ -6,6 +6,7 @@ export type ChangeTopic =
   | 'devices'
   | 'license'
   | 'exclusions'
+  | 'file-recovery'
   | 'firewall'
   | 'firewall-apps'
   | 'firewall-log'

@@ -6,6 +6,7 @@ import { type AccountServices, createAccountServices } from './account/create-ac
 import { createSession, type Session } from './account/session';
 import { createSignIn, type SignIn } from './account/sign-in';
 import type { ChangeFeed } from './change-feed';
+import { createFileRecovery, type FileRecovery } from './file-recovery/file-recovery';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { createFirewallService, type FirewallService } from './firewall/firewall-service';
 import type { LogRegistry } from './logs/log-registry';
@@ -39,6 +40,7 @@ export interface Services extends UrlFilterServices, AccountServices, ScanServic
   >;
   changes: ChangeFeed;
   fileBrowser: FileBrowser;
+  fileRecovery: FileRecovery;
   firewall: FirewallService;
   logs: LogRegistry;
   notifications: Notifications;
@@ -79,6 +81,7 @@ export function createServices(platform: Platform): Services {
     isParentalControlOn: parentalControl.isEnabled,
   });
   const firewall = createFirewallService(context);
+  const fileRecovery = createFileRecovery(context, protection);
 
   /** Permissions and files can change while the user is in another app. */
   function refreshDeviceState(): void {
@@ -99,6 +102,7 @@ export function createServices(platform: Platform): Services {
     await protection.start();
     await startUrlFilter();
     await firewall.start();
+    await fileRecovery.start();
     recheck.start();
     startLiveEvents();
     platform.lifecycle.onForegroundChange((isInForeground) => {
@@ -127,6 +131,7 @@ export function createServices(platform: Platform): Services {
     license,
     changes,
     fileBrowser: createFileBrowser(platform),
+    fileRecovery,
     firewall,
     logs,
     notifications,

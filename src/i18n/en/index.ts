@@ -3,6 +3,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { exclusions } from './exclusions';
 import { fileBrowser } from './file-browser';
+import { fileRecovery } from './file-recovery';
 import { firewall } from './firewall';
 import { format } from './format';
 import { home } from './home';
@@ -27,6 +28,7 @@ export const en = {
   errors,
   exclusions,
   fileBrowser,
+  fileRecovery,
   firewall,
   format,
   home,

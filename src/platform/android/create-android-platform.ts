@@ -25,6 +25,7 @@ import { notifier } from './notifier';
 import { overlay } from './overlay';
 import { permissions } from './permissions';
 import { protectionService } from './protection-service';
+import { createRecoveryStorage } from './recovery-storage';
 import { secretHasher } from './secret-hasher';
 import { secureStore } from './secure-store';
 import { sharedStorage } from './shared-storage';
@@ -62,6 +63,7 @@ export function createAndroidPlatform(): Platform {
     overlay,
     permissions,
     protectionService,
+    recoveryStorage: createRecoveryStorage(),
     secretHasher,
     secureStore,
     sharedStorage,

@@ -4,6 +4,7 @@ import {
   type FileSystem,
   type PathFailure,
 } from '../../platform/file-system';
+import { addCopyNumber, joinPath } from './paths';
 
 export type ContentState = 'unchanged' | 'changed' | 'missing';
 
@@ -23,6 +24,18 @@ export function unwrapResult<Result extends object>(
 
 export async function findFile(files: FileSystem, path: string): Promise<FileInfo | null> {
   return unwrapResult<FileInfo>(path, await files.resolvePaths([path]));
+}
+
+export async function findUnusedPath(
+  files: FileSystem,
+  directory: string,
+  name: string,
+): Promise<string> {
+  let path = joinPath(directory, name);
+  for (let copyNumber = 1; (await findFile(files, path)) !== null; copyNumber += 1) {
+    path = joinPath(directory, addCopyNumber(name, copyNumber));
+  }
+  return path;
 }
 
 /** Hashes the file at `path` now. Rejects if it exists but cannot be read. */

@@ -1,21 +1,13 @@
-import { FileError, type FileSystem } from '../../platform/file-system';
+import { FileError } from '../../platform/file-system';
 import { requireStoragePermission } from '../detections/verify-detected-file';
-import { compareContent, copyAndVerify, findFile } from '../files/file-checks';
-import { addCopyNumber, getFileName, getParentDirectory, joinPath } from '../files/paths';
+import { compareContent, copyAndVerify, findFile, findUnusedPath } from '../files/file-checks';
+import { getFileName, getParentDirectory, joinPath } from '../files/paths';
 import type { QuarantineDependencies } from './quarantine-dependencies';
 import type { QuarantineItem } from './quarantine-repository';
 import { discardItem } from './store-file';
 
 function getTemporaryPath(item: QuarantineItem, restorePath: string): string {
   return joinPath(getParentDirectory(restorePath), `.parapet-${item.id}.tmp`);
-}
-
-async function findUnusedPath(files: FileSystem, directory: string, name: string): Promise<string> {
-  let path = joinPath(directory, name);
-  for (let copyNumber = 1; (await findFile(files, path)) !== null; copyNumber += 1) {
-    path = joinPath(directory, addCopyNumber(name, copyNumber));
-  }
-  return path;
 }
 
 async function rollBackRestore(

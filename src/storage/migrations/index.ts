@@ -2,6 +2,7 @@ import { DETECTIONS_MIGRATION } from './001-detections';
 import { DAILY_COUNTERS_MIGRATION } from './002-daily-counters';
 import { URL_BLOCK_EVENTS_MIGRATION } from './003-url-block-events';
 import { FIREWALL_MIGRATION } from './004-firewall';
+import { FILE_RECOVERY_MIGRATION } from './005-file-recovery';
 
 /** Append only: a database's `user_version` is the number of migrations that it has run. */
 export const MIGRATIONS: readonly string[] = [
@@ -9,4 +10,5 @@ export const MIGRATIONS: readonly string[] = [
   DAILY_COUNTERS_MIGRATION,
   URL_BLOCK_EVENTS_MIGRATION,
   FIREWALL_MIGRATION,
+  FILE_RECOVERY_MIGRATION,
 ];
