@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Action, Button } from './Button';
@@ -8,7 +8,7 @@ import { IconTile, type Tone } from './IconTile';
 import { Text } from './Text';
 import { SPACING } from './tokens';
 
-interface NoticeProps {
+interface NoticeProps extends PropsWithChildren {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
@@ -23,6 +23,7 @@ export function Notice({
   title,
   message,
   action,
+  children,
 }: NoticeProps): ReactElement {
   return (
     <Card>
@@ -33,6 +34,7 @@ export function Notice({
           <Text>{message}</Text>
         </View>
       </View>
+      {children}
       {action && <Button variant="tonal" size="small" {...action} />}
     </Card>
   );

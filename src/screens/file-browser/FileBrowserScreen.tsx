@@ -21,7 +21,7 @@ import { usePathFormatter } from '../shared/useVolumes';
 import { EntryRow } from './EntryRow';
 import { useFileBrowser } from './useFileBrowser';
 
-function describeListingError(error: unknown): string | undefined {
+export function describeListingError(error: unknown): string | undefined {
   if (isFileError(error, 'not_found')) {
     return i18n.t('fileBrowser.folderMissing');
   }

@@ -32,17 +32,21 @@ interface OpenDirectory {
   siblingPaths: string[];
 }
 
+interface DirectoryStack extends Pick<FileBrowser, 'directory' | 'query' | 'openDirectory'> {
+  stack: OpenDirectory[];
+  listEntryPaths: () => string[];
+}
+
 async function listVolumeEntries({ fileBrowser }: Services): Promise<Entry[]> {
   const volumes = await fileBrowser.listVolumes();
   return volumes.map(({ label, ...volume }) => ({ ...volume, type: 'volume', name: label }));
 }
 
-export function useFileBrowser(): FileBrowser {
+/** Navigation from the list of volumes into their directories. */
+export function useDirectoryStack(): DirectoryStack {
   const { fileBrowser } = useServices();
   const navigation = useStackNavigation();
-  const startScan = useScanStart('replace');
   const [stack, setStack] = useState<OpenDirectory[]>([]);
-  const [selection, setSelection] = useState<Selection>(new Set());
   const directory = stack.at(-1)?.entry;
   const query = useServiceQuery<Entry[]>(
     ['permissions', 'directory', directory?.path ?? null],
@@ -59,6 +63,21 @@ export function useFileBrowser(): FileBrowser {
       navigation.dispatch(action);
     }
   });
+
+  return {
+    stack,
+    directory,
+    query,
+    listEntryPaths,
+    openDirectory: (entry) => setStack([...stack, { entry, siblingPaths: listEntryPaths() }]),
+  };
+}
+
+export function useFileBrowser(): FileBrowser {
+  const { fileBrowser } = useServices();
+  const startScan = useScanStart('replace');
+  const { stack, directory, query, listEntryPaths, openDirectory } = useDirectoryStack();
+  const [selection, setSelection] = useState<Selection>(new Set());
 
   const picker = useMutation({
     mutationFn: () => fileBrowser.pickDocuments(),
@@ -85,7 +104,7 @@ export function useFileBrowser(): FileBrowser {
     selectedCount: selection.size,
     isSelected: (path) => isPathSelected(selection, path),
     toggleSelection,
-    openDirectory: (entry) => setStack([...stack, { entry, siblingPaths: listEntryPaths() }]),
+    openDirectory,
     scanSelection: () => startScan({ type: 'custom', paths: [...selection] }),
     pickDocuments: () => picker.mutate(),
   };
