@@ -1,5 +1,8 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
+// A zone with daylight-saving time, so that date logic is tested across its changes. In winter it equals UTC.
+process.env.TZ = 'Europe/London';
+
 const ESM_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -20,6 +20,8 @@ interface TileProps {
   value: string | undefined;
   caption: string | undefined;
   needsAttention?: boolean;
+  /** Makes the tile one option of a radio group. */
+  isSelected?: boolean;
   onPress: () => void;
 }
 
@@ -29,9 +31,12 @@ export function Tile(props: TileProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
+      role={props.isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={props.isSelected}
       onPress={props.onPress}
       style={[styles.tile, { backgroundColor: colors.card, minWidth: TILE_MIN_WIDTH * fontScale }]}
     >
+      {props.isSelected && <View style={[styles.selection, { borderColor: colors.text }]} />}
       <View style={styles.titleRow}>
         <Icon icon={props.icon} color={props.hue} size={16} />
         <Text variant="label" color={props.hue} style={styles.title}>
@@ -53,6 +58,7 @@ export function TileGrid(props: ViewProps): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, flexBasis: '40%', gap: 2, padding: SPACING.lg, borderRadius: RADII.tile },
+  selection: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADII.tile },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 2 },
   title: { flexShrink: 1 },
 });

@@ -2,14 +2,17 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import type { SqlExecutor } from '../../storage/database';
 
-export type CounterName =
-  | 'scans'
-  | 'files_checked'
-  | 'threats'
-  | 'blocked_sites'
-  | 'blocked_malware_sites'
-  | 'connections'
-  | 'blocked_connections';
+export const COUNTER_NAMES = [
+  'scans',
+  'files_checked',
+  'threats',
+  'blocked_sites',
+  'blocked_malware_sites',
+  'connections',
+  'blocked_connections',
+] as const;
+
+export type CounterName = (typeof COUNTER_NAMES)[number];
 
 export type CounterValues = Partial<Record<CounterName, number>>;
 
