@@ -46,6 +46,7 @@ export function createThreatActions(
     const entries = await files.resolvePaths(pending.map(({ path }) => path));
     const { knownFiles } = await reader.findCachedFiles(
       entries.flatMap((entry) => ('error' in entry ? [] : { ...entry, subject: { type: 'file' } })),
+      null,
     );
     const hashesByPath = new Map(
       knownFiles.map(({ target, facts }) => [target.path, facts.sha256]),

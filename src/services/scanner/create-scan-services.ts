@@ -39,7 +39,7 @@ export function createScanServices(
   const exclusions = createExclusions(context);
   const fileCache = createFileCache(platform.sqlite);
   const reader = createFileReader(platform, analyzer, fileCache);
-  const fileChecker = createFileChecker({ analyzer, detections, exclusions, reader });
+  const fileChecker = createFileChecker({ analyzer, detections, exclusions, reader, threatDb });
   const checkDependencies = { exclusions, fileCache, fileChecker };
   const actionDependencies = { detections, exclusions, enqueueAction: pLimit(1) };
   const threatActions = createThreatActions(context, { ...actionDependencies, reader });

@@ -1,7 +1,13 @@
 import { buildSample } from '../../../dev/apk-builder/samples';
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
 import { DOWNLOADS_PATH } from '../../../dev/stand-ins/paths';
-import { restartApp, runScan, THREAT_PATH } from '../../../dev/testing/test-app';
+import {
+  hashText,
+  publishUpdate,
+  restartApp,
+  runScan,
+  THREAT_PATH,
+} from '../../../dev/testing/test-app';
 import { createScanTestApp, listCachedPaths, scanIntoCache } from '../../../dev/testing/test-scans';
 import { MIN_FINGERPRINT_AGE_MS } from './file-reader';
 
@@ -26,12 +32,34 @@ it('lets a repeat scan after a restart report the same threats without reading c
   expect(readRange).not.toHaveBeenCalled();
 });
 
+it('lets a repeat scan skip the lookup of a clean file, also after an update', async () => {
+  files.writeFile(THREAT_PATH, HARMLESS_TEXT);
+  await scanIntoCache(app);
+  await publishUpdate(app, {});
+  const findEntries = jest.spyOn(app.services.threatDb, 'findEntries');
+
+  expect((await runScan(app)).filesChecked).toBe(1);
+  expect(findEntries).not.toHaveBeenCalled();
+});
+
+it('does not hide a clean file from a signature that no re-check has applied', async () => {
+  files.writeFile(THREAT_PATH, HARMLESS_TEXT);
+  await scanIntoCache(app);
+  app.device.permissions.setStatus('storage', 'denied');
+  const signatures = { [hashText(HARMLESS_TEXT)]: ['malware', 'Test.New'] };
+  await publishUpdate(app, { upserts: { file_hashes: signatures } });
+  app.device.permissions.setStatus('storage', 'granted');
+
+  expect((await runScan(app)).threatsFound).toBe(1);
+});
+
 it('does not hide new content with the old size and modification time', async () => {
   files.writeFile(THREAT_PATH, HARMLESS_TEXT, 1000);
   await scanIntoCache(app);
 
   files.writeFile(THREAT_PATH, createEicarBytes(), 1000);
 
+  expect((await scanIntoCache(app)).threatsFound).toBe(1);
   expect((await runScan(app)).threatsFound).toBe(1);
 });
 

@@ -20,6 +20,7 @@ const RESET_SCHEMA_SQL = `
     path TEXT NOT NULL UNIQUE,
     fingerprint TEXT,
     is_app INTEGER NOT NULL,
+    clean_revision TEXT,
     facts TEXT NOT NULL
   );
   PRAGMA user_version = ${FACTS_VERSION}`;
@@ -33,11 +34,24 @@ export interface CacheEntry {
 }
 
 export interface FileCache {
-  /** Returns the facts of the `files` whose fingerprint is unchanged, by index in `files`. */
+  /**
+   * Returns the facts of the `files` whose fingerprint is unchanged, by index in `files`. A file that is marked
+   * clean for the threat database's `revision` has `true` instead.
+   */
   findFacts(
     files: readonly Pick<FileInfo, 'path' | 'fingerprint'>[],
-  ): Promise<Partial<Record<number, FileFacts>>>;
+    revision: string | null,
+  ): Promise<Partial<Record<number, FileFacts | true>>>;
+  /** Removes the entries' clean marks. */
   storeEntries(entries: readonly CacheEntry[]): Promise<void>;
+  /**
+   * Records that `files` have no threat, which saves later scans their lookups. Take `revision` before judging.
+   * Leaves out a file with a skip reason, and an APK, whose verdict also depends on how it was installed.
+   */
+  markClean(
+    files: readonly Pick<CacheEntry, 'path' | 'facts'>[],
+    revision: string | null,
+  ): Promise<void>;
   deleteEntries(paths: readonly string[]): Promise<void>;
   /** Counts the entries at any depth below `directory`. */
   countEntries(directory: string): Promise<number>;
@@ -93,15 +107,15 @@ export function createFileCache(sqlite: Sqlite): FileCache {
   }
 
   return {
-    async findFacts(files) {
+    async findFacts(files, revision) {
       // One JSON value crosses the native boundary much faster than a row per file.
       const [row] = await query<{ json: string }>(
-        `SELECT json_group_object(CAST(requested.key AS TEXT), json(facts)) AS json
+        `SELECT json_group_object(CAST(requested.key AS TEXT), json(iif(clean_revision = ?, 'true', facts))) AS json
          FROM json_each(?) AS requested
          CROSS JOIN files ON files.path = value ->> 0 AND fingerprint = value ->> 1`,
-        [JSON.stringify(files.map(({ path, fingerprint }) => [path, fingerprint]))],
+        [revision, JSON.stringify(files.map(({ path, fingerprint }) => [path, fingerprint]))],
       );
-      return JSON.parse(row?.json ?? '{}') as Record<number, FileFacts>;
+      return JSON.parse(row?.json ?? '{}') as Record<number, FileFacts | true>;
     },
 
     async storeEntries(entries) {
@@ -110,9 +124,26 @@ export function createFileCache(sqlite: Sqlite): FileCache {
          SELECT value ->> 'path', value ->> 'fingerprint', value ->> 'isApp', value -> 'facts'
          FROM json_each(?) WHERE true
          ON CONFLICT DO UPDATE
-           SET fingerprint = excluded.fingerprint, is_app = excluded.is_app, facts = excluded.facts`,
+           SET fingerprint = excluded.fingerprint, is_app = excluded.is_app, facts = excluded.facts,
+               clean_revision = NULL`,
         [JSON.stringify(entries)],
       );
+    },
+
+    async markClean(files, revision) {
+      const rows = files
+        .filter(
+          ({ facts }) => !facts.skipReason && !facts.apk && !facts.members?.some(({ apk }) => apk),
+        )
+        .map(({ path, facts }) => [path, facts.sha256]);
+      if (rows.length > 0) {
+        // Another check may have stored other content for the path meanwhile.
+        await query(
+          `UPDATE files SET clean_revision = ? FROM json_each(?) AS judged
+           WHERE files.path = judged.value ->> 0 AND facts ->> 'sha256' = judged.value ->> 1`,
+          [revision, JSON.stringify(rows)],
+        );
+      }
     },
 
     async deleteEntries(paths) {

@@ -3,6 +3,7 @@ import type { Threat } from '../analysis/judgement';
 import type { Detection, DetectionSubject, Finding } from '../detections/detection';
 import type { DetectionRepository, FindingSource } from '../detections/detection-repository';
 import type { Exclusions } from '../exclusions/exclusions';
+import type { ThreatDatabase } from '../threat-db/threat-database';
 import type { FileReader, KnownFile } from './file-reader';
 import type { ScanTarget, SkippedFile } from './scan';
 
@@ -32,6 +33,7 @@ interface Dependencies {
   detections: DetectionRepository;
   exclusions: Exclusions;
   reader: FileReader;
+  threatDb: ThreatDatabase;
 }
 
 /** An app's split APKs share its signer and package name, which the base APK's detection already reports. */
@@ -45,7 +47,7 @@ function isReportedByBaseApk(subject: DetectionSubject, threat: Threat): boolean
 }
 
 export function createFileChecker(dependencies: Dependencies): FileChecker {
-  const { analyzer, detections, exclusions, reader } = dependencies;
+  const { analyzer, detections, exclusions, reader, threatDb } = dependencies;
 
   async function omitExcluded(findings: Finding[]): Promise<Finding[]> {
     if (findings.length === 0) {
@@ -62,22 +64,25 @@ export function createFileChecker(dependencies: Dependencies): FileChecker {
   ): Promise<CheckResult> {
     const findings: Finding[] = [];
     const skippedFiles: SkippedFile[] = [];
-    let cleanCount = 0;
+    const cleanFiles: KnownFile[] = [];
+    const revision = threatDb.getRevision();
 
-    function addOutcome({ target, facts }: KnownFile, threat: Threat | null | undefined): void {
+    function addOutcome(file: KnownFile, threat: Threat | null | undefined): void {
+      const { target, facts } = file;
       const { path, sizeBytes, subject } = target;
       if (threat && !isReportedByBaseApk(subject, threat)) {
         findings.push({ path, sizeBytes, subject, facts, threat });
       } else if (facts.skipReason) {
         skippedFiles.push({ path, reason: facts.skipReason });
       } else {
-        cleanCount += 1;
+        cleanFiles.push(file);
       }
     }
 
     const { knownFiles: cachedFiles, uncachedTargets } = options.useCache
-      ? await reader.findCachedFiles(targets)
+      ? await reader.findCachedFiles(targets, revision)
       : { knownFiles: [], uncachedTargets: [...targets] };
+    const markedCount = targets.length - cachedFiles.length - uncachedTargets.length;
     const cachedJudgements = await analyzer.judgeFiles(cachedFiles);
     cachedFiles.forEach((file, index) => {
       if (cachedJudgements[index]?.needsReading) {
@@ -96,11 +101,13 @@ export function createFileChecker(dependencies: Dependencies): FileChecker {
     }
 
     const threats = await omitExcluded(findings);
+    const newDetections = await detections.recordFindings(threats, options);
+    await reader.markClean(cleanFiles, revision);
     return {
-      checkedCount: cleanCount + threats.length,
+      checkedCount: markedCount + cleanFiles.length + threats.length,
       threatCount: threats.length,
       excludedCount: findings.length - threats.length,
-      newDetections: await detections.recordFindings(threats, options),
+      newDetections,
       skippedFiles,
     };
   }

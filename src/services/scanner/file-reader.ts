@@ -20,9 +20,13 @@ export interface KnownFile extends JudgedFile {
 
 /** Gets the facts of files. The cache only saves time: a failure of it is logged, and the files are read. */
 export interface FileReader {
+  /** A target that is marked clean for the threat database's `revision` is in neither list. */
   findCachedFiles(
     targets: readonly ScanTarget[],
+    revision: string | null,
   ): Promise<{ knownFiles: KnownFile[]; uncachedTargets: ScanTarget[] }>;
+  /** See `FileCache.markClean`. */
+  markClean(files: readonly KnownFile[], revision: string | null): Promise<void>;
   /** Reads the content and updates the cache. After `signal` aborts, unfinished files are in neither list. */
   readFiles(
     targets: readonly ScanTarget[],
@@ -61,17 +65,21 @@ export function createFileReader(
     return info !== undefined && 'fingerprint' in info && info.fingerprint === fingerprint;
   }
 
-  async function storeEntries(entries: readonly CacheEntry[]): Promise<void> {
-    if (entries.length > 0) {
-      await cache
-        .storeEntries(entries)
-        .catch((error: unknown) => logger.logError('Cannot write to the file cache', error));
-    }
+  function logWriteError(error: unknown): void {
+    logger.logError('Cannot write to the file cache', error);
   }
 
   return {
-    async findCachedFiles(targets) {
-      const factsByIndex = await cache.findFacts(targets).catch((error: unknown) => {
+    markClean: (knownFiles, revision) =>
+      cache
+        .markClean(
+          knownFiles.map(({ target, facts }) => ({ path: target.path, facts })),
+          revision,
+        )
+        .catch(logWriteError),
+
+    async findCachedFiles(targets, revision) {
+      const factsByIndex = await cache.findFacts(targets, revision).catch((error: unknown) => {
         logger.logError('Cannot read the file cache', error);
         return null;
       });
@@ -79,10 +87,10 @@ export function createFileReader(
       const uncachedTargets: ScanTarget[] = [];
       targets.forEach((target, index) => {
         const facts = factsByIndex?.[index];
-        if (facts) {
-          knownFiles.push(createKnownFile(target, facts));
-        } else {
+        if (facts === undefined) {
           uncachedTargets.push(target);
+        } else if (facts !== true) {
+          knownFiles.push(createKnownFile(target, facts));
         }
       });
       return { knownFiles, uncachedTargets };
@@ -122,7 +130,7 @@ export function createFileReader(
           entries.push({ path, fingerprint: isStable ? fingerprint : null, isApp, facts });
         }
       }
-      await storeEntries(entries);
+      await cache.storeEntries(entries).catch(logWriteError);
       return { knownFiles, skippedFiles: signal.aborted ? [] : skippedFiles };
     },
   };

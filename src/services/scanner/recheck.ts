@@ -31,14 +31,14 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
   const { apps, files, logger, permissions } = platform;
   const { analyzer, detections, fileCache, threatDb } = dependencies;
   const enqueue = pLimit(1);
-  const appliedVersion = documents.openDocument({
-    key: 'rechecked-version',
+  const appliedRevision = documents.openDocument({
+    key: 'rechecked-revision',
     version: 1,
-    schema: z.int().nullable(),
+    schema: z.string().nullable(),
     createDefault: () => null,
   });
   /** Also set by a run without the storage permission, which the next process repeats. */
-  let attemptedVersion: number | null = null;
+  let attemptedRevision: string | null = null;
 
   async function listAppSubjects(): Promise<Map<string, DetectionSubject | undefined>> {
     const roots = (await apps.listApps()).flatMap(createAppRoots);
@@ -55,12 +55,19 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
       const subject = isApp ? appSubjects.get(path) : ({ type: 'file' } as const);
       return subject ? [{ path, subject, facts, context: getFileContext(path, subject) }] : [];
     });
+    const revision = threatDb.getRevision();
     const judgements = await analyzer.judgeFiles(knownFiles);
-    const roots = knownFiles.filter(
-      (_file, index) => judgements[index]?.threat ?? judgements[index]?.needsReading,
-    );
+    const isClean = (index: number): boolean =>
+      judgements[index]?.threat === null && !judgements[index].needsReading;
+    const roots = knownFiles.filter((_file, index) => !isClean(index));
     const { signal } = new AbortController();
     await checkRoots(files, dependencies, roots, { origin: 'recheck', useCache: true, signal });
+    await fileCache
+      .markClean(
+        knownFiles.filter((_file, index) => isClean(index)),
+        revision,
+      )
+      .catch((error: unknown) => logger.logError('Cannot mark clean files in the cache', error));
   }
 
   async function revisePendingDetections(): Promise<void> {
@@ -76,11 +83,8 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
   }
 
   async function runRecheck(): Promise<void> {
-    const version = threatDb.getInfo()?.version;
-    if (
-      version === undefined ||
-      [attemptedVersion, await appliedVersion.read()].includes(version)
-    ) {
+    const revision = threatDb.getRevision();
+    if (revision === null || [attemptedRevision, await appliedRevision.read()].includes(revision)) {
       return;
     }
     // Without the permission, Android reports an existing file in shared storage as missing.
@@ -94,9 +98,9 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
     // Last, so that a detection which now needs other facts has received them above.
     await revisePendingDetections();
     if (canReadStorage) {
-      await appliedVersion.update(() => version);
+      await appliedRevision.update(() => revision);
     }
-    attemptedVersion = version;
+    attemptedRevision = revision;
   }
 
   function runIfNeeded(): Promise<void> {

@@ -45,7 +45,7 @@ export async function applyPayload(transaction: SqlExecutor, payload: Payload): 
 
   const { version, releasedAt, signatureCount } = getManifestInfo(payload.manifest);
   await transaction.execute('DELETE FROM metadata');
-  await transaction.query('INSERT INTO metadata VALUES (?, ?, ?)', [
+  await transaction.query('INSERT INTO metadata VALUES (?, ?, ?, hex(randomblob(8)))', [
     version,
     releasedAt,
     signatureCount,

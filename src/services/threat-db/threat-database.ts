@@ -21,6 +21,8 @@ export interface ThreatDatabase {
   openDatabase(): Promise<void>;
   /** Null until the first update, and after a corrupt file was discarded. */
   getInfo(): ThreatDbInfo | null;
+  /** Identifies the installed content. Unlike a version, it never repeats, also not after a server was reset. */
+  getRevision(): string | null;
   /** Returns the values of the `keys` that the table holds. Rejects with `NoThreatDatabaseError` without a database. */
   findEntries<Value>(table: TableName, keys: readonly string[]): Promise<Map<string, Value>>;
   /** Returns a whole table, which must be a small one with text keys. Rejects as `findEntries` does. */
@@ -39,16 +41,26 @@ interface DatabaseFile {
   database: Database;
 }
 
-type InstalledFile = DatabaseFile & { info: ThreatDbInfo };
+interface Metadata {
+  info: ThreatDbInfo;
+  revision: string;
+}
 
-async function readInfo(database: Database): Promise<ThreatDbInfo | null> {
+type InstalledFile = DatabaseFile & Metadata;
+
+async function readMetadata(database: Database): Promise<Metadata | null> {
   if ((await getSchemaVersion(database)) !== SCHEMA_VERSION) {
     return null;
   }
-  const [info] = await database.query<ThreatDbInfo>(
-    'SELECT version, released_at AS releasedAt, signature_count AS signatureCount FROM metadata',
+  const [row] = await database.query<ThreatDbInfo & { revision: string }>(
+    `SELECT version, released_at AS releasedAt, signature_count AS signatureCount, revision
+     FROM metadata`,
   );
-  return info ?? null;
+  if (row === undefined) {
+    return null;
+  }
+  const { revision, ...info } = row;
+  return { info, revision };
 }
 
 export function createThreatDatabase({ platform, changes }: ServiceContext): ThreatDatabase {
@@ -66,12 +78,12 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
 
   /** Uses `file` from now on if it is complete and newer than the installed one, and deletes the loser. */
   async function keepNewerFile(file: DatabaseFile): Promise<void> {
-    const info = await readInfo(file.database);
+    const metadata = await readMetadata(file.database);
     const previous = installed;
-    if (info === null || (previous !== null && info.version < previous.info.version)) {
+    if (metadata === null || metadata.info.version < (previous?.info.version ?? 0)) {
       return deleteFile(file);
     }
-    installed = { ...file, info };
+    installed = { ...file, ...metadata };
     changes.publishChange('threat-db');
     if (previous !== null && previous.name !== file.name) {
       await deleteFile(previous);
@@ -136,6 +148,7 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
 
   return {
     getInfo: () => installed?.info ?? null,
+    getRevision: () => installed?.revision ?? null,
 
     async openDatabase() {
       for (const name of FILE_NAMES.filter((fileName) => fileName !== installed?.name)) {

@@ -22,7 +22,8 @@ export const CREATE_SCHEMA_SQL = [
     (table) => `CREATE TABLE ${table} (key PRIMARY KEY, value NOT NULL) WITHOUT ROWID`,
   ),
   `CREATE TABLE metadata (
-     version INTEGER NOT NULL, released_at INTEGER NOT NULL, signature_count INTEGER NOT NULL
+     version INTEGER NOT NULL, released_at INTEGER NOT NULL, signature_count INTEGER NOT NULL,
+     revision TEXT NOT NULL
    )`,
   `PRAGMA user_version = ${SCHEMA_VERSION}`,
 ].join(';');
