@@ -21,6 +21,7 @@ import { scannerRoutes } from '../screens/scanner/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { useSession } from '../screens/shared/useSession';
 import { signInRoutes } from '../screens/sign-in/routes';
+import { statisticsRoutes } from '../screens/statistics/routes';
 import { threatsRoutes } from '../screens/threats/routes';
 import { urlFilterRoutes } from '../screens/url-filter/routes';
 import { useColors } from '../ui/theme';
@@ -65,6 +66,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {urlFilterRoutes}
         {parentalControlRoutes}
         {firewallRoutes}
+        {statisticsRoutes}
         {settingsRoutes}
         {aboutRoutes}
       </Stack.Navigator>

@@ -14,6 +14,7 @@ export type ChangeTopic =
   | 'permissions'
   | 'quarantine'
   | 'scans'
+  | 'statistics'
   | 'threat-db'
   | 'url-filter';
 

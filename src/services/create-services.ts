@@ -16,6 +16,7 @@ import { createPermissionService, type PermissionService } from './permissions/p
 import { createProtection, type Protection } from './protection/create-protection';
 import { createScanServices, type ScanServices } from './scanner/create-scan-services';
 import { createServiceContext } from './service-context';
+import { createStatistics, type Statistics } from './statistics/statistics';
 import { createThreatDatabase, type ThreatDatabase } from './threat-db/threat-database';
 import { createUpdateHistory } from './threat-db/update-history';
 import { createUpdater, type Updater } from './threat-db/updater';
@@ -49,6 +50,7 @@ export interface Services extends UrlFilterServices, AccountServices, ScanServic
   protection: Protection;
   session: Session;
   signIn: SignIn;
+  statistics: Statistics;
   threatDb: ThreatDatabase;
   unreadableDocumentKeys: StoreApi<readonly string[]>;
   updater: Updater;
@@ -141,6 +143,7 @@ export function createServices(platform: Platform): Services {
     protection,
     signIn: createSignIn(context, api, session),
     threatDb,
+    statistics: createStatistics(context, updateHistory),
     unreadableDocumentKeys: documents.unreadableKeys,
     updater,
     start: startServices,

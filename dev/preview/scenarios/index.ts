@@ -7,6 +7,7 @@ import { protectionScenarios } from './protection';
 import { scannerScenarios } from './scanner';
 import type { Scenario, ScenarioContext } from './scenario';
 import { screenStateScenarios } from './screen-states';
+import { statisticsScenarios } from './statistics';
 import { urlFilterScenarios } from './url-filter';
 
 const SCENARIOS = new Map<string, Scenario>(
@@ -19,6 +20,7 @@ const SCENARIOS = new Map<string, Scenario>(
     ...protectionScenarios,
     ...scannerScenarios,
     ...screenStateScenarios,
+    ...statisticsScenarios,
     ...urlFilterScenarios,
   }),
 );

@@ -18,6 +18,7 @@ import { scan } from './scan';
 import { scanner } from './scanner';
 import { settings } from './settings';
 import { signIn } from './sign-in';
+import { statistics } from './statistics';
 import { threats } from './threats';
 import { updates } from './updates';
 import { urlFilter } from './url-filter';
@@ -43,6 +44,7 @@ export const en = {
   scanner,
   settings,
   signIn,
+  statistics,
   threats,
   updates,
   urlFilter,

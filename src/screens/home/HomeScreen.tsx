@@ -17,6 +17,7 @@ import { QuarantineTile } from '../quarantine/QuarantineTile';
 import { useStackNavigation } from '../routes';
 import { RunningScanCard } from '../scanner/RunningScanCard';
 import { ScannerTile } from '../scanner/ScannerTile';
+import { StatisticsTile } from '../statistics/StatisticsTile';
 import { UrlFilterTile } from '../url-filter/UrlFilterTile';
 import { HomeNotices } from './HomeNotices';
 import { ProtectionCard } from './ProtectionCard';
@@ -59,6 +60,7 @@ export function HomeScreen(): ReactElement {
               <FirewallTile />
               <ParentalControlTile />
               <QuarantineTile />
+              <StatisticsTile />
             </TileGrid>
           </View>
         </View>
