@@ -17,13 +17,13 @@ export const firewall = {
     off: {
       title: 'The firewall is off',
       message:
-        'Rules and switches apply only while it is on. It uses the VPN slot, and sends your traffic to no server.',
+        'Rules and switches apply only while it is on. It replaces any other VPN, and sends your traffic to no server.',
       action: 'Turn on',
     },
     paused: {
       title: 'The firewall is paused',
       message:
-        'Another VPN took over, or it was disconnected in Android’s settings. Resuming disconnects the other VPN.',
+        'Another VPN took over, or the firewall was disconnected in Android’s settings. Resuming disconnects the other VPN.',
       action: 'Resume',
     },
     consentNeeded: {
@@ -97,14 +97,15 @@ export const firewall = {
     summary: { block: 'Block {{target}}', allow: 'Allow {{target}}' },
     allIpv4: 'all IPv4 addresses',
     allIpv6: 'all IPv6 addresses',
-    port: 'Port {{ports}}',
-    ports: 'Ports {{ports}}',
+    port: 'port {{ports}} on {{target}}',
+    ports: 'ports {{ports}} on {{target}}',
     hiddenBy: 'Hidden by {{id}}',
     reorder: 'Reorder',
     moveUp: 'Move {{id}} up',
     moveDown: 'Move {{id}} down',
     deleted: 'Rule {{id}} deleted',
     saved: 'Rule saved',
+    savedHidden: 'Saved, but rule {{id}} hides it',
     limit: 'The firewall holds at most {{count, number}} rules. Delete some first.',
   },
   form: {
@@ -171,7 +172,8 @@ export const firewall = {
     import: 'Import',
     importFile: 'Import a rule file',
     question: 'Import this file?',
-    content: 'It has {{rules}} and the network switches of {{apps}}.',
+    content: 'It has {{rules}}.',
+    contentWithApps: 'It has {{rules}} and the network switches of {{apps}}.',
     appCount_one: '{{count, number}} app',
     appCount_other: '{{count, number}} apps',
     consequence: 'Adding puts its rules after yours. Replacing deletes your rules and switches.',
@@ -222,7 +224,7 @@ export const firewall = {
     noMatch: 'No connection matches',
     blockedByRule: 'Blocked by rule {{id}}',
     allowedByRule: 'Allowed by rule {{id}}',
-    blockedBySwitch: 'Blocked: {{network}} is off',
+    blockedBySwitch: 'Blocked by the {{network}} switch',
     app: 'App',
     address: 'Address',
     hostName: 'Name',

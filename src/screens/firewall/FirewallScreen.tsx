@@ -64,22 +64,27 @@ export function FirewallScreen({ navigation }: ScreenProps<'Firewall'>): ReactEl
         query={combineQueries(settingsQuery, appsQuery)}
         beforeItems={
           <>
-            <StateNotice />
-            {summary && <TodayCard summary={summary} />}
-            <ActionBar
-              actions={[
-                {
-                  icon: Activity,
-                  label: t('firewall.traffic.title'),
-                  onPress: () => navigation.navigate('FirewallTraffic', { packageName: null }),
-                },
-                {
-                  icon: ListOrdered,
-                  label: t('firewall.rules.title'),
-                  onPress: () => navigation.navigate('FirewallRules'),
-                },
-              ]}
-            />
+            {/* A search needs the room above the keyboard for its results. */}
+            {searchText === '' && (
+              <>
+                <StateNotice />
+                {summary && <TodayCard summary={summary} />}
+                <ActionBar
+                  actions={[
+                    {
+                      icon: Activity,
+                      label: t('firewall.traffic.title'),
+                      onPress: () => navigation.navigate('FirewallTraffic', { packageName: null }),
+                    },
+                    {
+                      icon: ListOrdered,
+                      label: t('firewall.rules.title'),
+                      onPress: () => navigation.navigate('FirewallRules'),
+                    },
+                  ]}
+                />
+              </>
+            )}
             <SearchBar
               label={
                 appCount > 0

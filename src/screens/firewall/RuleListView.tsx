@@ -11,7 +11,8 @@ import { MessageCard } from '../../ui/MessageCard';
 import { combineQueries } from '../../ui/screen/combine-queries';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import type { ScreenHeaderProps } from '../../ui/screen/ScreenHeader';
-import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
+import { SIZES, SPACING } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
 import { useServices } from '../shared/services-context';
 import { RuleRow } from './RuleRow';
@@ -50,9 +51,9 @@ export function RuleListView({
           {beforeRules}
           {rules.length > 0 && (
             <View style={styles.heading}>
-              <View style={styles.title}>
-                <SectionTitle>{t('firewall.rules.order')}</SectionTitle>
-              </View>
+              <Text role="heading" variant="label" style={styles.title}>
+                {t('firewall.rules.order')}
+              </Text>
               {rules.length > 1 && (
                 <Button
                   variant="text"
@@ -96,6 +97,11 @@ export function RuleListView({
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.touchTarget,
+    marginBottom: -SPACING.sm,
+  },
+  title: { flex: 1, paddingHorizontal: SPACING.xs },
 });

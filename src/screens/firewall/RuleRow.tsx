@@ -14,7 +14,7 @@ import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { SIZES } from '../../ui/tokens';
-import { describeRuleScope, getGroupLabel, summarizeRule } from './describe-firewall';
+import { getGroupLabel, summarizeRule } from './describe-firewall';
 
 interface RuleRowProps {
   rule: Rule;
@@ -57,7 +57,7 @@ export function RuleRow({
       subtitle={joinFacts(
         rule.id,
         group ? replaceControlCharacters(getGroupLabel(group)) : t('firewall.allApps'),
-        describeRuleScope(rule),
+        rule.direction !== 'both' && t(`firewall.form.directions.${rule.direction}`),
         hidingRule && t('firewall.rules.hiddenBy', { id: hidingRule.id }),
       )}
       onPress={isReordering ? undefined : onOpen}

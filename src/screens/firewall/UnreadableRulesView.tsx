@@ -7,6 +7,7 @@ import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { MessageCard } from '../../ui/MessageCard';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
 import { useServices } from '../shared/services-context';
+import { StateNotice } from './StateNotice';
 import { useChangeRunner } from './useFirewall';
 import { useRuleImport } from './useRuleImport';
 
@@ -19,6 +20,7 @@ export function UnreadableRulesView({ subtitle }: { subtitle: string | undefined
   return (
     <>
       <ScrollScreen title={t('firewall.title')} subtitle={subtitle}>
+        <StateNotice />
         <MessageCard
           icon={TriangleAlert}
           tone="warning"

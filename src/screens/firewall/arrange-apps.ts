@@ -43,8 +43,18 @@ export function arrangeApps(
     .map((group) => {
       const { bytesIn, bytesOut, blockedCount } = getGroupTraffic(group, summary);
       const weights = { traffic: bytesIn + bytesOut, blocked: blockedCount, name: 0 };
-      return { group, weight: weights[order], label: group.labels.join() };
+      return {
+        group,
+        weight: weights[order],
+        blockedCount: order === 'name' ? 0 : blockedCount,
+        label: group.labels.join(),
+      };
     })
-    .sort((left, right) => right.weight - left.weight || collator.compare(left.label, right.label))
+    .sort(
+      (left, right) =>
+        right.weight - left.weight ||
+        right.blockedCount - left.blockedCount ||
+        collator.compare(left.label, right.label),
+    )
     .map(({ group }) => group);
 }

@@ -28,11 +28,16 @@ export function getGroupLabel({ labels: [label = '', ...otherLabels] }: AppGroup
     : i18n.t('firewall.groupLabel', { label, count: otherLabels.length });
 }
 
+/** A line then breaks between the facts, not inside one. */
+function joinUnbrokenFacts(...facts: (string | false)[]): string {
+  return joinFacts(...facts.map((fact) => fact && fact.replaceAll(' ', '\u00a0')));
+}
+
 export function describeBytes({
   bytesIn,
   bytesOut,
 }: Pick<Traffic, 'bytesIn' | 'bytesOut'>): string {
-  return joinFacts(
+  return joinUnbrokenFacts(
     i18n.t('firewall.bytesIn', { size: formatSize(bytesIn) }),
     i18n.t('firewall.bytesOut', { size: formatSize(bytesOut) }),
   );
@@ -41,8 +46,10 @@ export function describeBytes({
 export function describeAppTraffic(traffic: Traffic, ruleCount = 0): string {
   const facts = joinFacts(
     traffic.bytesIn + traffic.bytesOut > 0 && describeBytes(traffic),
-    traffic.blockedCount > 0 && i18n.t('firewall.blockedCount', { count: traffic.blockedCount }),
-    ruleCount > 0 && i18n.t('firewall.ruleCount', { count: ruleCount }),
+    joinUnbrokenFacts(
+      traffic.blockedCount > 0 && i18n.t('firewall.blockedCount', { count: traffic.blockedCount }),
+      ruleCount > 0 && i18n.t('firewall.ruleCount', { count: ruleCount }),
+    ),
   );
   return facts || i18n.t('firewall.apps.noTraffic');
 }
@@ -73,20 +80,17 @@ export function describeRange(range: AddressRange): string {
   );
 }
 
-export function summarizeRule({ action, addresses }: RuleContent): string {
+export function summarizeRule({ action, addresses, ports }: RuleContent): string {
   const familyKey = getWholeFamilyKey(addresses);
   const target =
     familyKey === null ? formatTarget(addresses) : i18n.t(`firewall.rules.${familyKey}`);
-  return i18n.t(`firewall.rules.summary.${action}`, { target });
-}
-
-/** Leaves out the defaults: all ports, both directions. */
-export function describeRuleScope({ ports, direction }: RuleContent): string {
   const portsKey = ports?.first === ports?.last ? 'port' : 'ports';
-  return joinFacts(
-    ports !== null && i18n.t(`firewall.rules.${portsKey}`, { ports: formatPorts(ports) }),
-    direction !== 'both' && i18n.t(`firewall.form.directions.${direction}`),
-  );
+  return i18n.t(`firewall.rules.summary.${action}`, {
+    target:
+      ports === null
+        ? target
+        : i18n.t(`firewall.rules.${portsKey}`, { ports: formatPorts(ports), target }),
+  });
 }
 
 export function formatEndpoint({ remoteAddress, remotePort }: Connection): string {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { AppGroup } from '../../services/firewall/app-groups';
 import { formatPorts, parsePorts } from '../../services/firewall/ports';
@@ -53,7 +54,8 @@ export function useRuleForm({ rules, initialRule, packageName, group }: RuleForm
       direction: initialRule.direction ?? 'both',
       target: initialRule.addresses ? formatTarget(initialRule.addresses) : '',
       ports: formatPorts(initialRule.ports ?? null),
-      isPutBeforeHidingRule: false,
+      // A rule made from a log row is meant to change that row's verdict.
+      isPutBeforeHidingRule: initialRule.id === undefined && initialRule.addresses !== undefined,
     },
   }));
   const [fields, setFields] = useState<RuleFields>(initialValues.fields);
@@ -99,10 +101,17 @@ export function useRuleForm({ rules, initialRule, packageName, group }: RuleForm
 
     saveRule() {
       setIsSubmitted(true);
+      // The keyboard could cover an error.
+      Keyboard.dismiss();
       if (rule && isIdle) {
         change.mutate(async () => {
           await firewall.saveRule(rule, fields.isPutBeforeHidingRule ? hidingRule?.id : undefined);
-          showToast({ message: t('firewall.rules.saved') });
+          showToast({
+            message:
+              hidingRule && !fields.isPutBeforeHidingRule
+                ? t('firewall.rules.savedHidden', { id: hidingRule.id })
+                : t('firewall.rules.saved'),
+          });
         });
       }
     },

@@ -49,11 +49,12 @@ export function useRuleImport(): RuleImport {
     return (
       <Sheet title={t('firewall.file.question')} onClose={closeSheet}>
         <Text>
-          {t('firewall.file.content', {
+          {t(`firewall.file.${ruleSet.switches.length > 0 ? 'contentWithApps' : 'content'}`, {
             rules: t('firewall.ruleCount', { count: ruleSet.rules.length }),
             apps: t('firewall.file.appCount', { count: ruleSet.switches.length }),
           })}
         </Text>
+        {settings?.isUnreadable && <Text>{t('firewall.unreadable.consequence')}</Text>}
         {hasOwnRules && <Text>{t('firewall.file.consequence')}</Text>}
         <Button
           label={t(hasOwnRules ? 'firewall.file.add' : 'firewall.file.confirm')}
