@@ -31,7 +31,9 @@ export const protectionScenarios: Record<string, Scenario> = {
     signIn,
     checkForUpdate,
   ),
-  'no-permission': combineSteps(setUpDevice, async ({ device }) =>
-    PERMISSION_NAMES.forEach((name) => device.permissions.setStatus(name, 'denied')),
-  ),
+  'no-permission': combineSteps(setUpDevice, async ({ device }) => {
+    device.lifecycle.setForeground(false);
+    PERMISSION_NAMES.forEach((name) => device.permissions.setStatus(name, 'denied'));
+    device.lifecycle.setForeground(true);
+  }),
 };
