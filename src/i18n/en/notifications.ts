@@ -11,7 +11,6 @@ export const notifications = {
   quarantineFailed: 'A file could not be quarantined',
   listing: 'Finding files',
   paused: 'Paused – battery is low. It continues when you plug in.',
-  scanClean: 'No threats found',
   scanFailed: 'The scan could not finish',
   filesChecked_one: '{{count, number}} file checked',
   filesChecked_other: '{{count, number}} files checked',

@@ -15,13 +15,13 @@ export const settings = {
   protection: 'Protection',
   realtime: 'Real-time protection',
   realtimeStates: {
-    running: 'Checks new files and apps as they arrive',
+    running: 'Checks new files and apps',
     silent: 'On. Without notifications, threats show only in the app.',
     off: 'Off',
     permission_needed: 'Off – permission needed',
     stopped: 'Not running',
   },
-  realtimeFixes: { permission_needed: 'Allow file access', stopped: 'Start it again' },
+  realtimeFixes: { permission_needed: 'Allow file access', stopped: 'Start protection' },
   batteryRestriction: 'If it stays off, allow background use in App info → Battery.',
   schedule: {
     title: 'Scheduled scan',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
@@ -7,6 +7,9 @@ import { useColors } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useLayout } from '../../ui/useLayout';
+
+const MIN_CELL_WIDTH = 48;
+const NARROW_COLUMN_COUNT = 4;
 
 interface ChoiceGridProps {
   label: string;
@@ -19,9 +22,10 @@ interface ChoiceGridProps {
 /** One choice among more options than a segmented control has room for. */
 export function ChoiceGrid(props: ChoiceGridProps): ReactElement {
   const colors = useColors();
-  const { isCompact, hasLargeText } = useLayout();
-  const columnCount =
-    isCompact || hasLargeText ? Math.min(4, props.columnCount) : props.columnCount;
+  const { hasLargeText } = useLayout();
+  const { width } = useWindowDimensions();
+  const hasRoom = !hasLargeText && width >= props.columnCount * MIN_CELL_WIDTH + 2 * SPACING.xl;
+  const columnCount = hasRoom ? props.columnCount : NARROW_COLUMN_COUNT;
   return (
     <View style={styles.group}>
       <SectionTitle>{props.label}</SectionTitle>

@@ -97,6 +97,7 @@ it('opens Threats from a notification that was pressed before the app started', 
 
 it('starts a quick scan from the widget and shows its result', async () => {
   const app = await openApp();
+  app.device.apps.installApp({ packageName: 'com.example.clean' });
 
   await act(() => app.device.notifier.pressAction(app.device.widget.readContent().button));
   await act(() => deliverEvents(app));

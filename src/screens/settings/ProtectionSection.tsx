@@ -2,11 +2,14 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/Switch';
+import { SPACING } from '../../ui/tokens';
 import { ExclusionsRow } from '../exclusions/ExclusionsRow';
 import { useStackNavigation } from '../routes';
 import { useIsPermissionDenied } from '../shared/usePermissions';
@@ -32,7 +35,16 @@ export function ProtectionSection(): ReactElement {
         isOn={isRealtimeEnabled}
         onChange={(isOn) => updateSettings({ isRealtimeEnabled: isOn })}
       />
-      {needsFix && <ListRow title={t(`settings.realtimeFixes.${state}`)} onPress={fixRealtime} />}
+      {needsFix && (
+        <View style={styles.fix}>
+          <Button
+            size="small"
+            variant="tonal"
+            label={t(`settings.realtimeFixes.${state}`)}
+            onPress={fixRealtime}
+          />
+        </View>
+      )}
       <ListRow
         leading={<IconTile icon={CalendarClock} tone="scanner" />}
         title={t('settings.schedule.title')}
@@ -43,3 +55,5 @@ export function ProtectionSection(): ReactElement {
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ fix: { padding: SPACING.lg } });

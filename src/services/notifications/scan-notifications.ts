@@ -3,6 +3,7 @@ import { i18n } from '../../i18n/i18n';
 import type { NotificationContent } from '../../platform/notifier';
 import { keepAwakeWhile } from '../background/keep-awake-while';
 import type { DetectionRepository } from '../detections/detection-repository';
+import type { Scan } from '../scanner/scan';
 import type { ScanProgress } from '../scanner/scan-progress';
 import type { Scanner } from '../scanner/scanner';
 import type { ServiceContext } from '../service-context';
@@ -38,6 +39,17 @@ export function createProgressContent(progress: ScanProgress): NotificationConte
   };
 }
 
+/** For a scan without threats. It claims no more than the scan has checked. */
+function describeResult({ state, isAppsOnly, filesChecked }: Scan): string {
+  if (state !== 'completed') {
+    return i18n.t('notifications.scanFailed');
+  }
+  if (filesChecked === 0) {
+    return i18n.t('scan.outcomes.nothing_checked.title');
+  }
+  return i18n.t(isAppsOnly ? 'scan.outcomes.apps_only.title' : 'scan.outcomes.clean.title');
+}
+
 /** Keeps a scan running with no screen open, and reports the result of one that ends there. */
 export function connectScanNotifications(
   { platform, notifications, tasks }: ServiceContext,
@@ -54,11 +66,10 @@ export function connectScanNotifications(
       await threatNotifications.announceThreats(await detections.listScanDetections(scanId));
       return;
     }
-    const isCompleted = scan.state === 'completed';
     notifications.show({
       id: RESULT_ID,
       channel: 'status',
-      title: i18n.t(isCompleted ? 'notifications.scanClean' : 'notifications.scanFailed'),
+      title: describeResult(scan),
       text: joinFacts(
         i18n.t(`scanner.types.${scan.type}`),
         i18n.t('notifications.filesChecked', { count: scan.filesChecked }),

@@ -6,6 +6,7 @@ import { restartApp } from '../../../dev/testing/test-app';
 /** The clock starts on Monday 11 January 2027 at 09:30 UTC. */
 async function createScheduledApp(schedule = {}, { timeZone = 'UTC', startTime = '' } = {}) {
   const app = await createClosedApp();
+  app.device.apps.installApp({ packageName: 'com.example.clean' });
   if (startTime) {
     app.device.clock.setWallTime(Date.parse(startTime));
   }
