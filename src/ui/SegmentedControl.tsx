@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 const SEGMENT_BORDER_WIDTH = 3;
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;

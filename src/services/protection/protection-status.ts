@@ -24,7 +24,11 @@ export interface ProtectionFacts {
   realtimeState: RealtimeState;
 }
 
-function isDatabaseCurrent({ hasDatabase, lastCheckedAt, currentTime }: ProtectionFacts): boolean {
+export function isDatabaseCurrent({
+  hasDatabase,
+  lastCheckedAt,
+  currentTime,
+}: Pick<ProtectionFacts, 'hasDatabase' | 'lastCheckedAt' | 'currentTime'>): boolean {
   if (!hasDatabase || lastCheckedAt === null) {
     return false;
   }
