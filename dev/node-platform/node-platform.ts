@@ -19,6 +19,7 @@ import { createHaptics } from '../stand-ins/haptics';
 import { createKeyValueStore } from '../stand-ins/key-value-store';
 import { createPermissions } from '../stand-ins/permissions';
 import { createSecretHasher } from '../stand-ins/secret-hasher';
+import { createSecuritySettings } from '../stand-ins/security-settings';
 import { createSharing } from '../stand-ins/sharing';
 import { createNodeFileSystem } from './file-system';
 import { createFileStore } from './key-value-store';
@@ -95,6 +96,7 @@ export function createNodePlatform(stateDirectory: string): NodePlatform {
     recoveryStorage: createNodeRecoveryStorage(createDirectory('recovery')),
     secretHasher: createSecretHasher(),
     secureStore: createKeyValueStore(),
+    securitySettings: createSecuritySettings(),
     sharedStorage: {
       listVolumes: async () => [{ path: homedir(), label: 'Home', isRemovable: false }],
       getDownloadsDirectory: async () => join(homedir(), 'Downloads'),

@@ -40,6 +40,11 @@ import { createPermissions, type SimulatedPermissions } from './permissions';
 import { createProcessTransport } from './process-transport';
 import { createRecoveryStorage, type SimulatedRecoveryStorage } from './recovery-storage';
 import { createSecretHasher } from './secret-hasher';
+import {
+  createSecuritySettings,
+  type SecurityRecord,
+  type SimulatedSecuritySettings,
+} from './security-settings';
 import { createSharedStorage, type SimulatedSharedStorage } from './shared-storage';
 import { createSharing, type SimulatedSharing } from './sharing';
 import { createSqlite, type InMemorySqlite } from './sqlite';
@@ -57,6 +62,7 @@ export interface DeviceState {
   permissions: Map<PermissionName, PermissionStatus>;
   keyValueItems: Map<string, string>;
   secureItems: Map<string, string>;
+  security: SecurityRecord;
   databaseImages: Map<string, Uint8Array>;
 }
 
@@ -80,6 +86,7 @@ export interface SimulatedDevice
   permissions: SimulatedPermissions;
   recoveryStorage: SimulatedRecoveryStorage;
   secureStore: InMemoryKeyValueStore;
+  securitySettings: SimulatedSecuritySettings;
   sharedStorage: SimulatedSharedStorage;
   sharing: SimulatedSharing;
   sqlite: InMemorySqlite;
@@ -113,6 +120,7 @@ function createEmptyState(): DeviceState {
     permissions: new Map(),
     keyValueItems: new Map(),
     secureItems: new Map(),
+    security: { facts: {}, appGrants: [] },
     databaseImages: new Map(),
   };
 }
@@ -186,6 +194,7 @@ export async function createSimulatedDevice({
     recoveryStorage: createRecoveryStorage(files, apps),
     secretHasher: createSecretHasher(),
     secureStore: createKeyValueStore(state.secureItems, onChange),
+    securitySettings: createSecuritySettings(state.security, clock.getWallTime(), onChange),
     sharedStorage: createSharedStorage(files, permissions),
     sharing: createSharing(files, onChange),
     sqlite,

@@ -7,6 +7,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { aboutRoutes } from '../screens/about/routes';
+import { auditorRoutes } from '../screens/auditor/routes';
 import { exclusionsRoutes } from '../screens/exclusions/routes';
 import { fileBrowserRoutes } from '../screens/file-browser/routes';
 import { firewallRoutes } from '../screens/firewall/routes';
@@ -66,6 +67,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {urlFilterRoutes}
         {parentalControlRoutes}
         {firewallRoutes}
+        {auditorRoutes}
         {statisticsRoutes}
         {settingsRoutes}
         {aboutRoutes}

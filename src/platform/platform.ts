@@ -22,6 +22,7 @@ import type { Permissions } from './permissions';
 import type { ProtectionService } from './protection-service';
 import type { RecoveryStorage } from './recovery-storage';
 import type { SecretHasher } from './secret-hasher';
+import type { SecuritySettings } from './security-settings';
 import type { SharedStorage } from './shared-storage';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
@@ -78,6 +79,7 @@ export interface Platform {
   recoveryStorage: RecoveryStorage;
   secretHasher: SecretHasher;
   secureStore: KeyValueStore;
+  securitySettings: SecuritySettings;
   sharedStorage: SharedStorage;
   sharing: Sharing;
   sqlite: Sqlite;

@@ -5,6 +5,7 @@ import type { Platform } from '../platform/platform';
 import { type AccountServices, createAccountServices } from './account/create-account-services';
 import { createSession, type Session } from './account/session';
 import { createSignIn, type SignIn } from './account/sign-in';
+import { type Auditor, createAuditor } from './auditor/auditor';
 import type { ChangeFeed } from './change-feed';
 import { createFileRecovery, type FileRecovery } from './file-recovery/file-recovery';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
@@ -39,6 +40,7 @@ export interface Services extends UrlFilterServices, AccountServices, ScanServic
     | 'haptics'
     | 'overlay'
   >;
+  auditor: Auditor;
   changes: ChangeFeed;
   fileBrowser: FileBrowser;
   fileRecovery: FileRecovery;
@@ -63,6 +65,7 @@ export function createServices(platform: Platform): Services {
   const context = createServiceContext(platform, startServices);
   const { changes, documents, logs, notifications } = context;
 
+  const permissions = createPermissionService(context);
   const api = createApiClient(platform);
   const session = createSession(context);
   const parentalControl = createParentalControl(context, { api, session });
@@ -138,7 +141,8 @@ export function createServices(platform: Platform): Services {
     logs,
     notifications,
     parentalControl,
-    permissions: createPermissionService(context),
+    permissions,
+    auditor: createAuditor(context, { fileRecovery, permissions, updater }),
     session,
     protection,
     signIn: createSignIn(context, api, session),

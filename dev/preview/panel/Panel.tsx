@@ -13,6 +13,7 @@ import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
 import { ScreenSection } from './ScreenSection';
 import type { SectionProps } from './Section';
+import { SecuritySection } from './SecuritySection';
 import { SharingSection } from './SharingSection';
 import { TimeSection } from './TimeSection';
 
@@ -28,6 +29,7 @@ export function Panel({ session }: SectionProps): ReactElement {
       <BackgroundSection session={session} />
       <AppsSection session={session} />
       <PermissionsSection session={session} />
+      <SecuritySection session={session} />
       <NetworkSection session={session} />
       <FirewallSection session={session} />
       <SharingSection session={session} />

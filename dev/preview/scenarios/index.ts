@@ -1,4 +1,5 @@
 import { accountScenarios } from './account';
+import { auditorScenarios } from './auditor';
 import { backgroundScenarios } from './background';
 import { firewallScenarios } from './firewall';
 import { licenseScenarios } from './license';
@@ -13,6 +14,7 @@ import { urlFilterScenarios } from './url-filter';
 const SCENARIOS = new Map<string, Scenario>(
   Object.entries({
     ...accountScenarios,
+    ...auditorScenarios,
     ...firewallScenarios,
     ...licenseScenarios,
     ...backgroundScenarios,

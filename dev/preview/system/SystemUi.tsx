@@ -44,6 +44,14 @@ export function SystemUi({ session }: { session: PreviewSession }): ReactElement
         cancelLabel: 'Cancel',
       }),
     );
+    device.securitySettings.setPageHandler((page) => {
+      void askUser({
+        title: `Settings: ${page.replace('_', ' ')}`,
+        message: 'Android opens this page. Change the setting in the panel.',
+        confirmLabel: 'Done',
+        cancelLabel: 'Back',
+      });
+    });
     device.documentPicker.setPickHandler(chooseFiles);
   }, [device]);
 

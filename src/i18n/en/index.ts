@@ -1,4 +1,5 @@
 import { about } from './about';
+import { auditor } from './auditor';
 import { common } from './common';
 import { errors } from './errors';
 import { exclusions } from './exclusions';
@@ -25,6 +26,7 @@ import { urlFilter } from './url-filter';
 
 export const en = {
   about,
+  auditor,
   common,
   errors,
   exclusions,

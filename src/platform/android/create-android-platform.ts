@@ -28,6 +28,7 @@ import { protectionService } from './protection-service';
 import { createRecoveryStorage } from './recovery-storage';
 import { secretHasher } from './secret-hasher';
 import { secureStore } from './secure-store';
+import { securitySettings } from './security-settings';
 import { sharedStorage } from './shared-storage';
 import { sharing } from './sharing';
 import { createSqlite } from './sqlite';
@@ -66,6 +67,7 @@ export function createAndroidPlatform(): Platform {
     recoveryStorage: createRecoveryStorage(),
     secretHasher,
     secureStore,
+    securitySettings,
     sharedStorage,
     sharing,
     sqlite: createSqlite(databases),

@@ -10,6 +10,7 @@ import { TileGrid } from '../../ui/Tile';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Wordmark } from '../../ui/Wordmark';
+import { AuditorTile } from '../auditor/AuditorTile';
 import { FirewallTile } from '../firewall/FirewallTile';
 import { AccountButton } from '../license/AccountButton';
 import { ParentalControlTile } from '../parental-control/ParentalControlTile';
@@ -59,6 +60,7 @@ export function HomeScreen(): ReactElement {
               <UrlFilterTile />
               <FirewallTile />
               <ParentalControlTile />
+              <AuditorTile />
               <QuarantineTile />
               <StatisticsTile />
             </TileGrid>
