@@ -71,7 +71,7 @@ export interface FileRecovery {
   /** Resolves when the queue is empty. */
   finishRestore(): Promise<void>;
   cancelRestore(): Promise<void>;
-  /** A file that loses its newest version is copied again as it is now, even if it was damaged. */
+  /** A file that loses its newest version is copied again, even if it is damaged. If it is gone, so are its other versions. */
   deleteVersions(versionIds: readonly number[]): Promise<void>;
   deleteAllCopies(): Promise<void>;
   /** Checks the directories and resolves when the copies are up to date. Never rejects. */

@@ -1,0 +1,46 @@
+import { DOCUMENTS_PATH, simulateAttack } from '../../stand-ins/file-attack';
+import { combineSteps, type Scenario, type ScenarioContext } from './scenario';
+import { runQuickScan, setUpDevice } from './steps';
+
+/** A fingerprint on the simulated device has a resolution of one millisecond. */
+async function synchronize({ device, services }: ScenarioContext): Promise<void> {
+  await services.fileRecovery.synchronize();
+  device.clock.skipTime(1);
+}
+
+const turnOn = combineSteps(
+  setUpDevice,
+  runQuickScan,
+  ({ services }) => services.fileRecovery.setEnabled(true),
+  synchronize,
+);
+
+const attack = combineSteps(
+  turnOn,
+  async ({ device }) => simulateAttack(device, 'rename'),
+  synchronize,
+);
+
+export const fileRecoveryScenarios: Record<string, Scenario> = {
+  'recovery-on': turnOn,
+  'recovery-low-space': combineSteps(
+    turnOn,
+    async ({ device }) => {
+      device.recoveryStorage.setFreeBytes(0);
+      ['Passport.pdf', 'Thesis.docx', 'Tax return.pdf'].forEach((name) =>
+        device.files.writeFile(`${DOCUMENTS_PATH}/${name}`, name),
+      );
+    },
+    synchronize,
+  ),
+  'recovery-attack': attack,
+  'recovery-attack-disk-full': combineSteps(attack, async ({ device }) =>
+    device.files.setDiskFull(true),
+  ),
+  'recovery-slow-copies': combineSteps(setUpDevice, runQuickScan, async ({ device }) =>
+    device.files.setHashDelay(100),
+  ),
+  'recovery-slow-restore': combineSteps(attack, async ({ device }) =>
+    device.files.setHashDelay(100),
+  ),
+};

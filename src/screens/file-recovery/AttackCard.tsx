@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { i18n } from '../../i18n/i18n';
+import { Button } from '../../ui/Button';
+import { StatusCard } from '../../ui/StatusCard';
+import type { Status } from '../../ui/tokens';
+import { useStackNavigation } from '../routes';
+import { useRecoveryStatus } from './useFileRecovery';
+
+export function describeAttack(damagedCount: number): {
+  tone: Status;
+  title: string;
+  message: string;
+} {
+  const { t } = i18n;
+  return damagedCount > 0
+    ? {
+        tone: 'danger',
+        title: t('fileRecovery.alert.title'),
+        message: t('fileRecovery.alert.message', { count: damagedCount }),
+      }
+    : {
+        tone: 'warning',
+        title: t('fileRecovery.alert.restoredTitle'),
+        message: t('fileRecovery.alert.restoredMessage'),
+      };
+}
+
+function AttackCard({ damagedCount }: { damagedCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { tone, ...texts } = describeAttack(damagedCount);
+  return (
+    <StatusCard status={tone} {...texts}>
+      <Button
+        label={t('fileRecovery.alert.review')}
+        onPress={() => navigation.navigate('FileAttack')}
+      />
+    </StatusCard>
+  );
+}
+
+/** Shows the alert in place of `children`, so that no status card claims safety during an attack. */
+export function AttackAlertBoundary({ children }: PropsWithChildren): ReactNode {
+  const status = useRecoveryStatus().data;
+  return status === undefined || status.alertRaisedAt === null ? (
+    children
+  ) : (
+    <AttackCard damagedCount={status.damagedCount} />
+  );
+}
