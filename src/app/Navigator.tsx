@@ -10,6 +10,7 @@ import { aboutRoutes } from '../screens/about/routes';
 import { auditorRoutes } from '../screens/auditor/routes';
 import { exclusionsRoutes } from '../screens/exclusions/routes';
 import { fileBrowserRoutes } from '../screens/file-browser/routes';
+import { fileRecoveryRoutes } from '../screens/file-recovery/routes';
 import { firewallRoutes } from '../screens/firewall/routes';
 import { homeRoutes } from '../screens/home/routes';
 import { licenseRoutes } from '../screens/license/routes';
@@ -63,6 +64,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {scanRoutes}
         {threatsRoutes}
         {quarantineRoutes}
+        {fileRecoveryRoutes}
         {exclusionsRoutes}
         {urlFilterRoutes}
         {parentalControlRoutes}

@@ -11,6 +11,7 @@ import { LogSection } from './LogSection';
 import { MailSection } from './MailSection';
 import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
+import { RansomwareSection } from './RansomwareSection';
 import { ScreenSection } from './ScreenSection';
 import type { SectionProps } from './Section';
 import { SecuritySection } from './SecuritySection';
@@ -26,6 +27,7 @@ export function Panel({ session }: SectionProps): ReactElement {
       <MailSection session={session} />
       <ScreenSection session={session} />
       <FilesSection session={session} />
+      <RansomwareSection session={session} />
       <BackgroundSection session={session} />
       <AppsSection session={session} />
       <PermissionsSection session={session} />

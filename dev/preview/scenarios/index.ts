@@ -1,6 +1,7 @@
 import { accountScenarios } from './account';
 import { auditorScenarios } from './auditor';
 import { backgroundScenarios } from './background';
+import { fileRecoveryScenarios } from './file-recovery';
 import { firewallScenarios } from './firewall';
 import { licenseScenarios } from './license';
 import { parentalControlScenarios } from './parental-control';
@@ -18,6 +19,7 @@ const SCENARIOS = new Map<string, Scenario>(
     ...firewallScenarios,
     ...licenseScenarios,
     ...backgroundScenarios,
+    ...fileRecoveryScenarios,
     ...parentalControlScenarios,
     ...protectionScenarios,
     ...scannerScenarios,

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import type { ProtectionStatus } from '../../services/protection/protection-status';
 import { Notice } from '../../ui/Notice';
+import { RecoveryOffer } from '../file-recovery/RecoveryOffer';
 import { LicenseNotice } from '../license/LicenseNotice';
 import { PinResetNotice } from '../parental-control/PinResetNotice';
 import { useStackNavigation } from '../routes';
@@ -42,6 +43,7 @@ export function HomeNotices({ status }: { status: ProtectionStatus }): ReactElem
           action={{ label: t('home.openSettings'), onPress: () => navigation.navigate('Settings') }}
         />
       )}
+      <RecoveryOffer />
     </>
   );
 }

@@ -11,6 +11,8 @@ import { SIZES, SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Wordmark } from '../../ui/Wordmark';
 import { AuditorTile } from '../auditor/AuditorTile';
+import { AttackAlertBoundary } from '../file-recovery/AttackCard';
+import { FileRecoveryTile } from '../file-recovery/FileRecoveryTile';
 import { FirewallTile } from '../firewall/FirewallTile';
 import { AccountButton } from '../license/AccountButton';
 import { ParentalControlTile } from '../parental-control/ParentalControlTile';
@@ -50,7 +52,9 @@ export function HomeScreen(): ReactElement {
       {summary && (
         <View style={[styles.stack, isWide && styles.panes]}>
           <View style={isWide && styles.pane}>
-            <ProtectionCard summary={summary} />
+            <AttackAlertBoundary>
+              <ProtectionCard summary={summary} />
+            </AttackAlertBoundary>
           </View>
           <View style={[styles.stack, isWide && styles.pane]}>
             <RunningScanCard />
@@ -62,6 +66,7 @@ export function HomeScreen(): ReactElement {
               <ParentalControlTile />
               <AuditorTile />
               <QuarantineTile />
+              <FileRecoveryTile />
               <StatisticsTile />
             </TileGrid>
           </View>
