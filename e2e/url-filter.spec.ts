@@ -47,7 +47,7 @@ test(
     await expect(screens.getText('Welcome to news.test')).toBeVisible();
 
     await openApp(panel, 'Parapet');
-    await screens.pressButton(/^Blocked sites/);
+    await screens.pressButton(/^Blocked visits/);
     await expect(screens.getText('example-bad.test')).toHaveCount(1);
   },
 );
@@ -68,7 +68,7 @@ test(
     await expect(screens.getText('Welcome to news.test')).toBeVisible();
 
     await openApp(panel, 'Parapet');
-    await screens.pressButton(/^Blocked sites/);
+    await screens.pressButton(/^Blocked visits/);
     await expect(screens.getText(/^Not on the allow list/)).toHaveCount(1);
     await expect(screens.getText('shop.test')).toBeVisible();
   },

@@ -7,7 +7,7 @@ test('overview, link check and history', async ({ camera, page }) => {
   await camera.captureTablet('url-filter--on');
   await page.getByText(/^Parapet filters/).scrollIntoViewIfNeeded();
   await camera.capturePhone('url-filter--categories', 'Not filtered');
-  await camera.pressButtons(/^Blocked sites/);
+  await camera.pressButtons(/^Blocked visits/);
   await camera.capturePhone('url-filter-history--items', 'example-bad.test');
   await camera.pressButtons('Back', /^Check a link/);
   await page.getByLabel('Site or link').fill('https://news.test@play.gambling.test/login');
@@ -37,8 +37,8 @@ test('missing permission and empty states', async ({ camera }) => {
   await camera.capturePhone('url-filter--no-permission', /cannot see or block/);
   await camera.pressButtons(/^Allow list/);
   await camera.capturePhone('url-filter-list--empty', 'No allowed sites');
-  await camera.pressButtons('Back', /^Blocked sites/);
-  await camera.capturePhone('url-filter-history--empty', 'No blocked sites');
+  await camera.pressButtons('Back', /^Blocked visits/);
+  await camera.capturePhone('url-filter-history--empty', 'No blocked visits');
 });
 
 test('no database', async ({ camera, page }) => {

@@ -27,7 +27,7 @@ export const urlFilter = {
     weapons: 'Weapons',
     counting: 'Counting sites…',
     countFailed: 'Sites could not be counted',
-    empty: 'No sites known, so nothing is blocked',
+    empty: 'No sites, blocks nothing',
     noDatabaseTitle: 'Categories are not working',
     noDatabaseMessage: 'They need the threat database. Your own lists still work.',
     getDatabase: 'Open Settings',
@@ -62,7 +62,8 @@ export const urlFilter = {
   rejections: {
     not_a_site: 'This is not a site. Enter one like example.com.',
     unsupported_rule: 'This rule is not for a whole site.',
-    public_suffix: '{{host}} is an ending that many sites share. Enter one like example.{{host}}.',
+    public_suffix:
+      '{{host}} is an ending that many sites share. Enter a full name like example.com.',
     duplicate: '{{host}} is already on this list.',
     on_other_list: {
       allow: '{{host}} is on the block list.',
@@ -112,10 +113,10 @@ export const urlFilter = {
   },
   reasons: { blocklist: 'Block list', not_allowed: 'Not on the allow list' },
   history: {
-    title: 'Blocked sites',
+    title: 'Blocked visits',
     subtitle: 'The last 30 days',
-    search: 'Search blocked sites',
-    emptyTitle: 'No blocked sites',
+    search: 'Search blocked visits',
+    emptyTitle: 'No blocked visits',
     emptyMessage: 'Each visit that the filter stops is listed here.',
     showMore: 'Show older visits',
   },

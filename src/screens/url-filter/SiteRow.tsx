@@ -26,7 +26,7 @@ export function SiteRow({ host, note, onRemove }: SiteRowProps): ReactElement {
 
   // The row must be back in position if the removal is refused, and before its view is recycled.
   function finishSwipe(): void {
-    swipeable.current?.close();
+    swipeable.current?.reset();
     onRemove();
   }
 

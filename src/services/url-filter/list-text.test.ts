@@ -14,6 +14,7 @@ it.each([
   ['spaces', 'a.test b.test'],
   ['bullets', '- a.test\n2) b.test'],
   ['links', 'https://a.test/x,y.test,https://b.test/#top'],
+  ['links that end in a slash', 'https://a.test/,b.test'],
   ['comments', '# c.test\n! d.test\na.test # e.test\n  b.test'],
   ['ad blocker rules', '[Adblock Plus 2.0]\n||a.test^\n||b.test^$all'],
   [

@@ -17,8 +17,8 @@ const LIST_MARKER = /^(?:[-*•–]|\d+[.)])\s+/;
 const QUOTES = /^["'“”‘’„<(]+|["'“”‘’>)]+$/g;
 const ADBLOCK_SITE_RULE = /^\|\|([^/^$*|]+)\^?(?:\$(?:all|doc|document|important))?$/;
 const ADBLOCK_OTHER_RULE = /^(?:@@|\|)|^[^\s/]*#[@?$%]?#/;
-/** Within a URL's path, a comma or semicolon separates only before a space, a quote or another URL. */
-const FIELD = /(?:[^,;\t/]|\/(?:[^,;\s]|[,;](?![\s"]|https?:|$))*)+/gi;
+/** Within a URL's path, a comma or semicolon separates only after a slash or before a space, a quote or a URL. */
+const FIELD = /(?:[^,;\t/]|\/(?:[^,;\s]|(?<!\/)[,;](?![\s"]|https?:|$))*)+/gi;
 /** The lines that every hosts file starts with. */
 const LOCAL_NAME = /^(?:localhost(?:\.localdomain)?|local|broadcasthost|ip6-\w+|0\.0\.0\.0)$/i;
 
