@@ -58,7 +58,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
         signal: new AbortController().signal,
       });
       const { status, headers } = response;
-      const isJson = headers.get('Content-Type') === 'application/json';
+      const isJson = status !== 204 && headers.get('Content-Type') === 'application/json';
       return { status, headers, body: await (isJson ? response.json() : response.arrayBuffer()) };
     }
 

@@ -7,10 +7,11 @@ import type { paths } from './schema.generated';
 
 const NOT_MODIFIED_STATUS = 304;
 
-interface RequestOptions {
+// An interface would not satisfy the index signature of openapi-fetch's options.
+type RequestOptions = {
   signal: AbortSignal;
   headers: { Authorization?: string };
-}
+};
 
 interface RequestResult<Data> {
   data?: Data;
