@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { StatusCard } from '../../ui/StatusCard';
 import type { Status } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
+import { useServiceQuery } from '../shared/useServiceQuery';
 import { useRecoveryStatus } from './useFileRecovery';
 
 export function describeAttack(damagedCount: number): {
@@ -30,6 +31,10 @@ export function describeAttack(damagedCount: number): {
 function AttackCard({ damagedCount }: { damagedCount: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { data: threatCount = 0 } = useServiceQuery(
+    ['detections', 'pending-count'],
+    ({ detections }) => detections.countPendingDetections(),
+  );
   const { tone, ...texts } = describeAttack(damagedCount);
   return (
     <StatusCard status={tone} {...texts}>
@@ -37,6 +42,13 @@ function AttackCard({ damagedCount }: { damagedCount: number }): ReactElement {
         label={t('fileRecovery.alert.review')}
         onPress={() => navigation.navigate('FileAttack')}
       />
+      {threatCount > 0 && (
+        <Button
+          variant="tonal"
+          label={t('home.reviewThreats')}
+          onPress={() => navigation.navigate('Threats')}
+        />
+      )}
     </StatusCard>
   );
 }

@@ -85,7 +85,8 @@ export async function saveRecords(
             value ->> 'evidenceAt'
      FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET status = excluded.status, fingerprint = excluded.fingerprint,
-       size_bytes = excluded.size_bytes, changed_at = excluded.changed_at, evidence_at = excluded.evidence_at`,
+       size_bytes = excluded.size_bytes, is_opaque = excluded.is_opaque, changed_at = excluded.changed_at,
+       evidence_at = excluded.evidence_at`,
     [JSON.stringify(rows)],
   );
 }
