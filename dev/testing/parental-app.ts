@@ -47,13 +47,18 @@ export async function createParentalApp(): Promise<ParentalApp> {
 export function answerPrompts({ services }: TestApp, pin: string | null) {
   const { pinRequests } = services.parentalControl;
   const counter = { promptCount: 0 };
+
+  async function answerPrompt() {
+    counter.promptCount += 1;
+    if (pin === null || (await pinRequests.submitPin(pin)).type !== 'correct') {
+      pinRequests.cancelRequest();
+    }
+  }
+
   pinRequests.addHost('test');
-  pinRequests.promptingHostId.subscribe(async (hostId) => {
+  pinRequests.promptingHostId.subscribe((hostId) => {
     if (hostId !== null) {
-      counter.promptCount += 1;
-      if (pin === null || (await pinRequests.submitPin(pin)).type !== 'correct') {
-        pinRequests.cancelRequest();
-      }
+      void answerPrompt();
     }
   });
   return counter;

@@ -16,7 +16,7 @@ export const parentalControl = {
     appsTitle: 'The apps you choose',
     appsMessage: 'They open only with the PIN',
     settingsTitle: 'Parapet’s settings',
-    settingsMessage: 'Nobody else can turn protection off',
+    settingsMessage: 'Turning protection off needs the PIN',
     systemMessage: 'Removing Parapet needs the PIN',
     setPin: 'Set PIN',
   },

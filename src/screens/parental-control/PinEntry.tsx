@@ -47,7 +47,8 @@ export function PinEntry(props: PinEntryProps): ReactElement {
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.page }]}>
       <ScrollView contentContainerStyle={[styles.content, isSideBySide && styles.sideBySide]}>
-        <View style={styles.question}>
+        {/* Takes the initial focus, so that a repeated Select key does not type a digit. */}
+        <View focusable style={styles.question}>
           {(isSideBySide || height >= PICTURE_MIN_HEIGHT) && (
             <View style={styles.picture}>{picture}</View>
           )}
