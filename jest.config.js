@@ -39,6 +39,11 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo/android',
       resolver: 'react-native-worklets/jest/resolver.js',
+      // As Metro does. The worklets plugin cannot recognize the gesture callbacks in the precompiled build.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/screen-test-setup.ts'],
       testMatch: ['<rootDir>/**/*.test.tsx'],
