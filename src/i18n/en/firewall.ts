@@ -34,7 +34,8 @@ export const firewall = {
     },
     failed: {
       title: 'The firewall stopped',
-      message: 'Your apps still have their network, but nothing is blocked.',
+      message:
+        'Nothing is filtered. Your apps stay online, unless Android is set to block connections without a VPN.',
       action: 'Start again',
     },
   },

@@ -1,18 +1,12 @@
 import type { Platform } from '../../platform/platform';
+import { shareBytes } from '../files/share-bytes';
 import { encodeRuleFile, MAX_RULE_FILE_SIZE, parseRuleFile, RuleFileError } from './rule-file';
 import type { RuleSet } from './rules';
 
 const EXPORT_FILE_NAME = 'parapet-firewall-rules.json';
 
-export async function shareRuleFile(platform: Platform, ruleSet: RuleSet): Promise<void> {
-  const path = `${platform.privateDirectories.cache}/${EXPORT_FILE_NAME}`;
-  const writer = await platform.files.openWriter(path);
-  try {
-    await writer.write(encodeRuleFile(ruleSet));
-  } finally {
-    await writer.close();
-  }
-  await platform.sharing.shareFile(path, 'application/json');
+export function shareRuleFile(platform: Platform, ruleSet: RuleSet): Promise<void> {
+  return shareBytes(platform, EXPORT_FILE_NAME, 'application/json', encodeRuleFile(ruleSet));
 }
 
 /** Resolves to null if the user cancels. Rejects with a `RuleFileError` for a bad file. */

@@ -14,7 +14,9 @@ export const FIREWALL_MIGRATION = `
     bytes_out INTEGER NOT NULL,
     at INTEGER NOT NULL
   );
-  CREATE INDEX firewall_log_by_time ON firewall_log (at);
+  -- Holds the filtered columns, so that a search reads only the rows that match.
+  CREATE INDEX firewall_log_by_time
+    ON firewall_log (at, verdict, network, remote_address_hex, remote_address, host_name);
   CREATE INDEX firewall_log_by_package ON firewall_log (package_name, at);
 
   CREATE TABLE firewall_traffic (
