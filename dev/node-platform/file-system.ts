@@ -1,6 +1,7 @@
 import { constants, lstatSync, readdirSync, realpathSync, type Stats } from 'node:fs';
 import { copyFile, link, open, rm, stat, unlink, utimes } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import type {
   DirectoryListing,
@@ -89,7 +90,11 @@ export function createNodeFileSystem(): FileSystem {
     ...createRangeReader(),
     resolvePaths: async (paths) =>
       mapPaths(paths, (path) => readFileInfo(realpathSync.native(path))),
-    listDirectories: async (paths) => mapPaths(paths, listDirectory),
+    async listDirectories(paths) {
+      // Lets a cancellation arrive.
+      await setImmediate();
+      return mapPaths(paths, listDirectory);
+    },
     async openWriter(path) {
       const handle = await translateErrors(path, () => open(path, 'w'));
       return {

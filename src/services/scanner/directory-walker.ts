@@ -4,7 +4,8 @@ import type { ExclusionMatcher } from '../exclusions/exclusions';
 import { createSkippedFile, type ScanTarget, type SkippedFile } from './scan';
 import type { ResolvedRoot } from './scan-roots';
 
-const DIRECTORY_BATCH_SIZE = 16;
+/** A native listing call cannot be cancelled, so it is kept short. */
+const DIRECTORY_BATCH_SIZE = 8;
 const FILE_SUBJECT: DetectionSubject = { type: 'file' };
 
 export interface ListingPage {
