@@ -45,7 +45,7 @@ function OverlayContent(): ReactElement | null {
       fallbackRender={({ resetErrorBoundary }) => (
         <RecoveryScreen
           title={t('errors.screenFailed')}
-          message={request.cover.message}
+          message={request.cover.failureMessage ?? request.cover.message}
           onRetry={() => resetErrorBoundary()}
         />
       )}

@@ -8,6 +8,8 @@ export const OVERLAY_PRIORITIES = { blockPage: 1, pinPrompt: 2, unlockAssistant:
 export interface OverlayCover {
   title: string;
   message: string;
+  /** Replaces `message` once the cover has stayed for 10 s, which means that the screen has failed. */
+  failureMessage?: string;
   actionLabel: string;
   /** Closes the request and runs without JavaScript. `uninstall` opens the dialog for `packageName`. */
   action: 'back' | 'home' | 'uninstall';

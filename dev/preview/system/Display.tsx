@@ -80,7 +80,7 @@ export function Display({ session }: { session: PreviewSession }): ReactElement 
       {cover && (
         <section className="app-window native-cover" aria-label="Native cover">
           <h1>{cover.title}</h1>
-          <p>{cover.message}</p>
+          <p>{(!overlay.isActivityOpen() && cover.failureMessage) || cover.message}</p>
           <button onClick={() => void overlay.runCoverAction()}>{cover.actionLabel}</button>
         </section>
       )}

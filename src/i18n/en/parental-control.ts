@@ -51,8 +51,9 @@ export const parentalControl = {
     appTitle: 'This app is locked',
     appMessage: 'It opens with the parental control PIN.',
     settingsTitle: 'Settings are locked',
-    settingsMessage:
-      'They open with the parental control PIN. If the PIN screen never appears, hold the power button, then hold Power off to restart in Safe Mode, where Parapet can be removed.',
+    settingsMessage: 'They open with the parental control PIN.',
+    settingsFailure:
+      'The PIN screen could not open. To remove Parapet, restart in Safe Mode: hold the power button, then hold Power off.',
   },
   prompt: {
     appTitle: '{{name}} is locked',

@@ -194,7 +194,15 @@ describe('Android Settings and the uninstaller', () => {
     await changeAsParent((control) => control.setSettingsLocked(false));
 
     expect(SYSTEM_PACKAGES.map(isPromptedOnOpening)).toEqual([true, true]);
-    expect(app.device.overlay.getCurrent().cover.message).toContain('Safe Mode');
+  });
+
+  it('explain Safe Mode only if the prompt fails', () => {
+    app.device.screen.openApp(SETTINGS_PACKAGE);
+
+    const { message, failureMessage } = app.device.overlay.getCurrent().cover;
+
+    expect(message).not.toContain('Safe Mode');
+    expect(failureMessage).toContain('Safe Mode');
   });
 
   it('open together with one PIN', async () => {

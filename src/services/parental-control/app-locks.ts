@@ -39,7 +39,11 @@ function createConfiguration(settings: ParentalSettings): AppLockConfiguration {
     priority: OVERLAY_PRIORITIES.pinPrompt,
     route: 'PinPrompt',
     appCover: createCover('app'),
-    settingsCover: createCover('settings'),
+    // Safe Mode gets around the lock, so a child must not read about it while the prompt loads.
+    settingsCover: {
+      ...createCover('settings'),
+      failureMessage: i18n.t('parentalControl.cover.settingsFailure'),
+    },
   };
 }
 
