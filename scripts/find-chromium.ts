@@ -9,7 +9,7 @@ const MACOS_PATHS = [
 
 /** Returns the path of the installed Chromium, so that Playwright downloads no browser. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' }: Record<string, string | undefined> = process.env;
   const searchPaths = EXECUTABLE_NAMES.flatMap((name) =>
     PATH.split(delimiter).map((directory) => join(directory, name)),
   );

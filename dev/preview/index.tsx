@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { createRootComponent } from '../../src/app/create-root-component';
+import { installLargeText } from './large-text';
 import { parseOptions } from './options';
 import { Panel } from './panel/Panel';
 import { startSession } from './session';
@@ -29,6 +30,7 @@ async function startPreview(): Promise<void> {
     return;
   }
 
+  installLargeText(options.hasLargeText);
   const session = await startSession(options);
   renderInto(document.body, <SystemUi session={session} />);
   if (panelElement) {

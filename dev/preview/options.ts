@@ -4,6 +4,7 @@ export interface PreviewOptions {
   profile: DeviceProfile;
   scenarioName: string | null;
   hasPanel: boolean;
+  hasLargeText: boolean;
   /** The development server's address, or null to use the API stand-in. */
   serverUrl: string | null;
 }
@@ -21,6 +22,7 @@ export function parseOptions(query: string): PreviewOptions {
     profile,
     scenarioName,
     hasPanel: parameters.get('panel') !== '0',
+    hasLargeText: parameters.get('text') === 'large',
     serverUrl: scenarioName === null ? process.env.EXPO_PUBLIC_API_URL || null : null,
   };
 }

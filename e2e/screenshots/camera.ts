@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { listAccessibilityViolations } from '../support/accessibility';
 import { test as baseTest, expect } from '../support/fixtures';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
@@ -31,12 +32,16 @@ class Camera {
     }
   }
 
-  /** Waits for `text`, then captures a phone in light and dark, and a 320 dp phone. */
+  /** Waits for `text`, checks accessibility, and captures a phone: dark, light, 320 dp wide and with 200% text. */
   async capturePhone(name: `${string}--${string}`, text: string | RegExp) {
     await expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
     await this.writeImage(`${name}--phone`, 'dark');
     await this.writeImage(`${name}--phone`, 'light');
+    expect.soft(await listAccessibilityViolations(this.page), name).toEqual([]);
     await this.captureViewport(`${name}-narrow--phone`, 'narrow');
+    await this.setLargeText(true);
+    await this.writeImage(`${name}-large-text--phone`, 'light');
+    await this.setLargeText(false);
   }
 
   async captureTablet(name: `${string}--${string}`) {
@@ -51,6 +56,14 @@ class Camera {
     await this.page.emulateMedia({ colorScheme });
     await this.waitForLayout();
     await target.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}--${colorScheme}.png` });
+  }
+
+  private async setLargeText(isOn: boolean) {
+    await this.page.locator('html').evaluate((root, force) => {
+      root.toggleAttribute('data-large-text', force);
+      window.visualViewport?.dispatchEvent(new Event('resize'));
+    }, isOn);
+    await this.waitForLayout();
   }
 
   private async captureViewport(name: string, viewport: keyof typeof VIEWPORTS) {
