@@ -31,14 +31,13 @@ test('file recovery with little space', async ({ camera }) => {
 });
 
 test('file recovery after an attack', async ({ camera }) => {
-  await camera.openScenario('recovery-slow-restore');
+  await camera.openScenario('recovery-attack');
   await camera.capturePhone('home--attack', 'Possible ransomware');
   await camera.pressButtons('Review attack');
   await camera.capturePhone('attack--open', 'HD Video Player');
   await camera.pressButtons('Choose files');
   await camera.capturePhone('restore--damaged', 'Household budget.xlsx');
   await camera.pressButtons('Restore all 62 files');
-  await camera.capturePhone('restore--running', /^[1-9]\d* of 62 done/);
   await camera.capturePhone('restore--done', '62 files restored');
   await camera.pressButtons('Done', 'Back');
   await camera.capturePhone('attack--restored', 'Files restored');
@@ -48,4 +47,10 @@ test('a restore on a full disk', async ({ camera }) => {
   await camera.openScenario('recovery-attack-disk-full');
   await camera.pressButtons('Review attack', 'Restore all 62 files');
   await camera.capturePhone('restore--failed', '62 files were not restored');
+});
+
+test('a running restore', async ({ camera }) => {
+  await camera.openScenario('recovery-slow-restore');
+  await camera.pressButtons('Review attack', 'Restore all 62 files');
+  await camera.capturePhone('restore--running', /^[1-9]\d* of 62 done/);
 });

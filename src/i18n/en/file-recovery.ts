@@ -140,7 +140,7 @@ export const fileRecovery = {
     doneMessage: 'Each one was checked against its copy.',
     failedTitle_one: '{{count, number}} file was not restored',
     failedTitle_other: '{{count, number}} files were not restored',
-    failedMessage: 'Restored: {{restored, number}}. The copies of the others are kept.',
+    failedMessage: 'Their copies are kept, so you can try again.',
     done: 'Done',
     failures: {
       disk_full: 'Storage is full',

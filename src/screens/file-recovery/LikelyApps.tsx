@@ -38,7 +38,7 @@ export function LikelyApps(): ReactElement {
             )}
             control={
               <Button
-                variant="tonal"
+                variant="text"
                 size="small"
                 label={t('fileRecovery.alert.uninstall')}
                 aria-label={t('fileRecovery.alert.uninstallNamed', { name: app.label })}

@@ -38,7 +38,7 @@ function ProgressCard(props: ProgressCardProps): ReactElement {
     <Notice
       icon={TriangleAlert}
       title={t('fileRecovery.restore.failedTitle', { count: failedCount })}
-      message={t('fileRecovery.restore.failedMessage', { restored: restoredCount })}
+      message={t('fileRecovery.restore.failedMessage')}
       action={{ label: t('common.tryAgain'), onPress: props.onRetry }}
     />
   ) : (

@@ -63,6 +63,13 @@ describe.each<[string, (seed: string) => Uint8Array, Change]>([
     createTextBytes,
     writeInPlace((b) => encryptRange(b, 1024, b.length)),
   ],
+  [
+    'the header left intact and a key appended',
+    createPhotoBytes,
+    writeInPlace((b) =>
+      Uint8Array.from([...encryptRange(b, 1024, 4000), ...createRandomBytes('key', 256)]),
+    ),
+  ],
   ['a one-byte XOR key', createPhotoBytes, writeInPlace((b) => b.map((byte) => byte ^ 0x5a))],
   ['emptied files', createTextBytes, writeInPlace(() => new Uint8Array())],
   ['an added extension', createPhotoBytes, replaceFile((path) => `${path}.id-7.enc`, encryptAll)],
@@ -101,6 +108,13 @@ it.each<[string, (seed: string) => Uint8Array, Change]>([
     'editing text',
     createTextBytes,
     writeInPlace((b) => b.map((byte) => (byte === 47 ? 45 : byte))),
+  ],
+  [
+    'inserting metadata after the header of photos',
+    createPhotoBytes,
+    writeInPlace((b) =>
+      Uint8Array.from([...b.slice(0, 600), ...new Uint8Array(90), ...b.slice(600)]),
+    ),
   ],
   [
     'converting photos',

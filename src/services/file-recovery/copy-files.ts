@@ -1,11 +1,16 @@
-import { FileError, type FileHash } from '../../platform/file-system';
+import { FileError, type FileHash, isFileError } from '../../platform/file-system';
 import type { SqlExecutor } from '../../storage/database';
 import { compareContent, copyAndVerify, findFile, unwrapResult } from '../files/file-checks';
 import { BURST_WINDOW_MS, findAlertTime } from './attack-alert';
 import { type FileRecord, getUsedBytes, saveRecords, selectRecords } from './file-records';
 import { type ChangeVerdict, judgeChange } from './judge-change';
 import { deleteCopyIfUnused, thinVersions } from './prune-copies';
-import { getCopyPath, listActiveDirectories, type RecoveryContext } from './recovery-context';
+import {
+  getCopyPath,
+  listActiveDirectories,
+  mapConcurrently,
+  type RecoveryContext,
+} from './recovery-context';
 
 /** Twice the level at which Android reports that storage is running out. */
 export const RESERVED_FREE_BYTES = 1e9;
@@ -46,6 +51,7 @@ async function storeContent(
   if (sizeBytes > capacity.remainingBytes) {
     return false;
   }
+  capacity.remainingBytes -= sizeBytes;
   if (copyState === 'changed') {
     await files.deleteFile(copyPath);
   }
@@ -55,7 +61,6 @@ async function storeContent(
     await files.deleteFile(copyPath);
     throw error;
   }
-  capacity.remainingBytes -= sizeBytes;
   return true;
 }
 
@@ -83,13 +88,17 @@ async function copyFile(
   context: RecoveryContext,
   record: FileRecord,
   capacity: Capacity,
+  storeResults: Map<string, Promise<boolean>>,
 ): Promise<CopyResult> {
   const { files, clock } = context.platform;
   const hash = unwrapResult<FileHash>(record.path, await files.hashFiles([record.path]));
   if (hash === null) {
     throw new FileError('not_found', record.path);
   }
-  if (!(await storeContent(context, hash, capacity))) {
+  // Files of one batch that have equal content share one write.
+  const isStored = storeResults.get(hash.sha256) ?? storeContent(context, hash, capacity);
+  storeResults.set(hash.sha256, isStored);
+  if (!(await isStored)) {
     return { record: { ...record, status: capacity.limit } };
   }
   const { sha256, sizeBytes } = hash;
@@ -159,18 +168,16 @@ async function copyBatch(context: RecoveryContext): Promise<boolean> {
     return false;
   }
   const capacity = await getCapacity(context);
-  const results: CopyResult[] = [];
-  for (const record of await selectBatch(context, capacity)) {
-    try {
-      results.push(await copyFile(context, record, capacity));
-    } catch (error) {
+  const storeResults = new Map<string, Promise<boolean>>();
+  const results = await mapConcurrently(await selectBatch(context, capacity), (record) =>
+    copyFile(context, record, capacity, storeResults).catch((error: unknown): CopyResult => {
       if (!(error instanceof FileError)) {
-        throw error;
+        platform.logger.logError(`Cannot copy path "${record.path}"`, error);
       }
-      const status = error.code === 'disk_full' ? 'no_space' : 'unreadable';
-      results.push({ record: { ...record, status } });
-    }
-  }
+      const status = isFileError(error, 'disk_full') ? 'no_space' : 'unreadable';
+      return { record: { ...record, status } };
+    }),
+  );
   const displacedHashes: string[] = [];
   await database.runTransaction(async (transaction) => {
     await saveRecords(

@@ -15,6 +15,10 @@ function removeExtension(path: string): string {
   return path.replace(/([^/])\.[^./]*$/, '$1');
 }
 
+function getExtension(path: string): string {
+  return path.slice(removeExtension(path).length);
+}
+
 function getSizeKey(path: string, sizeBytes: number): string {
   return `${Math.floor(sizeBytes / MAX_CIPHER_OVERHEAD_BYTES)}:${getParentDirectory(path)}`;
 }
@@ -83,7 +87,10 @@ async function isReplacement(
     if (candidate.path.startsWith(`${originalPath}.`)) {
       return verdict !== 'converted';
     }
-    const isEncrypted = verdict === 'damaged' || verdict === 'suspicious';
+    const hasSameExtension = getExtension(candidate.path) === getExtension(originalPath);
+    const isEncrypted =
+      verdict === 'damaged' ||
+      (verdict === 'suspicious' && (candidate.isOpaque === 1 || !hasSameExtension));
     return isEncrypted && !(await isKnownContent(context, candidate));
   } catch (error) {
     // The candidate is already gone or cannot be read, so it proves nothing.

@@ -43,8 +43,10 @@ async function judgeFile(
     const isDamaged = verdict === 'damaged' || record.status === 'damaged';
     return isRepeated ? {} : { status: isDamaged ? 'damaged' : 'pending', evidenceAt: now };
   }
+  const isVerified = record.status === 'copied' && record.fingerprint === file.fingerprint;
   const isUnchanged =
-    verdict === 'same_samples' && (await compareContent(files, file.path, sha256)) === 'unchanged';
+    verdict === 'same_samples' &&
+    (isVerified || (await compareContent(files, file.path, sha256)) === 'unchanged');
   return { status: isUnchanged ? 'copied' : 'pending', evidenceAt: null };
 }
 
@@ -99,8 +101,7 @@ export async function inspectBatch(
     } else if (record?.copy === null) {
       obsoletePaths.push(path);
     } else if (record !== undefined && record.fingerprint !== null) {
-      const isDamaged = record.status === 'damaged' || record.evidenceAt !== null;
-      const status = isDamaged ? 'damaged' : 'missing';
+      const status = record.status === 'damaged' ? 'damaged' : 'missing';
       updates.push({ ...record, status, fingerprint: null, changedAt: now });
     }
   }

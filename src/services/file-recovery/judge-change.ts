@@ -12,7 +12,7 @@ export const MAX_CIPHER_OVERHEAD_BYTES = 1024;
  * - `converted`: it now has another known format.
  * - `edited`: an ordinary change.
  * - `unclear`: a binary file kept about its size, as after a small edit or partial encryption.
- * - `suspicious`: it kept its exact size, or has no format, and has new random content.
+ * - `suspicious`: it has new random content, and has no format, its old size, or its old header and a footer.
  * - `damaged`: it lost its format or its content.
  */
 export type ChangeVerdict =
@@ -33,13 +33,21 @@ interface SamplePair {
   after: Uint8Array;
 }
 
+interface Samples {
+  head: SamplePair;
+  /** At equal offsets in both versions. */
+  others: SamplePair[];
+  /** The end of each version. */
+  tail: SamplePair;
+}
+
 /** True if the file starts with random bytes of no known format. */
 export async function readIsOpaque(files: FileSystem, path: string): Promise<boolean> {
   const head = await files.readRange(path, 0, SAMPLE_SIZE_BYTES);
   return identifyFormat(head) === null && isRandom(head);
 }
 
-function judgeSamples(head: SamplePair, others: SamplePair[], growthBytes: number): ChangeVerdict {
+function judgeSamples({ head, others, tail }: Samples, growthBytes: number): ChangeVerdict {
   const changedPairs = [head, ...others].filter(({ before, after }) => !equalBytes(before, after));
   if (growthBytes === 0 && changedPairs.length === 0) {
     return 'same_samples';
@@ -59,10 +67,16 @@ function judgeSamples(head: SamplePair, others: SamplePair[], growthBytes: numbe
   if (newFormat === null && randomPairs.includes(head) && head.before.length > 0) {
     return isRandom(head.before) ? 'suspicious' : 'damaged';
   }
-  if (growthBytes === 0 && randomPairs.length > 0) {
-    return 'suspicious';
+  if (growthBytes < 0 || growthBytes > MAX_CIPHER_OVERHEAD_BYTES) {
+    return 'edited';
   }
-  return growthBytes >= 0 && growthBytes <= MAX_CIPHER_OVERHEAD_BYTES ? 'unclear' : 'edited';
+  // Inserted metadata shifts the content but keeps the end. Encryption keeps the header and appends its key.
+  const hasFooter = !changedPairs.includes(head) && !equalBytes(tail.before, tail.after);
+  return randomPairs.length > 0 && (growthBytes === 0 || hasFooter) ? 'suspicious' : 'unclear';
+}
+
+function getTailOffset({ sizeBytes }: SizedFile): number {
+  return Math.max(0, sizeBytes - SAMPLE_SIZE_BYTES);
 }
 
 /** Compares samples from the start, the thirds and the end of two versions. Rejects with a `FileError`. */
@@ -71,16 +85,20 @@ export async function judgeChange(
   oldFile: SizedFile,
   newFile: SizedFile,
 ): Promise<ChangeVerdict> {
-  async function readPair(offset: number): Promise<SamplePair> {
+  async function readPair(offset: number, newOffset = offset): Promise<SamplePair> {
     const [before, after] = await Promise.all([
       files.readRange(oldFile.path, offset, SAMPLE_SIZE_BYTES),
-      files.readRange(newFile.path, offset, SAMPLE_SIZE_BYTES),
+      files.readRange(newFile.path, newOffset, SAMPLE_SIZE_BYTES),
     ]);
     return { before, after };
   }
 
   const lastOffset = Math.min(oldFile.sizeBytes, newFile.sizeBytes) - SAMPLE_SIZE_BYTES;
   const offsets = lastOffset > 0 ? [1, 2, 3].map((n) => Math.floor((lastOffset * n) / 3)) : [];
-  const [head, ...others] = await Promise.all([readPair(0), ...offsets.map(readPair)]);
-  return judgeSamples(head, others, newFile.sizeBytes - oldFile.sizeBytes);
+  const [head, tail, ...others] = await Promise.all([
+    readPair(0),
+    readPair(getTailOffset(oldFile), getTailOffset(newFile)),
+    ...offsets.map((offset) => readPair(offset)),
+  ]);
+  return judgeSamples({ head, others, tail }, newFile.sizeBytes - oldFile.sizeBytes);
 }

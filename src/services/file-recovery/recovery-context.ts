@@ -1,10 +1,12 @@
-import type { LimitFunction } from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { Platform } from '../../platform/platform';
 import type { StoredDocument } from '../../storage/document-store';
 import { containsPath, joinPath } from '../files/paths';
 import type { ServiceContext } from '../service-context';
 import type { RecoverySettings } from './recovery-settings';
+
+const CONCURRENT_FILE_COUNT = 8;
 
 export interface RecoveryContext extends ServiceContext {
   settings: StoredDocument<RecoverySettings>;
@@ -36,4 +38,12 @@ export async function listActiveDirectories(context: RecoveryContext): Promise<s
   }
   const volumes = await listReadableVolumes(context.platform);
   return (directories ?? []).filter((directory) => isInDirectories(volumes, directory));
+}
+
+/** Overlaps the disk syncs of several files. `operation` must not reject, or others would outlive the caller's lock. */
+export function mapConcurrently<Item, Result>(
+  items: readonly Item[],
+  operation: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  return pLimit(CONCURRENT_FILE_COUNT).map(items, operation);
 }

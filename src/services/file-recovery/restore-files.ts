@@ -8,6 +8,7 @@ import {
   getCopyPath,
   isInDirectories,
   listReadableVolumes,
+  mapConcurrently,
   type RecoveryContext,
 } from './recovery-context';
 
@@ -106,28 +107,29 @@ async function attemptRestore(
 /** Returns false if the queue is empty. */
 async function restoreBatch(context: RecoveryContext): Promise<boolean> {
   const { database } = context;
-  const items = await database.query<QueuedRestore>(
+  const queuedItems = await database.query<QueuedRestore>(
     `SELECT version_id AS versionId, path, sha256, status = 'damaged' AS isDamaged, target_path AS targetPath
      FROM recovery_restores JOIN recovery_versions ON id = version_id JOIN recovery_files USING (path)
      WHERE state = 'queued' LIMIT ${BATCH_FILE_COUNT}`,
   );
+  // Two versions of one file would compete for a name, so the second waits for the next batch.
+  const items = [...new Map(queuedItems.map((item) => [item.path, item])).values()];
   if (items.length === 0) {
     return false;
   }
   const volumes = await listReadableVolumes(context.platform);
-  const states: [number, RestoreState][] = [];
-  for (const item of items) {
-    const isAvailable = isInDirectories(volumes, item.path);
-    states.push([
-      item.versionId,
-      isAvailable ? await attemptRestore(context, item) : 'volume_unavailable',
-    ]);
-  }
-  const restoredPaths = items.filter((_, index) => states[index]?.[1] === 'restored');
-  await inspectBatch(context, [...new Set(restoredPaths.map(({ path }) => path))], volumes);
+  const results = await mapConcurrently(items, async (item) => ({
+    ...item,
+    state: isInDirectories(volumes, item.path)
+      ? await attemptRestore(context, item)
+      : ('volume_unavailable' satisfies RestoreState),
+  }));
+  const restoredPaths = results.filter(({ state }) => state === 'restored').map(({ path }) => path);
+  await inspectBatch(context, restoredPaths, volumes);
   await database.query(
-    'UPDATE recovery_restores SET state = value ->> 1 FROM json_each(?) WHERE version_id = value ->> 0',
-    [JSON.stringify(states)],
+    `UPDATE recovery_restores SET state = value ->> 'state' FROM json_each(?)
+     WHERE version_id = value ->> 'versionId'`,
+    [JSON.stringify(results)],
   );
   context.changes.publishChange('file-recovery');
   return true;
