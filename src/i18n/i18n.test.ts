@@ -7,6 +7,16 @@ it.each([
   expect(i18n.t('common.fileCount', { count })).toBe(expected);
 });
 
+it('creates no Intl.NumberFormat for a new value', () => {
+  i18n.t('common.fileCount', { count: 2 });
+  const constructorSpy = jest.spyOn(Intl, 'NumberFormat');
+
+  i18n.t('common.fileCount', { count: 3 });
+
+  expect(constructorSpy).not.toHaveBeenCalled();
+  constructorSpy.mockRestore();
+});
+
 it.each(['{{name}}', '$t(common.back)', 'a&b <c>', '$&', '👨‍👩‍👧.jpg', 'صورة.jpg'])(
   'interpolates the name %s unchanged',
   (name) => {

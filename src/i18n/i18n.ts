@@ -21,3 +21,8 @@ void i18n.init({
   // Interpolated values include file names and app labels.
   interpolation: { escape: replaceControlCharacters },
 });
+
+// The built-in `number` format caches an Intl.NumberFormat per distinct value and never evicts it. On Hermes each
+// holds a JNI global reference, of which a process may have 51,200.
+const numberFormat = new Intl.NumberFormat(i18n.language);
+i18n.services.formatter?.add('number', (value: number) => numberFormat.format(value));
