@@ -3,9 +3,11 @@ import type { ComponentType } from 'react';
 import type { WindowInfo } from '../../../src/platform/accessibility';
 import { LAUNCHER_PACKAGE } from '../../stand-ins/accessibility/windows';
 import { isBrowserPackage } from '../../stand-ins/browsers';
+import { LOCKER_PACKAGE } from '../../stand-ins/locker/test-locker';
 import type { PreviewSession } from '../session';
 import { Browser } from './Browser';
 import { Launcher } from './Launcher';
+import { Locker } from './Locker';
 
 export interface AppViewProps {
   session: PreviewSession;
@@ -21,4 +23,5 @@ interface AppView {
 export const APP_VIEWS: AppView[] = [
   { matches: (packageName) => packageName === LAUNCHER_PACKAGE, View: Launcher },
   { matches: isBrowserPackage, View: Browser },
+  { matches: (packageName) => packageName === LOCKER_PACKAGE, View: Locker },
 ];

@@ -1,20 +1,9 @@
 import type { FileContext } from '../analysis/facts';
 import type { ApkFacts } from '../apk/apk-facts';
+import { isFromStore } from './app-stores';
 import { getApparentExtension, normalizeLabel } from './disguises';
 import type { Condition, Trait } from './rules';
 
-/** Stores that review their apps. The system's package installer, browsers and file managers are not among them. */
-const STORE_PACKAGE_NAMES = new Set([
-  'com.amazon.venezia',
-  'com.android.vending',
-  'com.heytap.market',
-  'com.huawei.appmarket',
-  'com.sec.android.app.samsungapps',
-  'com.xiaomi.market',
-  'com.xiaomi.mipicks',
-  'org.fdroid.basic',
-  'org.fdroid.fdroid',
-]);
 const RIGHT_TO_LEFT_OVERRIDE = '\u202E';
 
 export interface RuleSubject {
@@ -28,7 +17,7 @@ export type Outcome = boolean | null;
 function hasTrait(trait: Trait, { apk, context }: RuleSubject): boolean {
   switch (trait) {
     case 'from_store':
-      return STORE_PACKAGE_NAMES.has(context.installedApp?.installerPackageName ?? '');
+      return isFromStore(context.installedApp);
     case 'no_launcher_icon':
       return !apk.hasLauncherIcon && !apk.isSplit;
     case 'test_key':
