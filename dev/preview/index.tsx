@@ -8,6 +8,7 @@ import { createRootComponent } from '../../src/app/create-root-component';
 import { installLargeText } from './large-text';
 import { parseOptions } from './options';
 import { Panel } from './panel/Panel';
+import { connectRemoteControl } from './remote/remote-control';
 import { startSession } from './session';
 import { PANEL_ELEMENT_ID, Shell } from './Shell';
 import { SystemUi } from './system/SystemUi';
@@ -32,6 +33,9 @@ async function startPreview(): Promise<void> {
 
   installLargeText(options.hasLargeText);
   const session = await startSession(options);
+  if (options.profile.kind === 'tv') {
+    connectRemoteControl(session.device);
+  }
   renderInto(document.body, <SystemUi session={session} />);
   if (panelElement) {
     panelElement.replaceChildren();

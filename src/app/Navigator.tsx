@@ -26,12 +26,15 @@ import { signInRoutes } from '../screens/sign-in/routes';
 import { statisticsRoutes } from '../screens/statistics/routes';
 import { threatsRoutes } from '../screens/threats/routes';
 import { urlFilterRoutes } from '../screens/url-filter/routes';
+import { useIsTv } from '../ui/focus/focus-context';
 import { useColors } from '../ui/theme';
 import { ScreenBoundary } from './ScreenBoundary';
+import { TvThreatAlert } from './TvThreatAlert';
 import { useRequestedScreen } from './useRequestedScreen';
 
 export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding' }): ReactElement {
   const colors = useColors();
+  const isTv = useIsTv();
   const isMotionReduced = useReducedMotion();
   const container = useNavigationContainerRef<ParameterList>();
   const [isReady, setIsReady] = useState(false);
@@ -74,6 +77,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {settingsRoutes}
         {aboutRoutes}
       </Stack.Navigator>
+      {isTv && <TvThreatAlert container={container} />}
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import type { FocusPriority } from './focus/focus-manager';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -23,6 +24,13 @@ const VARIANT_COLORS: Record<Variant, VariantColors> = {
   destructive: { label: 'danger', border: 'danger' },
 };
 
+const FOCUS_PRIORITIES: Record<Variant, FocusPriority> = {
+  filled: 'main',
+  tonal: 'control',
+  text: 'secondary',
+  destructive: 'fallback',
+};
+
 export interface Action {
   label: string;
   onPress: () => void;
@@ -36,6 +44,8 @@ interface ButtonProps extends Action {
   size?: 'regular' | 'small';
   icon?: LucideIcon;
   isDisabled?: boolean;
+  /** Default: set by `variant`. */
+  focusPriority?: FocusPriority;
   /** Distinguishes a repeated label for screen readers. It must contain `label`. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -49,6 +59,7 @@ export function Button({
   size = 'regular',
   icon,
   isDisabled = false,
+  focusPriority = FOCUS_PRIORITIES[variant],
   'aria-label': ariaLabel = label,
   style,
 }: ButtonProps): ReactElement {
@@ -60,6 +71,7 @@ export function Button({
       aria-label={ariaLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
+      focusPriority={focusPriority}
       hasInsetRing={variant === 'text'}
       onPress={isBusy ? undefined : onPress}
       style={[

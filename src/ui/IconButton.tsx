@@ -27,6 +27,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      focusPriority="fallback"
       hasInsetRing={variant === 'plain'}
       onPress={onPress}
       style={[styles.button, variant === 'card' && { backgroundColor: colors.card }]}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
+import { ReadOnlyRow } from './ReadOnlyRow';
 import { Text } from './Text';
 import { RADII, SIZES, SPACING } from './tokens';
 import { Touchable } from './Touchable';
@@ -63,9 +64,7 @@ export function ListRow({
           {content}
         </Touchable>
       ) : (
-        <View accessible style={contentStyle}>
-          {content}
-        </View>
+        <ReadOnlyRow style={contentStyle}>{content}</ReadOnlyRow>
       )}
       {control}
     </View>

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Action, Button } from './Button';
 import { Card } from './Card';
+import { useIsTv } from './focus/focus-context';
 import { IconTile, type Tone } from './IconTile';
 import { Text } from './Text';
+import { TextGroup } from './TextGroup';
 import { SPACING } from './tokens';
 
 interface NoticeProps extends PropsWithChildren {
@@ -25,15 +27,16 @@ export function Notice({
   action,
   children,
 }: NoticeProps): ReactElement {
+  const isInline = useIsTv() && !children;
   return (
-    <Card>
-      <View accessible style={styles.row}>
+    <Card style={isInline && styles.inlineCard}>
+      <TextGroup style={[styles.row, isInline && styles.inlineRow]}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.texts}>
           <Text variant="heading">{title}</Text>
           <Text>{message}</Text>
         </View>
-      </View>
+      </TextGroup>
       {children}
       {action && <Button variant="tonal" size="small" {...action} />}
     </Card>
@@ -42,5 +45,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
+  inlineRow: { flex: 1 },
   texts: { flex: 1, gap: 2 },
 });

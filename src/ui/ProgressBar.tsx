@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { getProgressAccessibilityProps, type ProgressProps } from './progress';
+import { TextGroup } from './TextGroup';
 import { useColors } from './theme';
 import { DURATIONS_MS, RADII } from './tokens';
 
@@ -13,12 +14,12 @@ export function ProgressBar(props: ProgressProps): ReactElement {
     transform: [{ scaleX: withTiming(fraction, { duration: DURATIONS_MS.stateChange }) }],
   }));
   return (
-    <View
+    <TextGroup
       {...getProgressAccessibilityProps(props)}
       style={[styles.track, { backgroundColor: colors.track }]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: colors.filled }, fill]} />
-    </View>
+    </TextGroup>
   );
 }
 

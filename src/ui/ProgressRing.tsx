@@ -9,6 +9,7 @@ import Animated, {
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { getProgressAccessibilityProps, type ProgressProps } from './progress';
+import { TextGroup } from './TextGroup';
 import { useColors } from './theme';
 import { DURATIONS_MS, SPACING } from './tokens';
 
@@ -31,7 +32,7 @@ export function ProgressRing(props: PropsWithChildren<ProgressProps>): ReactElem
     strokeDashoffset: CIRCUMFERENCE * (1 - animatedFraction.get()),
   }));
   return (
-    <View {...getProgressAccessibilityProps(props)} style={styles.ring}>
+    <TextGroup {...getProgressAccessibilityProps(props)} style={styles.ring}>
       <Svg width={SIZE} height={SIZE}>
         <Circle {...CIRCLE} stroke={colors.track} />
         <G transform={`rotate(-90 ${CENTER} ${CENTER})`}>
@@ -45,7 +46,7 @@ export function ProgressRing(props: PropsWithChildren<ProgressProps>): ReactElem
         </G>
       </Svg>
       <View style={styles.content}>{children}</View>
-    </View>
+    </TextGroup>
   );
 }
 

@@ -1,9 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useInputFocusTarget } from './focus/useFocusTarget';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useColors } from './theme';
@@ -19,7 +20,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, inputProps } = useInputFocusTarget('secondary');
   const borderColor = isFocused ? colors.text : colors.card;
   return (
     <View style={[styles.field, { backgroundColor: colors.card, borderColor }]}>
@@ -32,8 +33,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         cursorColor={colors.text}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        {...inputProps}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

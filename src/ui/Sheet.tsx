@@ -3,6 +3,8 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Entrance } from './Entrance';
+import { useIsTv } from './focus/focus-context';
+import { FocusBoundary } from './focus/FocusBoundary';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADII, SPACING } from './tokens';
@@ -13,10 +15,12 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** A bottom sheet, open while it is mounted. Its content must include a button that closes it. */
+/** A bottom sheet, or a centered dialog on a TV, open while it is mounted. Its content must include a button that closes it. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isTv = useIsTv();
+  const paddingBottom = isTv ? SPACING.xl : insets.bottom + SPACING.lg;
   return (
     <Modal
       transparent
@@ -32,17 +36,18 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           style={[styles.scrim, { backgroundColor: colors.scrim }]}
         />
       </Entrance>
-      <Entrance offset={64} style={[styles.sheet, { backgroundColor: colors.sheet }]}>
-        <ScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          {/* Takes the initial focus, so that a repeated Select key cannot confirm by accident. */}
-          <View focusable>
+      <Entrance
+        offset={64}
+        style={[styles.sheet, isTv && styles.dialog, { backgroundColor: colors.sheet }]}
+      >
+        <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+          {/* Takes a keyboard's initial focus, so that a repeated Enter cannot confirm by accident. */}
+          <View focusable={!isTv}>
             <Text role="heading" variant="section">
               {title}
             </Text>
           </View>
-          {children}
+          <FocusBoundary isModal>{children}</FocusBoundary>
         </ScrollView>
       </Entrance>
     </Modal>
@@ -61,5 +66,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
     overflow: 'hidden',
   },
+  dialog: { marginBottom: 'auto', borderRadius: RADII.sheet },
   content: { gap: SPACING.md, padding: SPACING.xl },
 });

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { ListGroup } from './ListGroup';
+import { TextGroup } from './TextGroup';
 import { useColors } from './theme';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from './tokens';
 
@@ -32,9 +33,9 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
   }, [opacity]);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} aria-busy>
+    <TextGroup role="progressbar" aria-label={t('common.loading')} aria-busy>
       <Animated.View style={pulse}>{children}</Animated.View>
-    </View>
+    </TextGroup>
   );
 }
 

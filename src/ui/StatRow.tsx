@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
+import { TextGroup } from './TextGroup';
 import { SPACING } from './tokens';
 
 /** At font scale 1, three figures fit in a card of a 320 dp window. */
@@ -13,14 +14,14 @@ export function StatRow({ stats }: { stats: { label: string; value: string }[] }
   return (
     <View style={styles.row}>
       {stats.map(({ label, value }) => (
-        <View key={label} accessible style={[styles.stat, { minWidth }]}>
+        <TextGroup key={label} style={[styles.stat, { minWidth }]}>
           <Text variant="value" isCentered>
             {value}
           </Text>
           <Text variant="secondary" isCentered>
             {label}
           </Text>
-        </View>
+        </TextGroup>
       ))}
     </View>
   );

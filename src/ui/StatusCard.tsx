@@ -1,8 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
+import { DashboardContext } from './dashboard-context';
 import { Skeleton, SkeletonBlock } from './Skeleton';
+import { StatusBanner } from './StatusBanner';
 import { StatusMark } from './StatusMark';
 import { Text } from './Text';
 import { RADII, SIZES, SPACING, type Status } from './tokens';
@@ -19,6 +21,13 @@ interface StatusCardProps extends PropsWithChildren {
 
 export function StatusCard({ status, title, message, children }: StatusCardProps): ReactElement {
   const { isSpacious } = useLayout();
+  if (use(DashboardContext)) {
+    return (
+      <StatusBanner status={status} title={title} message={message}>
+        {children}
+      </StatusBanner>
+    );
+  }
   return (
     <Card style={[styles.card, isSpacious && styles.spacious]}>
       <View style={styles.summary}>

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useInputFocusTarget } from './focus/useFocusTarget';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { FONTS, RADII, SIZES, SPACING } from './tokens';
@@ -19,7 +20,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, inputProps } = useInputFocusTarget('field');
   const validColor = isFocused ? colors.text : colors.outline;
   const borderColor = errorMessage === undefined ? validColor : colors.danger;
   return (
@@ -31,8 +32,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.secondary}
         cursorColor={colors.text}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        {...inputProps}
         style={[
           styles.input,
           styles[variant],

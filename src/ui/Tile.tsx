@@ -1,16 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
+import { DashboardContext } from './dashboard-context';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
-import { type Hue, RADII, SPACING } from './tokens';
+import { type Hue, RADII, SPACING, TV_MARGINS } from './tokens';
 import { Touchable } from './Touchable';
 
 /** At font scale 1, two tiles fit in a row of a 320 dp window. */
 const TILE_MIN_WIDTH = 132;
+/** A part of the sixth tile is visible, which shows that the row scrolls. */
+const DASHBOARD_TILE_WIDTH = 148;
+
+const ColumnCountContext = createContext<2 | 4>(2);
 
 interface TileProps {
   icon: LucideIcon;
@@ -25,16 +30,20 @@ interface TileProps {
   onPress: () => void;
 }
 
-export function Tile(props: TileProps): ReactElement {
+function GridTile(props: TileProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  const flexBasis = use(ColumnCountContext) === 4 ? '20%' : '40%';
   return (
     <Touchable
       role={props.isSelected === undefined ? 'button' : 'radio'}
       aria-checked={props.isSelected}
       onPress={props.onPress}
-      style={[styles.tile, { backgroundColor: colors.card, minWidth: TILE_MIN_WIDTH * fontScale }]}
+      style={[
+        styles.tile,
+        { backgroundColor: colors.card, flexBasis, minWidth: TILE_MIN_WIDTH * fontScale },
+      ]}
     >
       {props.isSelected && <View style={[styles.selection, { borderColor: colors.text }]} />}
       <View style={styles.titleRow}>
@@ -51,13 +60,65 @@ export function Tile(props: TileProps): ReactElement {
   );
 }
 
+function DashboardTile(props: TileProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const minWidth = DASHBOARD_TILE_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Touchable
+      onPress={props.onPress}
+      style={[styles.dashboardTile, { backgroundColor: colors.card, minWidth }]}
+    >
+      <Icon icon={props.icon} color={props.hue} size={28} />
+      <View style={styles.dashboardTexts}>
+        <Text variant="heading">{props.title}</Text>
+        <Text color={props.needsAttention ? 'warning' : 'secondary'}>
+          {props.value ?? t('common.noValue')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function Tile(props: TileProps): ReactElement {
+  return use(DashboardContext) ? <DashboardTile {...props} /> : <GridTile {...props} />;
+}
+
+/** Two columns, or four where they fit. On the TV's Home, one row that scrolls. */
 export function TileGrid(props: ViewProps): ReactElement {
-  return <View style={styles.grid} {...props} />;
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  if (use(DashboardContext)) {
+    return (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        fadingEdgeLength={TV_MARGINS.horizontal}
+        style={styles.rowViewport}
+        contentContainerStyle={styles.row}
+        {...props}
+      />
+    );
+  }
+  const columnCount = width >= 4 * TILE_MIN_WIDTH * fontScale + 3 * SPACING.md ? 4 : 2;
+  return (
+    <ColumnCountContext value={columnCount}>
+      <View
+        style={styles.grid}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        {...props}
+      />
+    </ColumnCountContext>
+  );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: 2, padding: SPACING.lg, borderRadius: RADII.tile },
+  tile: { flexGrow: 1, gap: 2, padding: SPACING.lg, borderRadius: RADII.tile },
+  rowViewport: { marginHorizontal: -SPACING.lg },
+  row: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  dashboardTile: { gap: SPACING.xl, padding: SPACING.lg, borderRadius: RADII.tile },
+  dashboardTexts: { gap: 2 },
   selection: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADII.tile },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 2 },
   title: { flexShrink: 1 },

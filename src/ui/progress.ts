@@ -8,7 +8,6 @@ export interface ProgressProps {
 
 export function getProgressAccessibilityProps({ label, fraction }: ProgressProps): ViewProps {
   return {
-    accessible: true,
     role: 'progressbar',
     'aria-label': label,
     'aria-valuemin': 0,

@@ -123,6 +123,15 @@ export const SIZES = {
   wideColumn: 1040,
 } as const;
 
-export const DURATIONS_MS = { stateChange: 140, entrance: 280, pulse: 900, toast: 6000 } as const;
+/** A TV can crop its picture by this much. */
+export const TV_MARGINS = { horizontal: 48, vertical: 27 } as const;
+
+export const DURATIONS_MS = {
+  stateChange: 140,
+  entrance: 280,
+  pulse: 900,
+  toast: 6000,
+  tvToast: 12_000,
+} as const;
 
 export const FLOATING_SHADOW = '0 6px 24px #0000002E';

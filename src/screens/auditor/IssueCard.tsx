@@ -8,6 +8,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
+import { TextGroup } from '../../ui/TextGroup';
 import { SPACING } from '../../ui/tokens';
 import { UntrustedText } from '../../ui/UntrustedText';
 import { AppIcon } from '../shared/AppIcon';
@@ -39,7 +40,7 @@ export function IssueCard({
 
   return (
     <Card>
-      <View accessible style={styles.row}>
+      <TextGroup style={styles.row}>
         <IconTile icon={CHECK_ICONS[code]} tone={tone} />
         <View style={styles.texts}>
           <Text variant="heading">{title}</Text>
@@ -47,7 +48,7 @@ export function IssueCard({
             {t(`auditor.severities.${severity}`)}
           </Text>
         </View>
-      </View>
+      </TextGroup>
       <Text>{t(`auditor.checks.${code}.explanation`)}</Text>
       {apps.map(({ packageName, label }) => (
         <View key={packageName} style={styles.row}>

@@ -89,6 +89,8 @@ export function FileBrowserScreen(): ReactElement {
         <Button
           label={t('fileBrowser.scanSelection', { count: selectedCount })}
           isDisabled={selectedCount === 0}
+          // Otherwise it would take a TV's focus whenever a directory opens.
+          focusPriority="secondary"
           onPress={browser.scanSelection}
         />
       }

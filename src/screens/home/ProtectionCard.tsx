@@ -15,7 +15,7 @@ import { UpdateStatus } from '../updates/UpdateStatus';
 import { useUpdateAction } from '../updates/useThreatDb';
 import type { HomeSummary } from './useHome';
 
-function useMainAction({ status, facts }: HomeSummary): Action {
+export function useMainAction({ status, facts }: HomeSummary): Action {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const updateAction = useUpdateAction();
@@ -36,17 +36,23 @@ function useMainAction({ status, facts }: HomeSummary): Action {
   }
 }
 
+export function useStatusMessage({ status, facts, lastScan }: HomeSummary): string {
+  const { t } = useTranslation();
+  const needsFirstScan = status === 'protected' && !lastScan;
+  return needsFirstScan ? t('home.neverScannedMessage') : describeProtection(facts);
+}
+
 export function ProtectionCard({ summary }: { summary: HomeSummary }): ReactElement {
   const { t } = useTranslation();
   const { status, facts, lastScan, database } = summary;
   const now = facts.currentTime;
-  const needsFirstScan = status === 'protected' && !lastScan;
+  const message = useStatusMessage(summary);
   const mainAction = useMainAction(summary);
   return (
     <StatusCard
       status={STATUS_TONES[status]}
       title={t(`home.statuses.${status}`)}
-      message={needsFirstScan ? t('home.neverScannedMessage') : describeProtection(facts)}
+      message={message}
     >
       <UpdateStatus isCentered />
       <Button {...mainAction} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getProgressAccessibilityProps } from '../../ui/progress';
+import { TextGroup } from '../../ui/TextGroup';
 import { useColors } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 
@@ -17,7 +18,7 @@ export function StepIndicator({ stepIndex, stepCount }: StepIndicatorProps): Rea
   const step = stepIndex + 1;
   const label = t('onboarding.progress', { step, stepCount });
   return (
-    <View
+    <TextGroup
       {...getProgressAccessibilityProps({ label, fraction: step / stepCount })}
       style={styles.row}
     >
@@ -30,7 +31,7 @@ export function StepIndicator({ stepIndex, stepCount }: StepIndicatorProps): Rea
           ]}
         />
       ))}
-    </View>
+    </TextGroup>
   );
 }
 

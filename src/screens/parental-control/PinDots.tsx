@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { PIN_MIN_LENGTH } from '../../services/parental-control/pin-store';
+import { useIsTv } from '../../ui/focus/focus-context';
 import { useColors } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 
@@ -25,6 +26,7 @@ interface PinDotsProps {
 export function PinDots({ digitCount, rejectionCount }: PinDotsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isTv = useIsTv();
   const offset = useSharedValue(0);
   const shake = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -38,7 +40,7 @@ export function PinDots({ digitCount, rejectionCount }: PinDotsProps): ReactElem
   const filled = { backgroundColor: colors.text, borderColor: colors.text };
   return (
     <Animated.View
-      accessible
+      accessible={!isTv}
       role="img"
       aria-label={t('parentalControl.prompt.digitCount', { count: digitCount })}
       style={[styles.dots, shake]}

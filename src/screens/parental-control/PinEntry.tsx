@@ -5,11 +5,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Action } from '../../ui/Button';
+import { useIsTv } from '../../ui/focus/focus-context';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
-import { SIZES, SPACING, TYPOGRAPHY } from '../../ui/tokens';
+import { SIZES, SPACING, TV_MARGINS, TYPOGRAPHY } from '../../ui/tokens';
 import { PinDots } from './PinDots';
 import { PinPad } from './PinPad';
 import { type PinHandler, usePinInput } from './usePinInput';
@@ -36,6 +37,7 @@ interface PinEntryProps {
 export function PinEntry(props: PinEntryProps): ReactElement {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
+  const isTv = useIsTv();
   const input = usePinInput(props.onSubmit);
   const isSideBySide = width > height && height < PICTURE_MIN_HEIGHT;
   const keySize = Math.min(MAX_KEY_SIZE, height * (isSideBySide ? 0.14 : 0.092));
@@ -47,8 +49,8 @@ export function PinEntry(props: PinEntryProps): ReactElement {
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.page }]}>
       <ScrollView contentContainerStyle={[styles.content, isSideBySide && styles.sideBySide]}>
-        {/* Takes the initial focus, so that a repeated Select key does not type a digit. */}
-        <View focusable style={styles.question}>
+        {/* Takes a keyboard's initial focus, so that a repeated Enter does not type a digit. */}
+        <View focusable={!isTv} style={styles.question}>
           {(isSideBySide || height >= PICTURE_MIN_HEIGHT) && (
             <View style={styles.picture}>{picture}</View>
           )}
@@ -79,7 +81,7 @@ export function PinEntry(props: PinEntryProps): ReactElement {
           />
           <View style={styles.footer}>{props.footer}</View>
         </View>
-        <View style={styles.close}>
+        <View style={[styles.close, isTv && styles.tvClose]}>
           <IconButton icon={X} iconSize={24} {...props.close} />
         </View>
       </ScrollView>
@@ -104,5 +106,6 @@ const styles = StyleSheet.create({
   status: { minHeight: 2 * TYPOGRAPHY.body.lineHeight },
   keys: { alignItems: 'center', gap: SPACING.md },
   footer: { minHeight: SIZES.button },
+  tvClose: { top: TV_MARGINS.vertical, start: TV_MARGINS.horizontal },
   close: { position: 'absolute', top: SPACING.xs, start: SPACING.xs },
 });

@@ -24,6 +24,8 @@ function Key({ label, size, background, isDisabled, onPress, children }: KeyProp
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      // From the center, every digit is at most two moves away.
+      focusPriority={label === '5' ? 'main' : 'control'}
       onPress={onPress}
       style={[
         styles.key,

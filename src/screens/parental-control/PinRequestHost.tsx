@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { FocusBoundary } from '../../ui/focus/FocusBoundary';
 import { useServices } from '../shared/services-context';
 import { PinPrompt } from './PinPrompt';
 
@@ -27,12 +28,14 @@ export function PinRequestHost(): ReactElement | null {
     >
       {/* A modal is a separate native window, whose insets the outer provider does not reach. */}
       <SafeAreaProvider>
-        <PinPrompt
-          title={t('parentalControl.prompt.settingsTitle')}
-          message={t('parentalControl.prompt.settingsMessage')}
-          close={{ label: t('common.cancel'), onPress: pinRequests.cancelRequest }}
-          verifyPin={pinRequests.submitPin}
-        />
+        <FocusBoundary isModal>
+          <PinPrompt
+            title={t('parentalControl.prompt.settingsTitle')}
+            message={t('parentalControl.prompt.settingsMessage')}
+            close={{ label: t('common.cancel'), onPress: pinRequests.cancelRequest }}
+            verifyPin={pinRequests.submitPin}
+          />
+        </FocusBoundary>
       </SafeAreaProvider>
     </Modal>
   );

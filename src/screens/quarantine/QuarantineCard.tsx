@@ -12,6 +12,7 @@ import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
+import { TextGroup } from '../../ui/TextGroup';
 import { SPACING } from '../../ui/tokens';
 import { UntrustedText } from '../../ui/UntrustedText';
 import { useCurrentTime } from '../shared/useCurrentTime';
@@ -28,12 +29,12 @@ interface QuarantineCardProps {
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View accessible style={styles.fact}>
+    <TextGroup style={styles.fact}>
       <Text color="secondary">{label}</Text>
       <UntrustedText color="text" style={styles.value}>
         {value}
       </UntrustedText>
-    </View>
+    </TextGroup>
   );
 }
 

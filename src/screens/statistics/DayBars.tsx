@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { formatCount, formatDate } from '../../i18n/format';
 import { Text } from '../../ui/Text';
+import { TextGroup } from '../../ui/TextGroup';
 import { useColors } from '../../ui/theme';
 import { type Hue, SPACING } from '../../ui/tokens';
 import { WEEK_DAY_COUNT } from './useStatistics';
@@ -39,13 +40,14 @@ export function DayBars({ days, hue, now, selectedIndex, onSelect }: DayBarsProp
     .join(', ');
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart}>
+    <TextGroup role="img" aria-label={description} style={styles.chart}>
       <View style={styles.bars}>
         {days.map(({ startTime, value }, index) => (
           <Pressable
             key={startTime}
             testID={`day-bar-${index}`}
             accessible={false}
+            focusable={false}
             tabIndex={-1}
             onPress={() => onSelect(index)}
             style={[styles.column, { paddingHorizontal: isWeek ? SPACING.xs : 1 }]}
@@ -70,7 +72,7 @@ export function DayBars({ days, hue, now, selectedIndex, onSelect }: DayBarsProp
           </Text>
         ))}
       </View>
-    </View>
+    </TextGroup>
   );
 }
 

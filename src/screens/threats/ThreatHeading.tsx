@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TextGroup } from '../../ui/TextGroup';
 import { SPACING } from '../../ui/tokens';
 import { UntrustedText } from '../../ui/UntrustedText';
 import { useLayout } from '../../ui/useLayout';
@@ -20,7 +21,7 @@ export function ThreatHeading({
 }: ThreatHeadingProps): ReactElement {
   const { isCompact } = useLayout();
   return (
-    <View accessible style={styles.heading}>
+    <TextGroup style={styles.heading}>
       {picture}
       <View style={styles.texts}>
         <View style={isCompact ? styles.titleColumn : styles.titleRow}>
@@ -36,7 +37,7 @@ export function ThreatHeading({
         </View>
         <UntrustedText variant="secondary">{subtitle}</UntrustedText>
       </View>
-    </View>
+    </TextGroup>
   );
 }
 

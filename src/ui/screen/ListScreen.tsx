@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroupItem } from '../ListGroup';
 import { SPACING } from '../tokens';
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
-import { CONTENT_PADDING, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenFrame';
 
 export interface ListScreenProps<Item> extends ScreenFrameProps, QueryFallbackProps {
   items: readonly Item[] | undefined;
@@ -36,6 +36,7 @@ export function ListScreen<Item>({
   listKey,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
+  const contentPadding = useContentPadding();
   const isLoaded = query.status === 'success';
   const data = isLoaded && items ? items : [];
   return (
@@ -65,7 +66,7 @@ export function ListScreen<Item>({
         // Otherwise an item that Undo puts back at the top is inserted above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={CONTENT_PADDING}
+        contentContainerStyle={contentPadding}
       />
     </ScreenFrame>
   );

@@ -18,26 +18,32 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
-export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
+export function ScreenHeader(props: ScreenHeaderProps & { isStacked?: boolean }): ReactElement {
   const { t } = useTranslation();
   const screen = use(ScreenContext);
   const goBack = props.onBack ?? screen.goBack;
+  const lineCount = props.isStacked ? 3 : 2;
   return (
-    <View style={styles.header}>
+    <View style={props.isStacked ? styles.stacked : styles.header}>
       {goBack && (
         <View style={styles.back}>
           <IconButton icon={ChevronLeft} iconSize={26} label={t('common.back')} onPress={goBack} />
         </View>
       )}
-      <View style={styles.content}>
+      <View style={props.isStacked ? styles.stackedContent : styles.content}>
         {props.headerContent}
         {props.title !== undefined && (
-          <Text role="heading" aria-live="polite" variant="title" numberOfLines={2}>
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant={props.isStacked ? 'display' : 'title'}
+            numberOfLines={lineCount}
+          >
             {props.title}
           </Text>
         )}
         {props.subtitle !== undefined && (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant={props.isStacked ? 'lead' : 'secondary'} numberOfLines={lineCount}>
             {props.subtitle}
           </Text>
         )}
@@ -59,4 +65,6 @@ const styles = StyleSheet.create({
   // Aligns the glyph, not its touch target, with the gutter.
   back: { marginStart: -SPACING.md, marginEnd: -SPACING.sm },
   content: { flex: 1 },
+  stacked: { alignItems: 'flex-start', gap: SPACING.sm },
+  stackedContent: { alignSelf: 'stretch', gap: SPACING.sm },
 });

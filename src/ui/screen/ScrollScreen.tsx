@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../tokens';
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
-import { CONTENT_PADDING, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenFrame';
 
 interface ScrollScreenProps extends ScreenFrameProps, Partial<QueryFallbackProps> {
   /** The content ends with a field. While the keyboard is open, that field and its error stay in view. */
@@ -19,6 +19,7 @@ export function ScrollScreen({
   children,
   ...frameProps
 }: PropsWithChildren<ScrollScreenProps>): ReactElement {
+  const contentPadding = useContentPadding();
   const scrollView = useRef<ScrollView>(null);
   function revealField(): void {
     if (isForm && Keyboard.isVisible()) {
@@ -32,7 +33,7 @@ export function ScrollScreen({
         keyboardShouldPersistTaps="handled"
         onLayout={revealField}
         onContentSizeChange={revealField}
-        contentContainerStyle={[styles.content, isForm && styles.form]}
+        contentContainerStyle={[contentPadding, styles.content, isForm && styles.form]}
       >
         {query && query.status !== 'success' ? (
           <QueryFallback query={query} errorMessage={errorMessage} skeleton={skeleton} />
@@ -45,6 +46,6 @@ export function ScrollScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_PADDING, gap: SPACING.md },
+  content: { gap: SPACING.md },
   form: { paddingBottom: SPACING.sm },
 });
