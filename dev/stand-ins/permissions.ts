@@ -9,15 +9,20 @@ export interface SimulatedPermissions extends Permissions {
   setRequestHandler(handler: (name: PermissionName) => boolean | Promise<boolean>): void;
 }
 
+/** Android's adapter reports the first two as unavailable on every TV, and the third on a TV without that feature. */
+export const TV_UNAVAILABLE_PERMISSIONS: PermissionName[] = ['vpn', 'notifications', 'deviceAdmin'];
+
 /** A permission that is missing from `statuses` is denied. */
 export function createPermissions(
   statuses = new Map<PermissionName, PermissionStatus>(),
   onChange = (): void => {},
+  unavailableNames: readonly PermissionName[] = [],
 ): SimulatedPermissions {
   const requestedNames: PermissionName[] = [];
   let askUser: (name: PermissionName) => boolean | Promise<boolean> = () => true;
 
-  const readStatus = (name: PermissionName): PermissionStatus => statuses.get(name) ?? 'denied';
+  const readStatus = (name: PermissionName): PermissionStatus =>
+    unavailableNames.includes(name) ? 'unavailable' : (statuses.get(name) ?? 'denied');
 
   function setStatus(name: PermissionName, status: PermissionStatus): void {
     statuses.set(name, status);

@@ -33,7 +33,9 @@ export function createSharedStorage(
     },
     mountVolume(volume) {
       files.createDirectory(volume.path);
-      volumes.push(volume);
+      if (!volumes.some(({ path }) => path === volume.path)) {
+        volumes.push(volume);
+      }
     },
   };
 }

@@ -36,7 +36,11 @@ import {
 import { createKeyValueStore, type InMemoryKeyValueStore } from './key-value-store';
 import { createLogger, type RecordingLogger } from './logger';
 import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES, SHARED_STORAGE_ROOT } from './paths';
-import { createPermissions, type SimulatedPermissions } from './permissions';
+import {
+  createPermissions,
+  type SimulatedPermissions,
+  TV_UNAVAILABLE_PERMISSIONS,
+} from './permissions';
 import { createProcessTransport } from './process-transport';
 import { createRecoveryStorage, type SimulatedRecoveryStorage } from './recovery-storage';
 import { createSecretHasher } from './secret-hasher';
@@ -137,7 +141,11 @@ export async function createSimulatedDevice({
   const onChange = changes.emit;
   const lifecycle = createLifecycle();
   const transport = createProcessTransport(http);
-  const permissions = createPermissions(state.permissions, onChange);
+  const permissions = createPermissions(
+    state.permissions,
+    onChange,
+    kind === 'tv' ? TV_UNAVAILABLE_PERMISSIONS : [],
+  );
   const sqlite = await createSqlite(state.databaseImages, onChange);
   const files = new InMemoryFileSystem({
     root: state.rootDirectory,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStackNavigation } from '../screens/routes';
 import { useServices } from '../screens/shared/services-context';
+import { FocusBoundary } from '../ui/focus/FocusBoundary';
 import { ScreenContext } from '../ui/screen/screen-context';
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -18,18 +19,21 @@ export function ScreenBoundary({ children }: PropsWithChildren): ReactElement {
   const isFirst = useNavigationState((state) => state.routes[0]?.key === route.key);
   return (
     <ScreenContext value={{ isFocused, goBack: isFirst ? undefined : () => navigation.goBack() }}>
-      <ErrorBoundary
-        onError={(error) => logger.logError(`Screen "${route.name}" failed to render`, error)}
-        fallbackRender={({ resetErrorBoundary }) => (
-          <RecoveryScreen
-            title={t('errors.screenFailed')}
-            message={t('errors.screenFailedMessage')}
-            onRetry={() => resetErrorBoundary()}
-          />
-        )}
-      >
-        {children}
-      </ErrorBoundary>
+      <FocusBoundary isOpen={isFocused}>
+        {' '}
+        <ErrorBoundary
+          onError={(error) => logger.logError(`Screen "${route.name}" failed to render`, error)}
+          fallbackRender={({ resetErrorBoundary }) => (
+            <RecoveryScreen
+              title={t('errors.screenFailed')}
+              message={t('errors.screenFailedMessage')}
+              onRetry={() => resetErrorBoundary()}
+            />
+          )}
+        >
+          {children}
+        </ErrorBoundary>
+      </FocusBoundary>
     </ScreenContext>
   );
 }

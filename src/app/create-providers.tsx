@@ -10,6 +10,8 @@ import { i18n } from '../i18n/i18n';
 import { PinRequestHost } from '../screens/parental-control/PinRequestHost';
 import { ServicesContext } from '../screens/shared/services-context';
 import type { Services } from '../services/create-services';
+import { FocusManagerContext } from '../ui/focus/focus-context';
+import { createFocusManager } from '../ui/focus/focus-manager';
 import { ColorSchemeContext } from '../ui/theme';
 import { createToastStore, ToastContext } from '../ui/toast-store';
 import { createQueryClient } from './create-query-client';
@@ -17,6 +19,7 @@ import { createQueryClient } from './create-query-client';
 /** Creates what every React root is wrapped in. Call once per root component. */
 export function createProviders(services: Services): ComponentType<PropsWithChildren> {
   const { device } = services.platform;
+  const focusManager = device.kind === 'tv' ? createFocusManager() : null;
   const toasts = createToastStore();
   const queryClient = createQueryClient(services, toasts);
 
@@ -31,11 +34,13 @@ export function createProviders(services: Services): ComponentType<PropsWithChil
           <I18nextProvider i18n={i18n}>
             <ColorSchemeContext value={isDark ? 'dark' : 'light'}>
               <ToastContext value={toasts}>
-                <SafeAreaProvider>
-                  <StatusBar style={isDark ? 'light' : 'dark'} />
-                  <PinRequestHost />
-                  {children}
-                </SafeAreaProvider>
+                <FocusManagerContext value={focusManager}>
+                  <SafeAreaProvider>
+                    <StatusBar style={isDark ? 'light' : 'dark'} />
+                    <PinRequestHost />
+                    {children}
+                  </SafeAreaProvider>
+                </FocusManagerContext>
               </ToastContext>
             </ColorSchemeContext>
           </I18nextProvider>

@@ -4,6 +4,7 @@ import { getFileName, getParentDirectory } from '../../../src/services/files/pat
 import { createEicarBytes } from '../../stand-ins/eicar';
 import { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from '../../stand-ins/simulated-device';
 import { chooseFiles } from '../choose-files';
+import { mountUsbDrive } from '../scenarios/tv';
 import { Section, type SectionProps } from './Section';
 import { SelectField } from './SelectField';
 
@@ -51,6 +52,7 @@ export function FilesSection({ session }: SectionProps): ReactElement {
           Add test malware
         </button>
         <button onClick={() => void addComputerFiles()}>Add files…</button>
+        <button onClick={() => mountUsbDrive(session.device)}>Plug in a USB drive</button>
       </div>
     </Section>
   );

@@ -10,6 +10,7 @@ import { scannerScenarios } from './scanner';
 import type { Scenario, ScenarioContext } from './scenario';
 import { screenStateScenarios } from './screen-states';
 import { statisticsScenarios } from './statistics';
+import { tvScenarios } from './tv';
 import { urlFilterScenarios } from './url-filter';
 
 const SCENARIOS = new Map<string, Scenario>(
@@ -25,6 +26,7 @@ const SCENARIOS = new Map<string, Scenario>(
     ...scannerScenarios,
     ...screenStateScenarios,
     ...statisticsScenarios,
+    ...tvScenarios,
     ...urlFilterScenarios,
   }),
 );

@@ -14,6 +14,10 @@ export const home = {
   outdatedMessage: 'Scans can miss the newest threats.',
   reviewThreats: 'Review threats',
   viewScan: 'View scan',
+  scanDrives_one: 'Scan USB drive',
+  scanDrives_other: 'Scan USB drives',
+  lastScanAge: 'Last scan: {{age}}',
+  databaseDay: 'Database: {{day}}',
   lastScan: 'Last scan',
   database: 'Database',
   threats: 'Threats',
@@ -21,7 +25,4 @@ export const home = {
   none: 'None',
   signedOutTitle: 'Threat updates are paused',
   signedOutMessage: 'Sign in to receive them.',
-  unreadableTitle: 'Some settings were reset',
-  unreadableMessage: 'They could not be read. Check your exclusions and settings.',
-  openSettings: 'Open settings',
 } as const;
