@@ -7,6 +7,7 @@ import { readBuildSettings } from './plugins/build-settings';
 import { withLegacyStorageLimit } from './plugins/with-legacy-storage-limit';
 import { withNoBackup } from './plugins/with-no-backup';
 import { withReleaseGuard } from './plugins/with-release-guard';
+import { withTvSupport } from './plugins/with-tv-support';
 import { DARK_COLORS, LIGHT_COLORS } from './src/ui/tokens';
 
 export default function createConfig(): ExpoConfig {
@@ -66,5 +67,8 @@ export default function createConfig(): ExpoConfig {
     extra: settings,
   };
 
-  return withReleaseGuard(withLegacyStorageLimit(withNoBackup(config)), settings.buildProfile);
+  return withReleaseGuard(
+    withLegacyStorageLimit(withNoBackup(withTvSupport(config))),
+    settings.buildProfile,
+  );
 }

@@ -6,6 +6,7 @@ import { checkBundleSources } from './check-bundle';
 import { checkModule } from './check-module';
 import { checkManifestClasses, checkResourceReferences } from './check-references';
 import { checkReleaseManifest } from './check-release-manifest';
+import { checkTvManifest } from './check-tv-manifest';
 import { exportBundle, listAutolinkedClasses, runPrebuild } from './expo-commands';
 import { readSourceFiles } from './source-files';
 
@@ -27,10 +28,12 @@ function checkGeneratedProject(copyDirectory: string): string[] {
   runPrebuild(PROJECT_DIRECTORY, copyDirectory);
   const mainDirectory = path.join(copyDirectory, 'android/app/src/main');
   const files = readSourceFiles(mainDirectory);
+  const manifestText = readFileSync(path.join(mainDirectory, 'AndroidManifest.xml'), 'utf8');
   return [
     ...checkManifestClasses(files, APP_NAMESPACE),
     ...checkResourceReferences(files),
-    ...checkReleaseManifest(readFileSync(path.join(mainDirectory, 'AndroidManifest.xml'), 'utf8')),
+    ...checkReleaseManifest(manifestText),
+    ...checkTvManifest(manifestText),
   ];
 }
 
