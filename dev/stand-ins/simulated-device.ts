@@ -34,6 +34,7 @@ import {
   type SimulatedInstalledApps,
 } from './installed-apps';
 import { createKeyValueStore, type InMemoryKeyValueStore } from './key-value-store';
+import { createLockerMonitor, type SimulatedLockerMonitor } from './locker/monitor';
 import { createLogger, type RecordingLogger } from './logger';
 import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES, SHARED_STORAGE_ROOT } from './paths';
 import {
@@ -86,6 +87,7 @@ export interface SimulatedDevice
   haptics: RecordingHaptics;
   keyValueStore: InMemoryKeyValueStore;
   lifecycle: SimulatedLifecycle;
+  lockerMonitor: SimulatedLockerMonitor;
   logger: RecordingLogger;
   permissions: SimulatedPermissions;
   recoveryStorage: SimulatedRecoveryStorage;
@@ -197,6 +199,13 @@ export async function createSimulatedDevice({
     haptics: createHaptics(),
     keyValueStore: createKeyValueStore(state.keyValueItems, onChange),
     lifecycle,
+    lockerMonitor: createLockerMonitor({
+      ...display,
+      ...background,
+      clock,
+      isTv: kind === 'tv',
+      onChange,
+    }),
     logger: createLogger(onChange),
     permissions,
     recoveryStorage: createRecoveryStorage(files, apps),

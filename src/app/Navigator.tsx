@@ -25,6 +25,7 @@ import { useSession } from '../screens/shared/useSession';
 import { signInRoutes } from '../screens/sign-in/routes';
 import { statisticsRoutes } from '../screens/statistics/routes';
 import { threatsRoutes } from '../screens/threats/routes';
+import { unlockAssistantRoutes } from '../screens/unlock-assistant/routes';
 import { urlFilterRoutes } from '../screens/url-filter/routes';
 import { useIsTv } from '../ui/focus/focus-context';
 import { useColors } from '../ui/theme';
@@ -75,6 +76,7 @@ export function Navigator({ initialRoute }: { initialRoute: 'Home' | 'Onboarding
         {auditorRoutes}
         {statisticsRoutes}
         {settingsRoutes}
+        {unlockAssistantRoutes}
         {aboutRoutes}
       </Stack.Navigator>
       {isTv && <TvThreatAlert container={container} />}

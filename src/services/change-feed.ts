@@ -17,6 +17,7 @@ export type ChangeTopic =
   | 'scans'
   | 'statistics'
   | 'threat-db'
+  | 'unlock-assistant'
   | 'url-filter';
 
 export interface ChangeFeed {

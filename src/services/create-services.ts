@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/api-client';
 import type { Platform } from '../platform/platform';
+import type { DamageKind } from '../storage/damage-report';
 import { type AccountServices, createAccountServices } from './account/create-account-services';
 import { createSession, type Session } from './account/session';
 import { createSignIn, type SignIn } from './account/sign-in';
@@ -10,6 +11,7 @@ import type { ChangeFeed } from './change-feed';
 import { createFileRecovery, type FileRecovery } from './file-recovery/file-recovery';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { createFirewallService, type FirewallService } from './firewall/firewall-service';
+import { createUnlockAssistant, type UnlockAssistant } from './locker-detection/unlock-assistant';
 import type { LogRegistry } from './logs/log-registry';
 import type { Notifications } from './notifications/notifications';
 import { createParentalControl, type ParentalControl } from './parental-control/parental-control';
@@ -17,6 +19,8 @@ import { createPermissionService, type PermissionService } from './permissions/p
 import { createProtection, type Protection } from './protection/create-protection';
 import { createScanServices, type ScanServices } from './scanner/create-scan-services';
 import { createServiceContext } from './service-context';
+import { createStartup, type Startup } from './startup/startup';
+import { watchDeviceState } from './startup/watch-device-state';
 import { createStatistics, type Statistics } from './statistics/statistics';
 import { createThreatDatabase, type ThreatDatabase } from './threat-db/threat-database';
 import { createUpdateHistory } from './threat-db/update-history';
@@ -54,16 +58,19 @@ export interface Services extends UrlFilterServices, AccountServices, ScanServic
   signIn: SignIn;
   statistics: Statistics;
   threatDb: ThreatDatabase;
-  unreadableDocumentKeys: StoreApi<readonly string[]>;
+  unlockAssistant: UnlockAssistant;
   updater: Updater;
-  /** Opens the stores and recovers from a crash. Await it before any other call. It runs once, or again after a failure. */
+  damageKinds: StoreApi<readonly DamageKind[]>;
+  dismissDamage(kind: DamageKind): Promise<void>;
+  failedStartupSteps: StoreApi<readonly string[]>;
+  /** Await it before any other call. Never rejects: each call repeats the steps that have failed. */
   start(): Promise<void>;
 }
 
 /** Call once per process: screens and background tasks share the instance. */
 export function createServices(platform: Platform): Services {
-  const context = createServiceContext(platform, startServices);
-  const { changes, documents, logs, notifications } = context;
+  const context = createServiceContext(platform, () => startup.runSteps());
+  const { changes, damage, guard, logs, notifications } = context;
 
   const permissions = createPermissionService(context);
   const api = createApiClient(platform);
@@ -81,52 +88,31 @@ export function createServices(platform: Platform): Services {
   const scanServices = createScanServices(context, threatDb);
   const { quarantine, recheck, scanner, threatActions } = scanServices;
   const protection = createProtection(context, { ...scanServices, session, threatDb, updater });
-  const { startUrlFilter, ...urlFilterServices } = createUrlFilterServices(context, {
+  const urlFilterServices = createUrlFilterServices(context, {
     threatDb,
     isParentalControlOn: parentalControl.isEnabled,
   });
+  const unlockAssistant = createUnlockAssistant(context, parentalControl);
   const firewall = createFirewallService(context);
   const fileRecovery = createFileRecovery(context, protection);
 
-  /** Permissions and files can change while the user is in another app. */
-  function refreshDeviceState(): void {
-    changes.publishChange('permissions');
-    threatActions.resolveStaleDetections().catch((error: unknown) => {
-      platform.logger.logError('Cannot check the pending detections', error);
-    });
-  }
-
-  async function runStartup(): Promise<void> {
-    await Promise.all([
-      session.loadSession(),
-      threatDb.openDatabase(),
-      scanner.recoverScans(),
-      quarantine.recoverItems(),
-    ]);
-    await parentalControl.start();
-    await protection.start();
-    await startUrlFilter();
-    await firewall.start();
-    await fileRecovery.start();
-    recheck.start();
-    startLiveEvents();
-    platform.lifecycle.onForegroundChange((isInForeground) => {
-      if (isInForeground) {
-        refreshDeviceState();
-      }
-    });
-    refreshDeviceState();
-  }
-
-  let startup: Promise<void> | null = null;
-
-  function startServices(): Promise<void> {
-    startup ??= runStartup().catch((error: unknown) => {
-      startup = null;
-      throw error;
-    });
-    return startup;
-  }
+  const startup: Startup = createStartup(platform.logger, {
+    damageReport: damage.loadReport,
+    // First to use the database, with a read, which a corrupt file does not fail.
+    quarantine: quarantine.recoverItems,
+    session: session.loadSession,
+    threatDb: threatDb.openDatabase,
+    scanner: scanner.recoverScans,
+    parentalControl: parentalControl.start,
+    unlockAssistant: unlockAssistant.start,
+    ...protection.startupSteps,
+    urlFilter: urlFilterServices.urlFilter.configureBrowsers,
+    firewall: firewall.start,
+    fileRecovery: fileRecovery.start,
+    recheck: recheck.start,
+    liveEvents: startLiveEvents,
+    deviceState: () => watchDeviceState(context, threatActions),
+  });
 
   return {
     ...scanServices,
@@ -148,8 +134,14 @@ export function createServices(platform: Platform): Services {
     signIn: createSignIn(context, api, session),
     threatDb,
     statistics: createStatistics(context, updateHistory),
-    unreadableDocumentKeys: documents.unreadableKeys,
     updater,
-    start: startServices,
+    unlockAssistant,
+    damageKinds: damage.kinds,
+    async dismissDamage(kind) {
+      await guard.requireSettingsAccess();
+      await damage.removeDamage(kind);
+    },
+    failedStartupSteps: startup.failedStepNames,
+    start: startup.runSteps,
   };
 }

@@ -7,6 +7,7 @@ import { DeviceSection } from './DeviceSection';
 import { FilesSection } from './FilesSection';
 import { FirewallSection } from './FirewallSection';
 import { LicenseSection } from './LicenseSection';
+import { LockerSection } from './LockerSection';
 import { LogSection } from './LogSection';
 import { MailSection } from './MailSection';
 import { NetworkSection } from './NetworkSection';
@@ -26,6 +27,7 @@ export function Panel({ session }: SectionProps): ReactElement {
       <DeviceSection session={session} />
       <MailSection session={session} />
       <ScreenSection session={session} />
+      <LockerSection session={session} />
       <FilesSection session={session} />
       <RansomwareSection session={session} />
       <BackgroundSection session={session} />

@@ -11,6 +11,7 @@ import type { Scenario, ScenarioContext } from './scenario';
 import { screenStateScenarios } from './screen-states';
 import { statisticsScenarios } from './statistics';
 import { tvScenarios } from './tv';
+import { unlockAssistantScenarios } from './unlock-assistant';
 import { urlFilterScenarios } from './url-filter';
 
 const SCENARIOS = new Map<string, Scenario>(
@@ -27,6 +28,7 @@ const SCENARIOS = new Map<string, Scenario>(
     ...screenStateScenarios,
     ...statisticsScenarios,
     ...tvScenarios,
+    ...unlockAssistantScenarios,
     ...urlFilterScenarios,
   }),
 );

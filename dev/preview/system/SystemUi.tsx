@@ -4,6 +4,7 @@ import { chooseFiles } from '../choose-files';
 import { PERMISSION_LABELS } from '../permission-labels';
 import type { PreviewSession } from '../session';
 import { Display } from './Display';
+import { LockerBanner } from './Locker';
 import { SystemBars } from './SystemBars';
 import { type Question, SystemDialog } from './SystemDialog';
 
@@ -58,6 +59,7 @@ export function SystemUi({ session }: { session: PreviewSession }): ReactElement
   return (
     <>
       <Display session={session} />
+      <LockerBanner session={session} />
       {options.profile.kind !== 'tv' && <SystemBars session={session} />}
       {question && <SystemDialog {...question} />}
     </>

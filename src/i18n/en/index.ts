@@ -20,7 +20,9 @@ import { scanner } from './scanner';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { statistics } from './statistics';
+import { storageDamage } from './storage-damage';
 import { threats } from './threats';
+import { unlockAssistant } from './unlock-assistant';
 import { updates } from './updates';
 import { urlFilter } from './url-filter';
 
@@ -47,7 +49,9 @@ export const en = {
   settings,
   signIn,
   statistics,
+  storageDamage,
   threats,
+  unlockAssistant,
   updates,
   urlFilter,
 };

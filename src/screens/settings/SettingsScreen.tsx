@@ -5,6 +5,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
 import { AboutRow } from '../about/AboutRow';
 import { useEntryPin } from '../parental-control/useEntryPin';
+import { UnlockAssistantSection } from '../unlock-assistant/UnlockAssistantSection';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DatabaseSection } from './DatabaseSection';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
     <ScrollScreen title={t('settings.title')}>
       <AccountSection />
       <ProtectionSection />
+      <UnlockAssistantSection />
       <DatabaseSection />
       <PermissionsSection />
       <AppearanceSection />
