@@ -16,7 +16,7 @@ export type AppRight = (typeof APP_RIGHTS)[number];
 export interface AppPrivacy {
   app: InstalledApp;
   rights: AppRight[];
-  /** The label of the app that installed it. Null if Android does not know, or that app is gone. */
+  /** The label of the app that installed it. Its package name if that app is gone; null if Android does not know. */
   installerLabel: string | null;
 }
 
@@ -50,7 +50,8 @@ export async function listAppPrivacy({ apps, securitySettings }: Platform): Prom
         grantsByPackage.get(app.packageName),
         accessibilityPackages?.includes(app.packageName) ?? false,
       ),
-      installerLabel: labelsByPackage.get(app.installerPackageName ?? '') ?? null,
+      installerLabel:
+        labelsByPackage.get(app.installerPackageName ?? '') ?? app.installerPackageName,
     }))
     .filter(({ rights }) => rights.length > 0)
     .sort(
