@@ -32,6 +32,7 @@ export const statistics = {
   blockedConnections_zero: 'Through the firewall',
   blockedConnections_one: '{{count, number}} was blocked',
   blockedConnections_other: '{{count, number}} were blocked',
+  dayValue: '{{day}}: {{value}}',
   previousDay: 'Previous day',
   nextDay: 'Next day',
   // A date-fns pattern.
