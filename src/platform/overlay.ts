@@ -28,7 +28,8 @@ export interface OverlayRequest {
   /**
    * False: the request closes when the user leaves for another app, Back runs `cover.action`, and each window of
    * `packageName` that stays visible beside the screen is masked.
-   * True: the cover returns when another app displaces the screen, and Back only closes the request.
+   * True: the cover returns when another app displaces the screen, and Back only closes the request. A dialer
+   * or an emergency app closes it too, and so does the launcher on TV.
    */
   isPersistent: boolean;
 }

@@ -10,7 +10,13 @@ import type { InstalledApps } from '../../../src/platform/installed-apps';
 import type { SimulatedLifecycle } from '../app-lifecycle';
 import { type CloseReason, createOverlay, type SimulatedOverlay } from './overlay';
 import type { SimulatedScreen } from './screen';
-import { DISPLAY_BOUNDS, listVisibleWindows, type OpenWindow, OWN_PACKAGE } from './windows';
+import {
+  DISPLAY_BOUNDS,
+  listVisibleWindows,
+  type OpenWindow,
+  OWN_PACKAGE,
+  PHONE_PACKAGE,
+} from './windows';
 
 /** The twin of a Kotlin `AccessibilityFeature`. It is called only while it has a configuration. */
 export interface SimulatedFeature<Configuration> {
@@ -131,6 +137,9 @@ export function createAccessibilityService(
     if (input.type === 'navigation') {
       publishedWindows = '';
       overlay.handleLeave();
+      if (screen.readStack()[0]?.packageName === PHONE_PACKAGE) {
+        overlay.closeAll();
+      }
     } else if (input.type === 'key' || input.type === 'screen') {
       dispatchEvent((elapsedTime) => ({ ...input, elapsedTime }));
     }
