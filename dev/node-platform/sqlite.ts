@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { DatabaseSync, type DatabaseSyncInstance } from '@photostructure/sqlite';
@@ -28,6 +28,8 @@ export function createNodeSqlite(directory: string): NodeSqlite {
         rmSync(join(directory, name + suffix), { force: true });
       }
     },
+    renameDatabase: async (sourceName, targetName) =>
+      renameSync(join(directory, sourceName), join(directory, targetName)),
     closeConnections: () =>
       databases.filter(({ isOpen }) => isOpen).forEach((database) => database.close()),
   };

@@ -88,6 +88,16 @@ export async function createSqlite(
       images.delete(name);
       onChange();
     },
+    async renameDatabase(sourceName, targetName) {
+      assertClosed(sourceName);
+      const image = images.get(sourceName);
+      if (image === undefined || images.has(targetName)) {
+        throw new Error(`Cannot rename database "${sourceName}" to "${targetName}"`);
+      }
+      images.set(targetName, image);
+      images.delete(sourceName);
+      onChange();
+    },
     listDatabaseNames: () => [...new Set([...images.keys(), ...openDatabases.keys()])].sort(),
     setDiskFull(isFull) {
       isDiskFull = isFull;

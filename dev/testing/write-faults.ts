@@ -39,11 +39,37 @@ function interceptWrites(
     files: interceptMethods(device.files, fileWrites, beforeWrite),
     keyValueStore: interceptMethods(device.keyValueStore, ['setItem', 'removeItem'], beforeWrite),
     sqlite: {
-      ...interceptMethods(device.sqlite, ['deleteDatabase'], beforeWrite),
+      ...interceptMethods(device.sqlite, ['deleteDatabase', 'renameDatabase'], beforeWrite),
       openDatabase: async (name) =>
         interceptMethods(await device.sqlite.openDatabase(name), ['execute', 'query'], beforeSql),
     },
   };
+}
+
+/** Returns a device whose write at `faultIndex` has `fault`, counted from the start of `runWithFault`. */
+function createFaultyDevice(device: SimulatedDevice, fault: WriteFault, faultIndex: number) {
+  let remainingWriteCount = Infinity;
+  let reportCrash = () => {};
+  const crash = new Promise<void>((resolve) => (reportCrash = resolve));
+
+  const faultyDevice = interceptWrites(device, async () => {
+    remainingWriteCount -= 1;
+    if (remainingWriteCount < 0 && fault === 'crash') {
+      reportCrash();
+      await new Promise(() => {});
+    } else if (remainingWriteCount === -1) {
+      throw new FileError('io_error', `write ${faultIndex}`);
+    }
+  });
+
+  /** Resolves to false if `operation` ended before the fault. */
+  async function runWithFault(operation: () => Promise<unknown>): Promise<boolean> {
+    remainingWriteCount = faultIndex;
+    await Promise.race([crash, Promise.allSettled([operation()])]);
+    return remainingWriteCount < 0;
+  }
+
+  return { faultyDevice, runWithFault };
 }
 
 /**
@@ -60,31 +86,37 @@ export async function injectFaultAtEachWrite<Subject>(
 ): Promise<number> {
   for (let faultIndex = 0; ; faultIndex += 1) {
     const { app, subject } = await steps.prepare();
-    let remainingWriteCount = Infinity;
-    let reportCrash = () => {};
-    const crash = new Promise<void>((resolve) => (reportCrash = resolve));
-
-    const faultyDevice = interceptWrites(app.device, async () => {
-      remainingWriteCount -= 1;
-      if (remainingWriteCount < 0 && fault === 'crash') {
-        reportCrash();
-        await new Promise(() => {});
-      } else if (remainingWriteCount === -1) {
-        throw new FileError('io_error', `write ${faultIndex}`);
-      }
-    });
+    const { faultyDevice, runWithFault } = createFaultyDevice(app.device, fault, faultIndex);
     app.device.restart();
     app.services = createServices(faultyDevice);
     await app.services.start();
     await app.services.updater.checkForUpdate();
 
-    remainingWriteCount = faultIndex;
-    await Promise.race([crash, Promise.allSettled([steps.runOperation(app, subject)])]);
-    if (remainingWriteCount >= 0) {
+    if (!(await runWithFault(() => steps.runOperation(app, subject)))) {
       return faultIndex;
     }
     app.api.setFailure('offline');
     await restartApp(app);
     await steps.verify(app, subject);
+  }
+}
+
+/** Like `injectFaultAtEachWrite`, for the writes of `services.start()`. */
+export async function injectFaultAtEachStartupWrite(
+  fault: WriteFault,
+  steps: { prepare(): Promise<TestApp>; verify(app: TestApp): Promise<void> },
+): Promise<number> {
+  for (let faultIndex = 0; ; faultIndex += 1) {
+    const app = await steps.prepare();
+    const { faultyDevice, runWithFault } = createFaultyDevice(app.device, fault, faultIndex);
+    app.api.setFailure('offline');
+    app.device.restart();
+    if (!(await runWithFault(() => createServices(faultyDevice).start()))) {
+      return faultIndex;
+    }
+    // Lets the background work of that process settle, which the end of a real process would abort.
+    await app.device.clock.advance(0);
+    await restartApp(app);
+    await steps.verify(app);
   }
 }

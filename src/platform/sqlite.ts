@@ -15,4 +15,6 @@ export interface Sqlite {
   openDatabase(name: string): Promise<SqliteConnection>;
   /** Deletes a closed database and its journal. Resolves also if it does not exist. */
   deleteDatabase(name: string): Promise<void>;
+  /** Renames a closed database, without its journal. No database may have `targetName`. */
+  renameDatabase(sourceName: string, targetName: string): Promise<void>;
 }

@@ -1,17 +1,28 @@
 import type { Platform } from '../platform/platform';
-import { createAppDatabase } from '../storage/app-database';
-import type { Database } from '../storage/database';
+import { type AppDatabase, createAppDatabase } from '../storage/app-database';
+import { createDamageReport, type DamageReport } from '../storage/damage-report';
+import { createDocumentBackups } from '../storage/document-backups';
 import { createDocumentStore, type DocumentStore } from '../storage/document-store';
 import { createTaskRegistry, type TaskRegistry } from './background/task-registry';
-import { createChangeFeed, type ChangeFeed } from './change-feed';
+import { createChangeFeed, type ChangeFeed, type ChangeTopic } from './change-feed';
 import { createLogRegistry, type LogRegistry } from './logs/log-registry';
 import { createNotifications, type Notifications } from './notifications/notifications';
 import { createSettingsGuard, type SettingsGuard } from './parental-control/settings-guard';
 
+const DATABASE_TOPICS: readonly ChangeTopic[] = [
+  'blocked-sites',
+  'detections',
+  'file-recovery',
+  'firewall-log',
+  'quarantine',
+  'statistics',
+];
+
 /** What every service is built on. */
 export interface ServiceContext {
   platform: Platform;
-  database: Database;
+  damage: DamageReport;
+  database: AppDatabase;
   documents: DocumentStore;
   changes: ChangeFeed;
   guard: SettingsGuard;
@@ -26,11 +37,24 @@ export function createServiceContext(
   startServices: () => Promise<void>,
 ): ServiceContext {
   const changes = createChangeFeed();
-  const documents = createDocumentStore(platform.keyValueStore, platform.logger);
-  const database = createAppDatabase(platform.sqlite);
+  const { keyValueStore, logger, sqlite } = platform;
+  const damage = createDamageReport(keyValueStore, logger);
+  const database = createAppDatabase(sqlite, {
+    logger,
+    onCorruption: () => damage.addDamage('database'),
+  });
+  const documents = createDocumentStore(keyValueStore, logger, {
+    backups: createDocumentBackups(database),
+    onReset: () => damage.addDamage('document'),
+  });
+  database.addRebuildHandler(async () => {
+    // The statements that these two start are queued behind the rebuild, so neither is awaited.
+    void documents.refreshBackups();
+    DATABASE_TOPICS.forEach((topic) => changes.publishChange(topic));
+  });
   const guard = createSettingsGuard();
   const logs = createLogRegistry(guard);
   const tasks = createTaskRegistry(platform, startServices);
   const notifications = createNotifications(platform, tasks);
-  return { platform, changes, documents, database, guard, logs, notifications, tasks };
+  return { platform, changes, damage, documents, database, guard, logs, notifications, tasks };
 }

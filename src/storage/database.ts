@@ -18,7 +18,9 @@ export function isDiskFullSqlError(error: unknown): boolean {
 }
 
 export function isCorruptionSqlError(error: unknown): boolean {
-  return /disk image is malformed|file is not a database/.test(String(error));
+  return /disk image is malformed|file is not a database|malformed database schema|unsupported file format/.test(
+    String(error),
+  );
 }
 
 export function createSqlExecutor(connection: SqliteConnection): SqlExecutor {

@@ -4,9 +4,10 @@ import { createKeyValueStore } from '../../dev/stand-ins/key-value-store';
 import { createDocumentStore } from './document-store';
 
 function openCounter(keyValueStore) {
-  const documents = createDocumentStore(keyValueStore, { logError: jest.fn() });
+  const onReset = jest.fn();
+  const documents = createDocumentStore(keyValueStore, { logError: jest.fn() }, { onReset });
   const definition = { key: 'counter', version: 1, schema: z.int(), createDefault: () => 0 };
-  return { documents, counter: documents.openDocument(definition) };
+  return { onReset, counter: documents.openDocument(definition) };
 }
 
 const increment = (count) => count + 1;
@@ -43,10 +44,10 @@ describe.each([
   });
 
   it('is reported', async () => {
-    const { documents, counter } = openCounter(createKeyValueStore(new Map([['counter', text]])));
+    const { onReset, counter } = openCounter(createKeyValueStore(new Map([['counter', text]])));
 
     await counter.read();
 
-    expect(documents.unreadableKeys.getState()).toEqual(['counter']);
+    expect(onReset).toHaveBeenCalledTimes(1);
   });
 });

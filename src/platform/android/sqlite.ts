@@ -18,6 +18,9 @@ export function createSqlite(directory: string): Sqlite {
       };
     },
 
+    renameDatabase: (sourceName, targetName) =>
+      files.renameFile(`${directory}/${sourceName}`, `${directory}/${targetName}`),
+
     // expo-sqlite's deleteDatabaseAsync leaves the journals, and rejects if the database is missing.
     async deleteDatabase(name) {
       for (const suffix of DATABASE_FILE_SUFFIXES) {

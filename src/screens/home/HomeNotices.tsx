@@ -1,8 +1,6 @@
 import LogIn from 'lucide-react-native/icons/log-in';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import type { ProtectionStatus } from '../../services/protection/protection-status';
 import { Notice } from '../../ui/Notice';
@@ -11,14 +9,13 @@ import { LicenseNotice } from '../license/LicenseNotice';
 import { PinResetNotice } from '../parental-control/PinResetNotice';
 import { useStackNavigation } from '../routes';
 import { StoragePermissionNotice } from '../shared/PermissionNotice';
-import { useServices } from '../shared/services-context';
 import { useSession } from '../shared/useSession';
+import { StorageNotices } from './StorageNotices';
 
 export function HomeNotices({ status }: { status: ProtectionStatus }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isSignedOut = useSession().status !== 'signed_in';
-  const hasUnreadableSettings = useStore(useServices().unreadableDocumentKeys).length > 0;
   const signInAction = { label: t('signIn.submit'), onPress: () => navigation.navigate('SignIn') };
   return (
     <>
@@ -35,14 +32,7 @@ export function HomeNotices({ status }: { status: ProtectionStatus }): ReactElem
       )}
       {/* While the database is outdated, the status card says why. */}
       {status !== 'database_outdated' && <LicenseNotice />}
-      {hasUnreadableSettings && (
-        <Notice
-          icon={TriangleAlert}
-          title={t('home.unreadableTitle')}
-          message={t('home.unreadableMessage')}
-          action={{ label: t('home.openSettings'), onPress: () => navigation.navigate('Settings') }}
-        />
-      )}
+      <StorageNotices />
       <RecoveryOffer />
     </>
   );

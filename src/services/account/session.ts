@@ -36,6 +36,7 @@ export function createSession({ platform, documents }: ServiceContext): Session 
   const state = createStore<SessionState>(() => ({ status: 'signed_out' }));
   const account = documents.openDocument({
     key: 'account',
+    hasBackup: true,
     version: 1,
     schema: z.object({ installationId: z.string(), identity: identitySchema.nullable() }),
     createDefault: () => ({ installationId: createUuid(), identity: null }),

@@ -53,7 +53,13 @@ function omitTarget(exclusions: Exclusion[], target: ExclusionTarget): Exclusion
 export function createExclusions(context: ServiceContext): Exclusions {
   const { platform, documents, changes, guard } = context;
   const document = documents.openDocument(
-    { key: 'exclusions', version: 1, schema: z.array(exclusionSchema), createDefault: () => [] },
+    {
+      key: 'exclusions',
+      hasBackup: true,
+      version: 1,
+      schema: z.array(exclusionSchema),
+      createDefault: () => [],
+    },
     () => changes.publishChange('exclusions'),
   );
 

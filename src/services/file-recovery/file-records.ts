@@ -10,12 +10,14 @@ export const UNCOVERED_STATUSES = ['over_budget', 'no_space', 'unreadable', 'cip
  * - `pending`: it waits to be copied.
  * - `damaged`: it was encrypted or replaced. Its newest version is the last good one, and never expires.
  * - `missing`: it was deleted or moved.
+ * - `unindexed`: its copy outlived the database, and `path` is where a restore writes it. It never expires.
  */
 export type FileStatus =
   | 'copied'
   | 'pending'
   | 'damaged'
   | 'missing'
+  | 'unindexed'
   | (typeof UNCOVERED_STATUSES)[number];
 
 export interface FileRecord {

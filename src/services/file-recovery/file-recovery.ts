@@ -11,6 +11,7 @@ import {
   listLikelyApps,
   showAlertNotification,
 } from './attack-alert';
+import { createExpiryClock } from './expiry-clock';
 import { getUsedBytes } from './file-records';
 import { deleteUnusedCopies } from './prune-copies';
 import { isInDirectories, listReadableVolumes, type RecoveryContext } from './recovery-context';
@@ -33,6 +34,7 @@ import {
   PROPOSED_DIRECTORY_NAMES,
   type RecoverySettings,
 } from './recovery-settings';
+import { reindexCopies } from './reindex-copies';
 import { queueVersions } from './restore-files';
 
 export interface RecoveryStatus extends Coverage {
@@ -86,8 +88,14 @@ export function createFileRecovery(
 ): FileRecovery {
   const { changes, database, guard, notifications, platform } = serviceContext;
   const settings = openRecoverySettings(serviceContext);
-  const context: RecoveryContext = { ...serviceContext, settings, runExclusively: pLimit(1) };
+  const context: RecoveryContext = {
+    ...serviceContext,
+    expiryClock: createExpiryClock(serviceContext),
+    settings,
+    runExclusively: pLimit(1),
+  };
   const jobs = createRecoveryJobs(context, protection.realtime);
+  database.addRebuildHandler((rebuild) => reindexCopies(platform, rebuild));
 
   async function listDirectories(): Promise<string[]> {
     const { directories } = await settings.read();

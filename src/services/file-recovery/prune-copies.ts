@@ -22,6 +22,11 @@ const IS_PRUNABLE = `replaced_at IS NOT NULL
   AND id NOT IN (SELECT version_id FROM recovery_restores WHERE state = 'queued')
   AND (SELECT status FROM recovery_files WHERE path = version.path) != 'damaged'`;
 
+/** An `unindexed` record is redundant once the file that has its content is on record again. */
+const DELETE_REINDEXED_FILES_SQL = `DELETE FROM recovery_files AS file WHERE status = 'unindexed' AND EXISTS
+  (SELECT 1 FROM recovery_versions AS own JOIN recovery_versions AS other USING (sha256)
+   WHERE own.path = file.path AND other.path != file.path)`;
+
 /**
  * Keeps the first and the last of the earlier versions of `path`, so that repeated writes can neither fill the budget
  * nor displace the version from before them. Returns the hashes of the deleted versions.
@@ -64,16 +69,16 @@ export async function deleteUnusedCopies({ database, platform }: RecoveryContext
 
 /** Deletes expired copies and those of deselected directories. The caller holds `runExclusively`. */
 export async function pruneCopies(context: RecoveryContext): Promise<void> {
-  const { database, platform, settings } = context;
+  const { database, expiryClock, settings } = context;
   const { isEnabled, directories } = await settings.read();
   if (!isEnabled || (await findAlertTime(database)) !== null) {
     return;
   }
   const activeDirectories = await listActiveDirectories(context);
-  const expiryTime = platform.clock.getWallTime() - RETENTION_DAY_COUNT * millisecondsInDay;
+  const expiryTime = await expiryClock.getExpiryTime(RETENTION_DAY_COUNT * millisecondsInDay);
   const rows = await database.query<{ path: string; isExpired: number }>(
     `SELECT path, status = 'missing' AND changed_at < ? AS isExpired FROM recovery_files
-     WHERE status != 'damaged' AND path NOT IN
+     WHERE status NOT IN ('damaged', 'unindexed') AND path NOT IN
        (SELECT path FROM recovery_restores JOIN recovery_versions ON id = version_id WHERE state = 'queued')`,
     [expiryTime],
   );
@@ -86,6 +91,7 @@ export async function pruneCopies(context: RecoveryContext): Promise<void> {
     .map(({ path }) => path);
   await database.runTransaction(async (transaction) => {
     await deleteRecords(transaction, obsoletePaths);
+    await transaction.execute(DELETE_REINDEXED_FILES_SQL);
     await transaction.query(
       `DELETE FROM recovery_versions AS version WHERE replaced_at < ? AND ${IS_PRUNABLE}`,
       [expiryTime],

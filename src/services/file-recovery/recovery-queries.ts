@@ -33,10 +33,10 @@ export interface RestoreProgress {
 const GROUP_CONDITIONS: Record<VersionGroup, string> = {
   damaged: `status = 'damaged' AND replaced_at IS NULL`,
   // A file whose content is at another path was moved.
-  deleted: `status = 'missing' AND replaced_at IS NULL AND NOT EXISTS
+  deleted: `status IN ('missing', 'unindexed') AND replaced_at IS NULL AND NOT EXISTS
     (SELECT 1 FROM recovery_versions AS other CROSS JOIN recovery_files USING (path)
      WHERE other.sha256 = version.sha256 AND other.replaced_at IS NULL AND status = 'copied')`,
-  earlier: `replaced_at IS NOT NULL OR status NOT IN ('copied', 'damaged', 'missing')`,
+  earlier: `replaced_at IS NOT NULL OR status NOT IN ('copied', 'damaged', 'missing', 'unindexed')`,
 };
 
 export function listVersions(

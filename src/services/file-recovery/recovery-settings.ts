@@ -25,6 +25,7 @@ export function openRecoverySettings({
   return documents.openDocument<RecoverySettings>(
     {
       key: 'file-recovery',
+      hasBackup: true,
       version: 1,
       schema: settingsSchema,
       createDefault: () => ({

@@ -1,4 +1,5 @@
 import {
+  type DirectoryListing,
   FileError,
   type FileInfo,
   type FileSystem,
@@ -24,6 +25,17 @@ export function unwrapResult<Result extends object>(
 
 export async function findFile(files: FileSystem, path: string): Promise<FileInfo | null> {
   return unwrapResult<FileInfo>(path, await files.resolvePaths([path]));
+}
+
+/** The regular files directly in `directory`. Empty if it does not exist. */
+export async function listFiles(files: FileSystem, directory: string): Promise<FileInfo[]> {
+  const listing = unwrapResult<DirectoryListing>(
+    directory,
+    await files.listDirectories([directory]),
+  );
+  return (listing?.entries ?? []).filter(
+    (entry): entry is FileInfo => 'type' in entry && entry.type === 'file',
+  );
 }
 
 export async function findUnusedPath(

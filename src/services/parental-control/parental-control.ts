@@ -20,7 +20,6 @@ export interface ParentalControl extends Pick<
 > {
   pinRequests: PinRequests;
   recovery: PinRecovery;
-  /** Never rejects. */
   start(): Promise<void>;
   isEnabled(): Promise<boolean>;
   getStatus(): Promise<ParentalStatus>;
@@ -47,8 +46,8 @@ export function createParentalControl(
   { api, session }: { api: ApiClient; session: Session },
 ): ParentalControl {
   const { platform, guard } = context;
-  const settings = openParentalSettings(context);
   const pins = createPinStore(context);
+  const settings = openParentalSettings(context, pins.hasPin);
   const access = createPinAccess(platform, pins);
   const locks = createAppLocks(platform, settings);
   const { recovery, replaceRecoveryCode, trackResetProgress } = createPinRecovery(context, {
@@ -103,14 +102,14 @@ export function createParentalControl(
     unlockSystemApps: locks.unlockSystemApps,
 
     async start() {
-      await Promise.all([locks.pushConfiguration(), trackResetProgress()]).catch((error: unknown) =>
-        platform.logger.logError('Cannot start parental control', error),
-      );
+      await Promise.all([locks.pushConfiguration(), trackResetProgress()]);
     },
 
     // Turning on writes `isEnabled` last and turning off writes it first, so no crash leaves a lock without a PIN.
     async turnOn(pin) {
       await confirmPin();
+      // A PIN without stored settings would mean that they were lost.
+      await updateSettings({});
       await savePin(pin);
       const recoveryCode = await replaceRecoveryCode();
       await updateSettings({ isEnabled: true });

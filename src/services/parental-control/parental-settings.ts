@@ -19,20 +19,35 @@ const settingsSchema = z.object({
 export type ParentalSettings = z.infer<typeof settingsSchema>;
 export type SettingsDocument = StoredDocument<ParentalSettings>;
 
-export function openParentalSettings({ documents, changes }: ServiceContext): SettingsDocument {
+const DEFAULT_SETTINGS: ParentalSettings = {
+  isEnabled: false,
+  areSettingsLocked: true,
+  lockedPackages: [],
+  knownPackages: null,
+  recoveryCode: null,
+  owner: null,
+};
+
+export function openParentalSettings(
+  { changes, damage, documents }: ServiceContext,
+  hasPin: () => Promise<boolean>,
+): SettingsDocument {
+  /** A PIN without settings means that they were lost. Every installed app then counts as new, and so is locked. */
+  async function createDefault(): Promise<ParentalSettings> {
+    if (!(await hasPin())) {
+      return DEFAULT_SETTINGS;
+    }
+    await damage.addDamage('document');
+    return { ...DEFAULT_SETTINGS, isEnabled: true, knownPackages: [] };
+  }
+
   return documents.openDocument(
     {
       key: 'parental-control',
+      hasBackup: true,
       version: 1,
       schema: settingsSchema,
-      createDefault: () => ({
-        isEnabled: false,
-        areSettingsLocked: true,
-        lockedPackages: [],
-        knownPackages: null,
-        recoveryCode: null,
-        owner: null,
-      }),
+      createDefault,
     },
     () => changes.publishChange('parental-control'),
   );

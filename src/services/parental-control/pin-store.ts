@@ -38,6 +38,7 @@ export interface PinTimers {
 }
 
 export interface PinStore {
+  hasPin(): Promise<boolean>;
   /** Also ends a lockout and a pending reset. Null removes the PIN. */
   setPin(pin: string | null): Promise<void>;
   /** A correct PIN cancels a pending reset. If the attempt cannot be stored, this rejects without checking it. */
@@ -64,15 +65,23 @@ export function createPinStore({ platform, changes }: ServiceContext): PinStore 
   });
 
   async function writeState(state: PinState): Promise<PinState> {
-    await document.update(() => state);
+    await document.replace(state);
     changes.publishChange('parental-control');
     return state;
+  }
+
+  /** A value that the Keystore cannot decrypt counts as a lost PIN, so that a reset can replace it. */
+  function readState(): Promise<PinState> {
+    return document.read().catch((error: unknown) => {
+      logger.logError('Cannot read the PIN state', error);
+      return createState(null);
+    });
   }
 
   /** Operations run one at a time, each after a reset that has fallen due is applied. */
   function runWithState<Result>(operation: (state: PinState) => Promise<Result>): Promise<Result> {
     return enqueue(async () => {
-      const state = await document.read();
+      const state = await readState();
       const { pendingReset } = state;
       const isDue = pendingReset !== null && getRemainingMs(clock, pendingReset.delay) === 0;
       return operation(isDue ? await writeState(createState(pendingReset.pin)) : state);
@@ -110,6 +119,7 @@ export function createPinStore({ platform, changes }: ServiceContext): PinStore 
   }
 
   return {
+    hasPin: async () => (await readState()).pin !== null,
     verifyPin: (pin) => runWithState((state) => checkAttempt(state, pin)),
 
     setPin: (pin) =>

@@ -41,6 +41,16 @@ const WEAKENING_OPERATIONS: Record<string, Operation> = {
   'turning the firewall off': (s) => s.firewall.setEnabled(false),
   'allowing an app a network': (s) => s.firewall.setNetworkAllowed([CALCULATOR], 'wifi', true),
   'deleting a firewall rule': (s) => s.firewall.deleteRule('rule'),
+  'ignoring an audit issue': async (s) =>
+    s.auditor.ignoreIssue((await s.auditor.runAudit()).issues[0]),
+  'turning File recovery off': (s) => s.fileRecovery.setEnabled(false),
+  'removing a recovery directory': (s) => s.fileRecovery.removeDirectory(PATH),
+  'lowering the recovery budget': (s) => s.fileRecovery.setBudget(1),
+  'dismissing the attack alert': (s) => s.fileRecovery.dismissAlert(),
+  'deleting recovery versions': (s) => s.fileRecovery.deleteVersions([1]),
+  'deleting all recovery copies': (s) => s.fileRecovery.deleteAllCopies(),
+  'uninstalling a suspected app': (s) => s.fileRecovery.uninstallApp(CALCULATOR),
+  'dismissing a damage notice': (s) => s.dismissDamage('document'),
   'importing firewall rules': (s) => s.firewall.importRules({ rules: [], switches: [] }, 'replace'),
 };
 

@@ -25,6 +25,7 @@ export function createPermissionService(context: ServiceContext): PermissionServ
   const onboarding = documents.openDocument(
     {
       key: 'onboarding',
+      hasBackup: true,
       version: 1,
       schema: z.object({ isComplete: z.boolean() }),
       createDefault: () => ({ isComplete: false }),

@@ -9,6 +9,7 @@ import { pauseScansOnLowBattery } from '../schedule/battery-pause';
 import { createScanScheduler } from '../schedule/scan-scheduler';
 import type { ServiceContext } from '../service-context';
 import { createSettings, type Settings } from '../settings/settings';
+import type { StartupSteps } from '../startup/startup';
 import { createUpdateScheduler } from '../threat-db/update-scheduler';
 import type { Updater } from '../threat-db/updater';
 import { createServiceController, type ServiceController } from './service-controller';
@@ -17,8 +18,8 @@ import { createServiceController, type ServiceController } from './service-contr
 export interface Protection extends ServiceController {
   realtime: Realtime;
   settings: Settings;
-  /** Call after the session and the threat database have loaded. */
-  start(): Promise<void>;
+  /** Run them after the session and the threat database have loaded. */
+  startupSteps: StartupSteps;
 }
 
 interface Dependencies extends RealtimeDependencies {
@@ -44,11 +45,13 @@ export function createProtection(context: ServiceContext, services: Dependencies
     ...controller,
     realtime,
     settings,
-    async start() {
-      await settings.loadSettings();
-      await updateScheduler.start();
-      realtime.start();
-      await Promise.all([controller.start(), scanScheduler.start(), outdatedNotification.start()]);
+    startupSteps: {
+      settings: settings.loadSettings,
+      updateScheduler: updateScheduler.start,
+      realtime: realtime.start,
+      serviceController: controller.start,
+      scanScheduler: scanScheduler.start,
+      outdatedNotification: outdatedNotification.start,
     },
   };
 }

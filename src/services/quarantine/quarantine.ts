@@ -6,6 +6,7 @@ import type { Exclusions } from '../exclusions/exclusions';
 import { compareContent } from '../files/file-checks';
 import type { ServiceContext } from '../service-context';
 import { createQuarantineRepository, type QuarantineItem } from './quarantine-repository';
+import { reindexItems } from './reindex-items';
 import { recoverRestore, restoreFile } from './restore-file';
 import { discardItem, finishStoring, storeFile } from './store-file';
 
@@ -44,6 +45,7 @@ export function createQuarantine(
   const { platform, guard } = context;
   const items = createQuarantineRepository(context);
   const dependencies = { platform, items, detections, exclusions };
+  context.database.addRebuildHandler((rebuild) => reindexItems(platform, rebuild));
 
   function recoverItem(item: QuarantineItem): Promise<void> {
     switch (item.state) {

@@ -98,7 +98,8 @@ export function createFileCache(sqlite: Sqlite): FileCache {
     try {
       return await database.query<Row>(sql, parameters);
     } catch (error) {
-      if (isCorruptionSqlError(error)) {
+      // SQLite has no checksums, so altered bytes in `facts` show only when it parses them.
+      if (isCorruptionSqlError(error) || String(error).includes('malformed JSON')) {
         isCorrupt = true;
         await database.close();
       }
@@ -164,7 +165,7 @@ export function createFileCache(sqlite: Sqlite): FileCache {
       type Row = Omit<CacheEntry, 'isApp' | 'facts'> & { id: number; isApp: number; facts: string };
       for (let lastId: number | undefined = 0; lastId !== undefined && !signal?.aborted;) {
         const rows: Row[] = await query<Row>(
-          `SELECT id, path, fingerprint, is_app AS isApp, facts FROM files NOT INDEXED
+          `SELECT id, path, fingerprint, is_app AS isApp, json(facts) AS facts FROM files NOT INDEXED
            WHERE id > ? AND path > ? AND path < ? ORDER BY id LIMIT ?`,
           [lastId, ...getPathBounds(directory), PAGE_ROW_COUNT],
         );

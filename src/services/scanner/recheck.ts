@@ -39,6 +39,20 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
   });
   /** Also set by a run without the storage permission, which the next process repeats. */
   let attemptedRevision: string | null = null;
+  let rebuildCount = 0;
+  let isStarted = false;
+
+  // The pending detections are lost with the database, and a re-check finds them again from the cache.
+  context.database.addRebuildHandler(async () => {
+    rebuildCount += 1;
+    attemptedRevision = null;
+    if ((await appliedRevision.read()) !== null) {
+      await appliedRevision.update(() => null);
+    }
+    if (isStarted) {
+      void runIfNeeded();
+    }
+  });
 
   async function listAppSubjects(): Promise<Map<string, DetectionSubject | undefined>> {
     const roots = (await apps.listApps()).flatMap(createAppRoots);
@@ -87,6 +101,7 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
     if (revision === null || [attemptedRevision, await appliedRevision.read()].includes(revision)) {
       return;
     }
+    const initialRebuildCount = rebuildCount;
     // Without the permission, Android reports an existing file in shared storage as missing.
     const canReadStorage = (await permissions.getStatus('storage')) === 'granted';
     const appSubjects = await listAppSubjects();
@@ -97,6 +112,9 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
     });
     // Last, so that a detection which now needs other facts has received them above.
     await revisePendingDetections();
+    if (rebuildCount !== initialRebuildCount) {
+      return;
+    }
     if (canReadStorage) {
       await appliedRevision.update(() => revision);
     }
@@ -112,6 +130,7 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
   return {
     runIfNeeded,
     start() {
+      isStarted = true;
       changes.subscribe((topic) => {
         if (topic === 'threat-db') {
           void runIfNeeded();

@@ -14,8 +14,8 @@ export interface ScanHistory {
   /** Inserts or replaces `scan`. An ended scan is added to the daily counters, so save it only once. */
   saveScan(scan: Scan, skippedFiles: readonly SkippedFile[]): Promise<void>;
   clearFinishedScans(): Promise<void>;
-  /** Call at process start, when no scan can be running. */
-  failInterruptedScans(): Promise<void>;
+  /** Fails each scan that is stored as running, except `activeScanId`. */
+  failInterruptedScans(activeScanId?: string): Promise<void>;
 }
 
 async function deleteOtherDetails(transaction: SqlExecutor, scans: readonly Scan[]): Promise<void> {
@@ -66,11 +66,13 @@ export function createScanHistory({ database, documents, changes }: ServiceConte
       await database.runTransaction((transaction) => deleteOtherDetails(transaction, scans));
     },
 
-    async failInterruptedScans() {
-      if ((await document.read()).some(({ state }) => state === 'running')) {
+    async failInterruptedScans(activeScanId) {
+      const isInterrupted = ({ id, state }: Scan): boolean =>
+        state === 'running' && id !== activeScanId;
+      if ((await document.read()).some(isInterrupted)) {
         await document.update((scans) =>
           scans.map((scan) =>
-            scan.state === 'running' ? { ...scan, state: 'failed', failure: 'interrupted' } : scan,
+            isInterrupted(scan) ? { ...scan, state: 'failed', failure: 'interrupted' } : scan,
           ),
         );
       }

@@ -28,7 +28,7 @@ export interface Scanner {
   /** The running scan finishes the batches that it has started and then waits. It can still be cancelled. */
   pauseScan(reason: PauseReason): void;
   resumeScan(): void;
-  /** Marks the scan that the end of the previous process interrupted. Call it before `startScan`. */
+  /** Marks the scan that the end of the previous process interrupted. */
   recoverScans(): Promise<void>;
   findScan(scanId: string): Promise<Scan | null>;
   /** Newest first. */
@@ -203,7 +203,7 @@ export function createScanner(context: ServiceContext, dependencies: Dependencie
     cancelScan: () => running?.cancel(),
     pauseScan: (reason) => running?.setPauseReason(reason),
     resumeScan: () => running?.setPauseReason(null),
-    recoverScans: scanHistory.failInterruptedScans,
+    recoverScans: () => scanHistory.failInterruptedScans(progress.getState()?.scanId),
     listSkippedFiles: scanHistory.listSkippedFiles,
     findScan: async (scanId) =>
       lastScan?.id === scanId

@@ -48,6 +48,7 @@ export function createSettings({ documents, guard }: ServiceContext): Settings {
   const values = createStore(() => DEFAULT_VALUES);
   const document = documents.openDocument({
     key: 'settings',
+    hasBackup: true,
     version: 1,
     schema: settingsSchema,
     createDefault: () => DEFAULT_VALUES,

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import {
   createDatabase,
   type Database,
@@ -14,6 +16,10 @@ export const FILE_NAMES = ['threats-a.db', 'threats-b.db'] as const;
 
 export class NoThreatDatabaseError extends Error {
   override name = 'NoThreatDatabaseError';
+}
+
+class CorruptValueError extends Error {
+  override name = 'CorruptValueError';
 }
 
 export interface ThreatDatabase {
@@ -48,6 +54,15 @@ interface Metadata {
 
 type InstalledFile = DatabaseFile & Metadata;
 
+/** SQLite has no checksums, so it returns a value with altered bytes as it is. */
+function parseValue<Value>(value: string | number): Value {
+  try {
+    return JSON.parse(String(value)) as Value;
+  } catch (cause) {
+    throw new CorruptValueError('A stored value is not valid JSON', { cause });
+  }
+}
+
 async function readMetadata(database: Database): Promise<Metadata | null> {
   if ((await getSchemaVersion(database)) !== SCHEMA_VERSION) {
     return null;
@@ -65,6 +80,8 @@ async function readMetadata(database: Database): Promise<Metadata | null> {
 
 export function createThreatDatabase({ platform, changes }: ServiceContext): ThreatDatabase {
   const { sqlite, logger } = platform;
+  // A repeated `openDatabase` must not delete the snapshot that is being built.
+  const enqueue = pLimit(1);
   let installed: InstalledFile | null = null;
 
   function createFile(name: string): DatabaseFile {
@@ -91,7 +108,7 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
   }
 
   async function discardIfCorrupt(file: DatabaseFile, error: unknown): Promise<void> {
-    if (!isCorruptionSqlError(error)) {
+    if (!isCorruptionSqlError(error) && !(error instanceof CorruptValueError)) {
       throw error;
     }
     logger.logError(`Threat database "${file.name}" is corrupt`, error);
@@ -120,7 +137,7 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
   function selectEntries<Value>(sql: string, parameters: string[]): Promise<Map<string, Value>> {
     return runOnInstalledFile(async ({ database }) => {
       const rows = await database.query<{ key: string; value: string | number }>(sql, parameters);
-      return new Map(rows.map(({ key, value }) => [key, JSON.parse(String(value)) as Value]));
+      return new Map(rows.map(({ key, value }) => [key, parseValue<Value>(value)]));
     });
   }
 
@@ -146,16 +163,39 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
     });
   }
 
+  async function openFiles(): Promise<void> {
+    for (const name of FILE_NAMES.filter((fileName) => fileName !== installed?.name)) {
+      const file = createFile(name);
+      try {
+        await keepNewerFile(file);
+      } catch (error) {
+        await file.database.close();
+        await discardIfCorrupt(file, error);
+      }
+    }
+  }
+
+  async function installPayload(payload: Payload): Promise<ThreatDbInfo> {
+    const { fromVersion, version } = payload.manifest;
+    const installedVersion = installed?.info.version ?? 0;
+    if (version <= installedVersion) {
+      throw new InvalidPayloadError(`Version ${version} is not newer than ${installedVersion}`);
+    }
+    if (fromVersion === null) {
+      await installSnapshot(payload);
+    } else if (fromVersion === installedVersion) {
+      await installDelta(payload);
+    } else {
+      throw new InvalidPayloadError(`Delta is from ${fromVersion}, expected ${installedVersion}`);
+    }
+    return getManifestInfo(payload.manifest);
+  }
+
   return {
     getInfo: () => installed?.info ?? null,
     getRevision: () => installed?.revision ?? null,
 
-    async openDatabase() {
-      for (const name of FILE_NAMES.filter((fileName) => fileName !== installed?.name)) {
-        const file = createFile(name);
-        await keepNewerFile(file).catch((error: unknown) => discardIfCorrupt(file, error));
-      }
-    },
+    openDatabase: () => enqueue(openFiles),
 
     findEntries: (table, keys) =>
       selectEntries(
@@ -176,20 +216,6 @@ export function createThreatDatabase({ platform, changes }: ServiceContext): Thr
         ),
       ),
 
-    async installPayload(payload) {
-      const { fromVersion, version } = payload.manifest;
-      const installedVersion = installed?.info.version ?? 0;
-      if (version <= installedVersion) {
-        throw new InvalidPayloadError(`Version ${version} is not newer than ${installedVersion}`);
-      }
-      if (fromVersion === null) {
-        await installSnapshot(payload);
-      } else if (fromVersion === installedVersion) {
-        await installDelta(payload);
-      } else {
-        throw new InvalidPayloadError(`Delta is from ${fromVersion}, expected ${installedVersion}`);
-      }
-      return getManifestInfo(payload.manifest);
-    },
+    installPayload: (payload) => enqueue(() => installPayload(payload)),
   };
 }

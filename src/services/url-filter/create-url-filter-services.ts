@@ -11,8 +11,8 @@ export interface UrlFilterServices {
 export function createUrlFilterServices(
   context: ServiceContext,
   dependencies: UrlFilterDependencies,
-): UrlFilterServices & { startUrlFilter(): Promise<void> } {
-  const { changes, platform } = context;
+): UrlFilterServices {
+  const { changes } = context;
   const urlFilter = createUrlFilter(context, dependencies);
   const blockHistory = createBlockHistory(context);
   addSiteBlocker(context, urlFilter, blockHistory);
@@ -24,12 +24,5 @@ export function createUrlFilterServices(
     }
   });
 
-  return {
-    urlFilter,
-    blockHistory,
-    startUrlFilter: () =>
-      urlFilter.configureBrowsers().catch((error: unknown) => {
-        platform.logger.logError('Cannot configure the address bar feature', error);
-      }),
-  };
+  return { urlFilter, blockHistory };
 }

@@ -34,6 +34,7 @@ export type SiteLists = FilterSettings['lists'];
 
 export const SETTINGS_DOCUMENT: DocumentDefinition<FilterSettings> = {
   key: 'url-filter',
+  hasBackup: true,
   version: 1,
   schema: settingsSchema,
   createDefault: () => ({

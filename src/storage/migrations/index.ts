@@ -3,6 +3,7 @@ import { DAILY_COUNTERS_MIGRATION } from './002-daily-counters';
 import { URL_BLOCK_EVENTS_MIGRATION } from './003-url-block-events';
 import { FIREWALL_MIGRATION } from './004-firewall';
 import { FILE_RECOVERY_MIGRATION } from './005-file-recovery';
+import { REBUILD_MIGRATION } from './006-rebuild';
 
 /** Append only: a database's `user_version` is the number of migrations that it has run. */
 export const MIGRATIONS: readonly string[] = [
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly string[] = [
   URL_BLOCK_EVENTS_MIGRATION,
   FIREWALL_MIGRATION,
   FILE_RECOVERY_MIGRATION,
+  REBUILD_MIGRATION,
 ];
