@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { TextGroup } from '../../ui/TextGroup';
 import { useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useServices } from '../shared/services-context';
@@ -23,7 +24,7 @@ export function StepsCard({ title, message, steps }: StepsCardProps): ReactEleme
       </Text>
       {message !== undefined && <Text>{message}</Text>}
       {steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
+        <TextGroup key={step} style={styles.step}>
           <Text
             variant="value"
             isCentered
@@ -34,7 +35,7 @@ export function StepsCard({ title, message, steps }: StepsCardProps): ReactEleme
           <Text color="text" style={styles.text}>
             {step}
           </Text>
-        </View>
+        </TextGroup>
       ))}
     </Card>
   );

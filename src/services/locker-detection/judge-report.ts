@@ -29,5 +29,6 @@ export async function judgeReport(
     }
   }
   const frontPackage = findFrontWindow(snapshot.windows)?.packageName ?? null;
-  return isRequested ? { type: 'list', frontPackage } : null;
+  // The list names the user's apps, which the lock screen must keep private.
+  return isRequested && !report.isKeyguardLocked ? { type: 'list', frontPackage } : null;
 }

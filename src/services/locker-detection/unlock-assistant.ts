@@ -24,7 +24,6 @@ const MAX_CANDIDATE_COUNT = 10;
 
 /** A method that needs the parental control PIN rejects with `SettingsLockedError` without it. */
 export interface UnlockAssistant extends Pick<TrustedApps, 'listTrustedApps' | 'removeTrustedApp'> {
-  /** Never rejects. */
   start(): Promise<void>;
   showStep(step: AssistantStep): Promise<void>;
   closeAssistant(): Promise<void>;
@@ -132,11 +131,7 @@ export function createUnlockAssistant(
         bannerMessage: i18n.t('unlockAssistant.banner.message'),
         dismissLabel: i18n.t('unlockAssistant.banner.dismiss'),
       };
-      await accessibility
-        .configureFeature(LOCKER_FEATURE, configuration)
-        .catch((error: unknown) =>
-          platform.logger.logError('Cannot configure the Unlock Assistant', error),
-        );
+      await accessibility.configureFeature(LOCKER_FEATURE, configuration);
     },
 
     async listCandidates(frontPackage) {

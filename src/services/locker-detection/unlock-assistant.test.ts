@@ -1,0 +1,148 @@
+import { SETTINGS_PACKAGE } from '../../../dev/stand-ins/accessibility/windows';
+import {
+  LOCKER_LABEL,
+  LOCKER_PACKAGE,
+  setLockerAdmin,
+  startTestLocker,
+} from '../../../dev/stand-ins/locker/test-locker';
+import {
+  answerPrompts,
+  createFamilyApp,
+  createParentalApp,
+  NOTES,
+  PIN,
+} from '../../../dev/testing/parental-app';
+import { restartApp } from '../../../dev/testing/test-app';
+import { performGesture, pressHome, readShownStep } from '../../../dev/testing/unlock-assistant';
+import { SettingsLockedError } from '../parental-control/settings-guard';
+import { POLL_INTERVAL_MS, STEP_TIMEOUT_MS } from './unlock-assistant';
+
+async function lockScreen(createApp = createFamilyApp, openAssistant = pressHome) {
+  const app = await createApp();
+  startTestLocker(app.device, 'overlay');
+  await openAssistant(app);
+  return {
+    app,
+    device: app.device,
+    assistant: app.services.unlockAssistant,
+    step: readShownStep(app),
+  };
+}
+
+describe('removal', () => {
+  it.each([
+    ['the screen', ({ assistant, step }) => assistant.removeApp(step)],
+    ['the native cover', ({ device }) => device.overlay.runCoverAction()],
+  ])('from %s is confirmed once the package is gone', async (_name, removeApp) => {
+    const context = await lockScreen();
+
+    await removeApp(context);
+    await context.device.clock.advance(2 * POLL_INTERVAL_MS);
+
+    expect(await context.device.apps.findApp(LOCKER_PACKAGE)).toBeNull();
+    expect(readShownStep(context.app)).toEqual({ type: 'removed', label: LOCKER_LABEL });
+  });
+
+  it('is reported as failed if the app still holds the screen', async () => {
+    const { app, assistant, device, step } = await lockScreen();
+    device.apps.setUninstallHandler(() => false);
+
+    await assistant.removeApp(step);
+    await device.clock.advance(STEP_TIMEOUT_MS + POLL_INTERVAL_MS);
+
+    expect(readShownStep(app)).toEqual({ ...step, hasFailed: true });
+  });
+
+  it('leaves Settings uncovered until the administrator rights are off', async () => {
+    const { app, assistant, device, step } = await lockScreen();
+    setLockerAdmin(device, true);
+
+    await assistant.openAdminSettings(step);
+    await device.clock.advance(5 * POLL_INTERVAL_MS);
+    expect(device.securitySettings.openedPages).toEqual(['device_admins']);
+    expect(readShownStep(app)).toBeNull();
+
+    setLockerAdmin(device, false);
+    await device.clock.advance(POLL_INTERVAL_MS);
+    expect(readShownStep(app)).toEqual(step);
+  });
+});
+
+describe('trust', () => {
+  it('outlives the process', async () => {
+    const { app, assistant, step } = await lockScreen();
+    await assistant.trustApp(step.app);
+    await restartApp(app);
+
+    await pressHome(app);
+
+    expect(readShownStep(app)).toBeNull();
+  });
+
+  it.each([
+    ['is withdrawn', ({ assistant }) => assistant.removeTrustedApp(LOCKER_PACKAGE)],
+    ['belongs to an earlier installation', ({ device }) => startTestLocker(device, 'overlay')],
+  ])('does not apply if it %s', async (_name, endTrust) => {
+    const context = await lockScreen();
+    await context.assistant.trustApp(context.step.app);
+    await endTrust(context);
+
+    await pressHome(context.app);
+
+    expect(readShownStep(context.app)?.evidence).toBe('survives_home');
+  });
+});
+
+it('lists the app in front, then the sideloaded apps from the newest', async () => {
+  const { device, services } = await createFamilyApp();
+  const installedAt = device.clock.getWallTime();
+  const installerPackageName = 'com.android.vending';
+  device.apps.installApp({ packageName: 'new', installedAt: installedAt + 1 });
+  device.apps.installApp({ packageName: 'store', installerPackageName });
+  device.apps.installApp({ packageName: 'front', installerPackageName, installedAt: 0 });
+
+  const candidates = await services.unlockAssistant.listCandidates('front');
+
+  expect(candidates.map(({ packageName }) => packageName)).toEqual(['front', 'new', NOTES]);
+});
+
+describe('with parental control', () => {
+  it('removes a locker without the PIN', async () => {
+    const { app, assistant, device, step } = await lockScreen(createParentalApp);
+    const counter = answerPrompts(app, null);
+
+    await assistant.removeApp(step);
+
+    expect(device.apps.uninstallRequests).toEqual([LOCKER_PACKAGE]);
+    expect(counter.promptCount).toBe(0);
+  });
+
+  it('needs the PIN to remove an app that shows no locker behavior', async () => {
+    const { app, assistant, device, step } = await lockScreen(createParentalApp, performGesture);
+    answerPrompts(app, null);
+
+    await expect(assistant.removeApp(step)).rejects.toThrow(SettingsLockedError);
+
+    expect(device.apps.uninstallRequests).toEqual([]);
+  });
+
+  it('needs the PIN to trust an app or to open Settings', async () => {
+    const { app, assistant, step } = await lockScreen(createParentalApp);
+    answerPrompts(app, null);
+
+    await expect(assistant.trustApp(step.app)).rejects.toThrow(SettingsLockedError);
+    await expect(assistant.openAdminSettings(step)).rejects.toThrow(SettingsLockedError);
+
+    expect(await assistant.listTrustedApps()).toEqual([]);
+  });
+
+  it('uncovers Settings after the PIN', async () => {
+    const { app, assistant, device, step } = await lockScreen(createParentalApp);
+    answerPrompts(app, PIN);
+
+    await assistant.openAdminSettings(step);
+    device.screen.openApp(SETTINGS_PACKAGE);
+
+    expect(device.appLock.readMaskedWindows()).toEqual([]);
+  });
+});
