@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.list,
   },
-  beforeControl: { paddingEnd: 0 },
+  beforeControl: { paddingEnd: SPACING.xs },
   texts: { flex: 1, gap: 1 },
 });

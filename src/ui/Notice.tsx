@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Action, Button } from './Button';
 import { Card } from './Card';
+import { DashboardContext } from './dashboard-context';
 import { useIsTv } from './focus/focus-context';
 import { IconTile, type Tone } from './IconTile';
 import { Text } from './Text';
@@ -27,7 +28,8 @@ export function Notice({
   action,
   children,
 }: NoticeProps): ReactElement {
-  const isInline = useIsTv() && !children;
+  const isDashboard = use(DashboardContext);
+  const isInline = useIsTv() && (isDashboard || !children);
   return (
     <Card style={isInline && styles.inlineCard}>
       <TextGroup style={[styles.row, isInline && styles.inlineRow]}>

@@ -43,6 +43,8 @@ export function Switch({ label, isOn, onChange }: SwitchState & { label: string 
       role="switch"
       aria-label={label}
       aria-checked={isOn}
+      // A repeated Select must not turn off the module that it has just opened.
+      focusPriority="secondary"
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { DashboardContext } from './dashboard-context';
+import { useIsTv } from './focus/focus-context';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -12,6 +13,8 @@ import { Touchable } from './Touchable';
 
 /** At font scale 1, two tiles fit in a row of a 320 dp window. */
 const TILE_MIN_WIDTH = 132;
+/** Every title fits in one line. */
+const TILE_PREFERRED_WIDTH = 160;
 /** A part of the sixth tile is visible, which shows that the row scrolls. */
 const DASHBOARD_TILE_WIDTH = 148;
 
@@ -34,6 +37,8 @@ function GridTile(props: TileProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  // On a TV, a border in the text color would look like the focus ring.
+  const selectionColor = colors[useIsTv() ? props.hue : 'text'];
   const flexBasis = use(ColumnCountContext) === 4 ? '20%' : '40%';
   return (
     <Touchable
@@ -45,7 +50,7 @@ function GridTile(props: TileProps): ReactElement {
         { backgroundColor: colors.card, flexBasis, minWidth: TILE_MIN_WIDTH * fontScale },
       ]}
     >
-      {props.isSelected && <View style={[styles.selection, { borderColor: colors.text }]} />}
+      {props.isSelected && <View style={[styles.selection, { borderColor: selectionColor }]} />}
       <View style={styles.titleRow}>
         <Icon icon={props.icon} color={props.hue} size={16} />
         <Text variant="label" color={props.hue} style={styles.title}>
@@ -87,6 +92,7 @@ export function Tile(props: TileProps): ReactElement {
 /** Two columns, or four where they fit. On the TV's Home, one row that scrolls. */
 export function TileGrid(props: ViewProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isTv = useIsTv();
   const [width, setWidth] = useState(0);
   if (use(DashboardContext)) {
     return (
@@ -100,7 +106,8 @@ export function TileGrid(props: ViewProps): ReactElement {
       />
     );
   }
-  const columnCount = width >= 4 * TILE_MIN_WIDTH * fontScale + 3 * SPACING.md ? 4 : 2;
+  const minTileWidth = (isTv ? TILE_MIN_WIDTH : TILE_PREFERRED_WIDTH) * fontScale;
+  const columnCount = width >= 4 * minTileWidth + 3 * SPACING.md ? 4 : 2;
   return (
     <ColumnCountContext value={columnCount}>
       <View

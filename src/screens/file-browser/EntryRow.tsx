@@ -1,12 +1,14 @@
 import File from 'lucide-react-native/icons/file';
 import Folder from 'lucide-react-native/icons/folder';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tv from 'lucide-react-native/icons/tv';
 import Usb from 'lucide-react-native/icons/usb';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDay, formatSize, joinFacts } from '../../i18n/format';
 import { Checkbox, CheckboxMark } from '../../ui/Checkbox';
+import { useIsTv } from '../../ui/focus/focus-context';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import type { Entry } from './useFileBrowser';
@@ -27,6 +29,7 @@ export function EntryRow({
   onOpen,
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
+  const deviceIcon = useIsTv() ? Tv : Smartphone;
   if (entry.type === 'file') {
     return (
       <ListRow
@@ -40,7 +43,7 @@ export function EntryRow({
       />
     );
   }
-  const volumeIcon = entry.type === 'volume' && entry.isRemovable ? Usb : Smartphone;
+  const volumeIcon = entry.type === 'volume' && entry.isRemovable ? Usb : deviceIcon;
   return (
     <ListRow
       leading={<IconTile icon={entry.type === 'volume' ? volumeIcon : Folder} tone="scanner" />}

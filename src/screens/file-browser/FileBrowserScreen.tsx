@@ -8,6 +8,7 @@ import { i18n } from '../../i18n/i18n';
 import { isFileError } from '../../platform/file-system';
 import { getParentDirectory } from '../../services/files/paths';
 import { Button } from '../../ui/Button';
+import { useIsTv } from '../../ui/focus/focus-context';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -37,7 +38,8 @@ export function FileBrowserScreen(): ReactElement {
   const now = useCurrentTime();
   const formatPath = usePathFormatter();
   const isStorageDenied = useIsPermissionDenied('storage');
-  const pickerRow = (
+  // Android TV has no document picker.
+  const pickerRow = !useIsTv() && (
     <ListGroup>
       <ListRow
         leading={<IconTile icon={LayoutGrid} tone="neutral" />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsTv } from '../../ui/focus/focus-context';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
@@ -17,23 +17,24 @@ import { useHome } from './useHome';
 
 function HandheldHomeScreen(): ReactElement {
   const { query, summary } = useHome();
-  const { isWide } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const hasPanes = useLayout().isWide && width > height;
   return (
     <ScrollScreen
       headerContent={<Wordmark />}
       headerActions={<HomeActions />}
-      maxWidth={SIZES.wideColumn}
+      maxWidth={hasPanes ? SIZES.wideColumn : SIZES.column}
       query={query}
       skeleton={<StatusCardSkeleton />}
     >
       {summary && (
-        <View style={[styles.stack, isWide && styles.panes]}>
-          <View style={isWide && styles.pane}>
+        <View style={[styles.stack, hasPanes && styles.panes]}>
+          <View style={hasPanes && styles.pane}>
             <AttackAlertBoundary>
               <ProtectionCard summary={summary} />
             </AttackAlertBoundary>
           </View>
-          <View style={[styles.stack, isWide && styles.pane]}>
+          <View style={[styles.stack, hasPanes && styles.pane]}>
             <RunningScanCard />
             <HomeNotices status={summary.status} />
             <HomeTiles />

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, formatDay, joinFacts } from '../../i18n/format';
+import { formatCount, formatDay } from '../../i18n/format';
 import type { DayCounts } from '../../services/statistics/statistics';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -38,7 +38,10 @@ export function DailyChart({ days, metric, now }: DailyChartProps): ReactElement
         <View style={styles.texts}>
           <Text variant="label">{t(`statistics.charts.${metric.counter}`)}</Text>
           <Text variant="heading" aria-live="polite">
-            {joinFacts(formatCount(value), formatDay(startTime, now))}
+            {t('statistics.dayValue', {
+              day: formatDay(startTime, now),
+              value: formatCount(value),
+            })}
           </Text>
         </View>
         <IconButton

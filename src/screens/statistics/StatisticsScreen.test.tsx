@@ -30,7 +30,7 @@ it("shows a day's value when its bar is tapped", async () => {
 
   fireEvent.press(screen.getByTestId('day-bar-5'));
 
-  expect(screen.getByText('1 · Yesterday')).toBeOnTheScreen();
+  expect(screen.getByText('Yesterday: 1')).toBeOnTheScreen();
 });
 
 it('steps through the days with buttons', async () => {
@@ -38,7 +38,7 @@ it('steps through the days with buttons', async () => {
 
   await pressButtons('Previous day');
 
-  expect(screen.getByText('1 · Yesterday')).toBeOnTheScreen();
+  expect(screen.getByText('Yesterday: 1')).toBeOnTheScreen();
 });
 
 it('includes earlier scans in 30 days', async () => {

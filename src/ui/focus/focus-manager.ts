@@ -50,7 +50,7 @@ export class FocusScope {
   }
 
   hasFocusedTarget(): boolean {
-    return this.focusedTarget !== undefined && this.registrations.has(this.focusedTarget);
+    return this.focusedTarget !== undefined;
   }
 
   reportFocus(target: FocusTarget): void {

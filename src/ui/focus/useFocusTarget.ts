@@ -20,20 +20,13 @@ export function useFocusTarget(priority: FocusPriority, isDisabled = false): Foc
   const [isFocusRequested, setFocusRequested] = useState(false);
   const [target] = useState<FocusTarget>({ setFocusRequested });
 
-  function onBlur(): void {
-    setIsFocused(false);
-    scope?.reportBlur(target);
-  }
+  useLayoutEffect(
+    () => (isDisabled ? undefined : scope?.addTarget(target, priority)),
+    [scope, target, priority, isDisabled],
+  );
 
-  useLayoutEffect(() => {
-    if (isDisabled) {
-      scope?.reportBlur(target);
-      return undefined;
-    }
-    return scope?.addTarget(target, priority);
-  }, [scope, target, priority, isDisabled]);
-
-  // A disabled control loses the focus, not always with a blur event.
+  // A removed or disabled control loses the focus, not always with a blur event.
+  useLayoutEffect(() => () => scope?.reportBlur(target), [scope, target, isDisabled]);
   if (isDisabled && isFocused) {
     setIsFocused(false);
   }
@@ -45,7 +38,10 @@ export function useFocusTarget(priority: FocusPriority, isDisabled = false): Foc
       setIsFocused(true);
       scope?.reportFocus(target);
     },
-    onBlur,
+    onBlur() {
+      setIsFocused(false);
+      scope?.reportBlur(target);
+    },
     reportPress: () => scope?.selectTarget(target),
   };
 }

@@ -43,7 +43,7 @@ export function TvFrame({
 
   if (headerProps.title !== undefined) {
     return (
-      <View style={[styles.frame, styles.panes]}>
+      <View style={styles.frame}>
         <View style={styles.sidePane}>
           <ScreenHeader {...headerProps} isStacked />
           {actions}
@@ -55,14 +55,14 @@ export function TvFrame({
   }
   return (
     <View style={styles.frame}>
-      <View style={styles.header}>
-        <ScreenHeader {...headerProps} />
-      </View>
-      <View style={[styles.fill, styles.panes]}>
+      <View style={styles.fill}>
+        <View style={styles.header}>
+          <ScreenHeader {...headerProps} />
+        </View>
         <ContentPane>{children}</ContentPane>
-        {actions && <View style={[styles.sidePane, styles.centered]}>{actions}</View>}
         {isFocused && <ToastPill />}
       </View>
+      {actions && <View style={[styles.sidePane, styles.centered]}>{actions}</View>}
     </View>
   );
 }
@@ -71,14 +71,14 @@ export function TvFrame({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   frame: {
+    flexDirection: 'row',
     flex: 1,
     paddingHorizontal: TV_MARGINS.horizontal - SPACING.lg,
     paddingVertical: TV_MARGINS.vertical,
   },
   header: { marginTop: -SPACING.md, paddingHorizontal: SPACING.lg },
-  panes: { flexDirection: 'row' },
   sidePane: { width: SIDE_PANE_WIDTH, gap: SPACING.xl, marginHorizontal: SPACING.lg },
-  centered: { justifyContent: 'center', paddingBottom: SPACING.xxl },
+  centered: { justifyContent: 'center' },
   actions: { gap: SPACING.md },
   content: { flex: 1, borderRadius: RADII.tile },
 });
