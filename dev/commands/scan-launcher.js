@@ -50,6 +50,7 @@ function buildBundle() {
     },
     outdir: OUTPUT_DIRECTORY,
     bundle: true,
+    minifyWhitespace: true,
     platform: 'node',
     // It loads its native library from its own directory.
     external: ['@photostructure/sqlite'],
