@@ -3,7 +3,7 @@ import type { SimulatedDevice } from '../simulated-device';
 
 export const LOCKER_PACKAGE = 'test.parapet.locker';
 export const LOCKER_LABEL = 'Video Player Update';
-export const RETURN_DELAY_MS = 300;
+const RETURN_DELAY_MS = 300;
 
 /** `overlay` draws over every app. `activity` starts again whenever the launcher appears. */
 export type LockerType = 'overlay' | 'activity';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -85,7 +85,17 @@ describe('a locker', () => {
     expect(findSuspectAfterHome(createWindow({ type: 'system' }))?.evidence).toBe('survives_home');
   });
 
-  it('is found when it comes from a store', async () => {
+  it("is found when it is a store's app that may start from the background", async () => {
+    device.apps.installApp({ packageName: OTHER, installerPackageName: 'com.android.vending' });
+    device.securitySettings.addAppGrants(OTHER, { canDrawOverlays: true });
+    screen.openApp(OTHER);
+
+    await repeatHomeAndReturn(() => device.lockerMonitor.forceToFront(OTHER));
+
+    expect(readShownStep(app)?.evidence).toBe('forces_front');
+  });
+
+  it('is found when its overlay comes from a store', async () => {
     device.apps.installApp({ packageName: OTHER, installerPackageName: 'com.android.vending' });
     screen.openApp(OTHER, { mode: 'overlay' });
 
@@ -156,6 +166,15 @@ describe('the assistant stays closed for', () => {
     ['a silent alarm over the lock screen', { isKeyguardLocked: true }],
   ])('%s that keeps coming back', async (_name, conditions) => {
     device.lockerMonitor.setConditions(conditions);
+    screen.openApp(OTHER);
+
+    await repeatHomeAndReturn(() => device.lockerMonitor.forceToFront(OTHER));
+
+    expect(readShownStep(app)).toBeNull();
+  });
+
+  it("a store's game that the user returns to from Recents without a click", async () => {
+    device.apps.installApp({ packageName: OTHER, installerPackageName: 'com.android.vending' });
     screen.openApp(OTHER);
 
     await repeatHomeAndReturn(() => device.lockerMonitor.forceToFront(OTHER));

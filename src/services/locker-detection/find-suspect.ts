@@ -8,13 +8,7 @@ const MAX_RETURN_DELAY_MS = 6000;
 const RETURN_WINDOW_MS = 30_000;
 const FORCED_RETURN_COUNT = 3;
 
-export const EVIDENCE_TYPES = [
-  'survives_home',
-  'forces_front',
-  'covers_screen',
-  'returned',
-] as const;
-export type Evidence = (typeof EVIDENCE_TYPES)[number];
+export type Evidence = 'survives_home' | 'forces_front' | 'covers_screen' | 'returned';
 
 export interface Suspect {
   packageName: string;

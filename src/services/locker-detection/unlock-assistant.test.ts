@@ -1,4 +1,7 @@
-import { SETTINGS_PACKAGE } from '../../../dev/stand-ins/accessibility/windows';
+import {
+  SETTINGS_PACKAGE,
+  UNINSTALLER_PACKAGE,
+} from '../../../dev/stand-ins/accessibility/windows';
 import {
   LOCKER_LABEL,
   LOCKER_PACKAGE,
@@ -115,6 +118,21 @@ describe('with parental control', () => {
 
     expect(device.apps.uninstallRequests).toEqual([LOCKER_PACKAGE]);
     expect(counter.promptCount).toBe(0);
+  });
+
+  it.each([
+    ['unlocks the uninstall dialog for a locker', pressHome, 0],
+    ['leaves the uninstall dialog locked for another app', performGesture, 1],
+  ])("the native cover's button %s", async (_name, openAssistant, expectedMaskCount) => {
+    const { device } = await lockScreen(createParentalApp, openAssistant);
+    device.apps.setUninstallHandler(() => false);
+    device.overlay.setActivityFailure(true);
+
+    await device.overlay.runCoverAction();
+    device.screen.openApp(UNINSTALLER_PACKAGE);
+    await device.clock.advance(0);
+
+    expect(device.appLock.readMaskedWindows()).toHaveLength(expectedMaskCount);
   });
 
   it('needs the PIN to remove an app that shows no locker behavior', async () => {

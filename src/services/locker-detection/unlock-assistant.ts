@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n/i18n';
+import { APP_LOCK_FEATURE } from '../../platform/app-lock';
 import type { InstalledApp } from '../../platform/installed-apps';
 import {
   LOCKER_ACTION_TASK,
@@ -110,11 +111,18 @@ export function createUnlockAssistant(
 
   // The native cover's button starts a removal too, so it is followed from here and not from `removeApp`.
   tasks.addHandler(LOCKER_ACTION_TASK, async () => {
-    if (lastStep?.type === 'app') {
-      const { label, packageName } = lastStep.app;
-      const isGone = async (): Promise<boolean> => (await apps.findApp(packageName)) === null;
-      await followStep(lastStep, isGone, { type: 'removed', label });
+    const step = lastStep;
+    if (step?.type !== 'app') {
+      return;
     }
+    if (isLockerBehavior(step.evidence)) {
+      // The app lock's prompt for the uninstall dialog could lie beneath the locker.
+      await parentalControl.unlockSystemApps('uninstallers');
+      await overlay.hide(APP_LOCK_FEATURE);
+    }
+    const { label, packageName } = step.app;
+    const isGone = async (): Promise<boolean> => (await apps.findApp(packageName)) === null;
+    await followStep(step, isGone, { type: 'removed', label });
   });
 
   return {
