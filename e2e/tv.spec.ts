@@ -8,7 +8,7 @@ const SCREENS = [
   { opener: /^Parental control/, initialFocus: /^Set PIN/ },
   { opener: /^Security auditor/, initialFocus: /^Fix/ },
   { opener: /^Quarantine/, initialFocus: /^Restore/ },
-  { opener: /^File recovery/, initialFocus: /^(Turn on|Set up)/ },
+  { opener: /^File recovery/, initialFocus: 'Turn on' },
   { opener: /^Statistics/, initialFocus: /7 days/ },
   { opener: 'Account and license', initialFocus: /^Buy/ },
   { opener: 'Settings', initialFocus: /@parapet\.test/ },

@@ -27,17 +27,21 @@ import { type HomeSummary, useHome } from './useHome';
 function ScanButtons(): ReactElement {
   const { t } = useTranslation();
   const startScan = useScanStart('navigate');
+  // Disabled and not removed, so that the focus can return to the button that started the scan.
+  const isScanning = useRunningScanId() !== undefined;
   const paths = useRemovableVolumePaths();
   return (
     <>
       <Button
         variant="tonal"
+        isDisabled={isScanning}
         label={t('scanner.types.full')}
         onPress={() => startScan({ type: 'full' })}
       />
       {paths.length > 0 && (
         <Button
           variant="tonal"
+          isDisabled={isScanning}
           label={t('home.scanDrives', { count: paths.length })}
           onPress={() => startScan({ type: 'custom', paths })}
         />
@@ -50,7 +54,6 @@ function ProtectionBanner({ summary }: { summary: HomeSummary }): ReactElement {
   const { t } = useTranslation();
   const { status, facts, lastScan, database } = summary;
   const now = facts.currentTime;
-  const isScanning = useRunningScanId() !== undefined;
   const history = joinFacts(
     lastScan !== undefined &&
       t('home.lastScanAge', { age: formatAge(lastScan.endedAt ?? lastScan.startedAt, now) }),
@@ -69,7 +72,7 @@ function ProtectionBanner({ summary }: { summary: HomeSummary }): ReactElement {
       }
     >
       <Button {...useMainAction(summary)} />
-      {!isScanning && database !== null && <ScanButtons />}
+      {database !== null && <ScanButtons />}
     </StatusBanner>
   );
 }

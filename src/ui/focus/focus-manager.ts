@@ -143,7 +143,8 @@ export function createFocusManager(): FocusManager {
 
   function setEntries(newEntries: typeof entries): void {
     entries = newEntries;
-    const topEntry = entries.findLast(({ isModal }) => isModal) ?? entries.at(-1);
+    const modalEntries = entries.filter(({ isModal }) => isModal);
+    const topEntry = modalEntries.at(-1) ?? entries.at(-1);
     const topScope = topEntry?.scope ?? rootScope;
     if (topScope !== activeScope) {
       activeScope.setActive(false);
