@@ -42,3 +42,9 @@ export function setDiskFull({ device }: TestApp, isFull: boolean) {
   device.keyValueStore.setWriteError(error);
   device.secureStore.setWriteError(error);
 }
+
+/** Ends the process, corrupts document `key` and deletes its backup. */
+export async function corruptDocumentAndBackup(app: TestApp, key: string) {
+  await editDatabase(app, DATABASE_NAME, `DELETE FROM document_backups WHERE key = '${key}'`);
+  app.device.keyValueStore.items.set(key, '{');
+}

@@ -1,5 +1,6 @@
 /** A group of stored data. A query's key starts with the topic that invalidates it. */
 export type ChangeTopic =
+  | 'attack-alert'
   | 'audit'
   | 'available-updates'
   | 'blocked-sites'

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createKeyValueStore } from '../../dev/stand-ins/key-value-store';
-import { createDocumentStore } from './document-store';
+import { createDocumentStore, MAX_DOCUMENT_SIZE_BYTES } from './document-store';
 
 function openCounter(keyValueStore) {
   const onReset = jest.fn();
@@ -28,6 +28,14 @@ it('rejects a failed write and keeps the previous value', async () => {
 
   await expect(counter.update(increment)).rejects.toThrow('Write failed');
   expect(await counter.read()).toBe(0);
+});
+
+it('refuses a value that AsyncStorage could not read back', async () => {
+  const { counter } = openCounter(createKeyValueStore());
+
+  await expect(counter.replace('é'.repeat(MAX_DOCUMENT_SIZE_BYTES / 2))).rejects.toThrow(
+    RangeError,
+  );
 });
 
 describe.each([

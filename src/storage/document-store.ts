@@ -5,6 +5,9 @@ import type { KeyValueStore } from '../platform/key-value-store';
 import type { Logger } from '../platform/logger';
 import type { DocumentBackups } from './document-backups';
 
+/** AsyncStorage accepts a larger value, but cannot read back one that exceeds Android's 2 MiB cursor window. */
+export const MAX_DOCUMENT_SIZE_BYTES = 2_000_000;
+
 export interface DocumentDefinition<Value> {
   key: string;
   version: number;
@@ -118,6 +121,9 @@ export function createDocumentStore(
 
     async function storeValue(value: Value): Promise<Value> {
       const text = JSON.stringify({ version, value });
+      if (new TextEncoder().encode(text).length > MAX_DOCUMENT_SIZE_BYTES) {
+        throw new RangeError(`Document "${key}" would exceed ${MAX_DOCUMENT_SIZE_BYTES} bytes`);
+      }
       await writeText(text);
       storedText = text;
       cache = { value };

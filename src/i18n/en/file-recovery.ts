@@ -93,7 +93,7 @@ export const fileRecovery = {
       'Android does not say which app changed the files. These apps can change them, most likely first.',
     noApps: 'No installed app is known to have file access. A full scan may find the cause.',
     openScanner: 'Scan for malware',
-    sideloaded: 'Not from Google Play',
+    sideloaded: 'Not from an app store',
     uninstall: 'Uninstall',
     uninstallNamed: 'Uninstall {{name}}',
     restoreStep: '2. Restore your files',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDay, joinFacts } from '../../i18n/format';
-import { isFromPlayStore } from '../../services/file-recovery/attack-alert';
+import { isFromStore } from '../../services/heuristics/app-stores';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
@@ -33,7 +33,7 @@ export function LikelyApps(): ReactElement {
             title={app.label}
             untrusted="title"
             subtitle={joinFacts(
-              !isFromPlayStore(app) && t('fileRecovery.alert.sideloaded'),
+              !isFromStore(app) && t('fileRecovery.alert.sideloaded'),
               formatDay(app.installedAt, now),
             )}
             control={

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, pressButtons, renderApp } from '../../../dev/testing/render-app';
+import { corruptDocumentAndBackup } from '../../../dev/testing/storage-faults';
 import { restartApp } from '../../../dev/testing/test-app';
 import {
   BROWSER,
@@ -160,7 +161,7 @@ describe('rules', () => {
   it('drops unreadable rules only after a confirmation', async () => {
     const app = await openFirewall(async (newApp) => {
       await addTwoRules(newApp);
-      await newApp.device.keyValueStore.setItem('firewall', '{');
+      await corruptDocumentAndBackup(newApp, 'firewall');
       await restartApp(newApp);
     });
     await pressButtons('Start over');

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { pressButtons, renderApp } from '../../../dev/testing/render-app';
+import { getDatabaseImage } from '../../../dev/testing/storage-faults';
 import { createProtectedApp, detectThreat, restartApp } from '../../../dev/testing/test-app';
 
 async function createOutdatedApp() {
@@ -69,6 +70,18 @@ it('reports settings that could not be read', async () => {
   await renderApp(app);
 
   expect(await screen.findByText('Some settings were reset')).toBeOnTheScreen();
+});
+
+it('reports a corrupt database until the notice is dismissed', async () => {
+  const app = await createProtectedApp();
+  getDatabaseImage(app).fill(7);
+  await restartApp(app);
+  await renderApp(app);
+  await screen.findByText('Parapet’s records were damaged');
+
+  await pressButtons('Got it');
+
+  await waitFor(() => expect(screen.queryByText('Parapet’s records were damaged')).toBeNull());
 });
 
 it('shows the progress of a download', async () => {

@@ -4,6 +4,7 @@ import { i18n } from '../../i18n/i18n';
 import type { InstalledApp } from '../../platform/installed-apps';
 import type { Platform } from '../../platform/platform';
 import type { SqlExecutor } from '../../storage/database';
+import { isFromStore } from '../heuristics/app-stores';
 import { createOpenScreenAction } from '../notifications/notifications';
 import type { ServiceContext } from '../service-context';
 
@@ -13,7 +14,6 @@ const BURST_FILE_COUNT = 10;
 const SLOW_WINDOW_MS = 30 * millisecondsInDay;
 const SLOW_FILE_COUNT = 20;
 const MAX_LIKELY_APP_COUNT = 5;
-const PLAY_STORE_PACKAGE = 'com.android.vending';
 
 /** Returns when the alert was raised, or null. While there is one, no copy is added, replaced or pruned. */
 export async function findAlertTime(executor: SqlExecutor): Promise<number | null> {
@@ -63,18 +63,14 @@ export function showAlertNotification({ notifications }: ServiceContext): void {
   });
 }
 
-export function isFromPlayStore({ installerPackageName }: InstalledApp): boolean {
-  return installerPackageName === PLAY_STORE_PACKAGE;
-}
-
-/** Android does not tell which app wrote a file. Apps from outside the store come first, then the newest. */
+/** Android does not tell which app wrote a file. Apps from outside a store come first, then the newest. */
 export async function listLikelyApps({ apps, recoveryStorage }: Platform): Promise<InstalledApp[]> {
   const writerPackages = new Set(await recoveryStorage.listWriterPackages());
   return (await apps.listApps())
     .filter(({ isSystem, packageName }) => !isSystem && writerPackages.has(packageName))
     .sort(
       (left, right) =>
-        Number(isFromPlayStore(left)) - Number(isFromPlayStore(right)) ||
+        Number(isFromStore(left)) - Number(isFromStore(right)) ||
         right.installedAt - left.installedAt,
     )
     .slice(0, MAX_LIKELY_APP_COUNT);

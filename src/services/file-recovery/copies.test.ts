@@ -12,6 +12,7 @@ import {
   restoreGroup,
 } from '../../../dev/testing/file-recovery';
 import type { TestApp } from '../../../dev/testing/test-app';
+import { MIN_FINGERPRINT_AGE_MS } from '../scanner/file-reader';
 import { RESERVED_FREE_BYTES } from './copy-files';
 
 const PATH = `${DOCUMENTS_PATH}/photo.jpg`;
@@ -45,6 +46,8 @@ it('stores equal content once', async () => {
 
 it('reads no unchanged file in a later sweep', async () => {
   const app = await createAppWithPhoto();
+  app.device.clock.skipTime(MIN_FINGERPRINT_AGE_MS);
+  await app.services.fileRecovery.synchronize();
   app.device.files.hashedPaths.length = 0;
 
   await app.services.fileRecovery.synchronize();

@@ -225,6 +225,7 @@ export function createFileRecovery(
       runGuarded(async () => {
         await database.runTransaction(clearAlert);
         notifications.cancel(ALERT_NOTIFICATION_ID);
+        changes.publishChange('attack-alert');
       }),
     async uninstallApp(packageName) {
       await guard.requireSettingsAccess();

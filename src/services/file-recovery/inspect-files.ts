@@ -1,5 +1,6 @@
 import { FileError, type FileInfo } from '../../platform/file-system';
 import { compareContent } from '../files/file-checks';
+import { MIN_FINGERPRINT_AGE_MS } from '../scanner/file-reader';
 import { showAlertNotification, updateAlert } from './attack-alert';
 import {
   createRecord,
@@ -62,7 +63,12 @@ async function inspectFile(
     return updatedRecord;
   }
   try {
-    return { ...updatedRecord, ...(await judgeFile(context, file, record, now)) };
+    const judgedRecord = { ...updatedRecord, ...(await judgeFile(context, file, record, now)) };
+    // A second write can still keep this fingerprint, so the next sweep inspects the file again.
+    const isRecent = Math.abs(now - file.changedAt) < MIN_FINGERPRINT_AGE_MS;
+    return isRecent && judgedRecord.evidenceAt === null && judgedRecord.status !== 'damaged'
+      ? { ...judgedRecord, fingerprint: '' }
+      : judgedRecord;
   } catch (error) {
     if (!(error instanceof FileError)) {
       throw error;
@@ -114,6 +120,7 @@ export async function inspectBatch(
   });
   if (isNewAlert) {
     showAlertNotification(context);
+    context.changes.publishChange('attack-alert');
   }
   context.changes.publishChange('file-recovery');
 }

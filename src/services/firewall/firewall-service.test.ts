@@ -1,3 +1,4 @@
+import { corruptDocumentAndBackup } from '../../../dev/testing/storage-faults';
 import { createFreshApp, restartApp } from '../../../dev/testing/test-app';
 import { BROWSER, createFirewallApp, createRule, MAPS } from '../../../dev/testing/test-firewall';
 import { injectFaultAtEachWrite } from '../../../dev/testing/write-faults';
@@ -132,7 +133,7 @@ describe('with an unreadable document', () => {
   async function createDamagedApp() {
     const app = await createFirewallApp();
     await app.services.firewall.saveRule(createRule('203.0.113.0/24'));
-    await app.device.keyValueStore.setItem('firewall', '{"version":1,"val');
+    await corruptDocumentAndBackup(app, 'firewall');
     await restartApp(app);
     return app;
   }

@@ -63,6 +63,7 @@ export function createSettingsStore(
   // The default is null, so that an absent or unreadable document is never mistaken for an empty rule list.
   const document = documents.openDocument<FirewallSettings | null>({
     key: 'firewall',
+    hasBackup: true,
     version: 1,
     schema: settingsSchema.nullable(),
     createDefault: () => null,

@@ -17,6 +17,8 @@ export type RealtimeState = 'running' | 'off' | 'permission_needed' | 'stopped';
 
 export interface ProtectionFacts {
   pendingThreatCount: number;
+  /** File recovery's ransomware alert. Home omits it, because the alert replaces its status card. */
+  hasAttackAlert?: boolean;
   hasDatabase: boolean;
   /** Wall time of the last successful update check. */
   lastCheckedAt: number | null;
@@ -38,7 +40,7 @@ export function isDatabaseCurrent({
 }
 
 export function getProtectionStatus(facts: ProtectionFacts): ProtectionStatus {
-  if (facts.pendingThreatCount > 0) {
+  if (facts.pendingThreatCount > 0 || facts.hasAttackAlert) {
     return 'at_risk';
   }
   if (!isDatabaseCurrent(facts)) {

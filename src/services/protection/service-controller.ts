@@ -5,6 +5,7 @@ import { DEVICE_STATE_TASK } from '../../platform/protection-service';
 import { createSerialJob } from '../background/serial-job';
 import type { ChangeTopic } from '../change-feed';
 import type { DetectionRepository } from '../detections/detection-repository';
+import { findAlertTime } from '../file-recovery/attack-alert';
 import { DATABASE_EXPIRY_TASK } from '../notifications/outdated-notification';
 import { createProgressContent } from '../notifications/scan-notifications';
 import type { Scanner } from '../scanner/scanner';
@@ -14,7 +15,13 @@ import type { Updater } from '../threat-db/updater';
 import type { ProtectionFacts, RealtimeState } from './protection-status';
 import { createStatusContent, createWidgetContent } from './status-content';
 
-const STATUS_TOPICS: readonly ChangeTopic[] = ['detections', 'permissions', 'scans', 'threat-db'];
+const STATUS_TOPICS: readonly ChangeTopic[] = [
+  'attack-alert',
+  'detections',
+  'permissions',
+  'scans',
+  'threat-db',
+];
 /** Android drops an app's notification updates beyond five a second. */
 const PROGRESS_INTERVAL_MS = 1000;
 
@@ -33,7 +40,7 @@ interface Dependencies {
 
 /** Keeps the foreground service, its notification and the widget in step with the app's state. */
 export function createServiceController(
-  { platform, changes, tasks }: ServiceContext,
+  { platform, changes, database, tasks }: ServiceContext,
   { detections, scanner, settings, updater }: Dependencies,
 ): ServiceController & { start(): Promise<void> } {
   const { clock, logger, permissions, protectionService, sharedStorage, widget } = platform;
@@ -78,14 +85,17 @@ export function createServiceController(
   }
 
   const job = createSerialJob(logger, 'Cannot update the protection service', async () => {
-    const [storageStatus, pendingThreatCount, { info, lastCheckedAt }] = await Promise.all([
-      permissions.getStatus('storage'),
-      detections.countPendingDetections(),
-      updater.getStatus(),
-    ]);
+    const [storageStatus, pendingThreatCount, alertTime, { info, lastCheckedAt }] =
+      await Promise.all([
+        permissions.getStatus('storage'),
+        detections.countPendingDetections(),
+        findAlertTime(database),
+        updater.getStatus(),
+      ]);
     const volumes = storageStatus === 'granted' ? await sharedStorage.listVolumes() : [];
     const facts: ProtectionFacts = {
       pendingThreatCount,
+      hasAttackAlert: alertTime !== null,
       hasDatabase: info !== null,
       lastCheckedAt,
       currentTime: clock.getWallTime(),

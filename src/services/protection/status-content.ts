@@ -8,6 +8,9 @@ import { getProtectionStatus, type ProtectionFacts, STATUS_TONES } from './prote
 
 /** Returns the reason for the status, in the same words on Home and in the service's notification. */
 export function describeProtection(facts: ProtectionFacts): string {
+  if (facts.hasAttackAlert) {
+    return i18n.t('fileRecovery.alert.title');
+  }
   if (facts.pendingThreatCount > 0) {
     return i18n.t('home.atRiskMessage', { count: facts.pendingThreatCount });
   }

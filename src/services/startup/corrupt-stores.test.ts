@@ -32,6 +32,7 @@ async function createConfiguredApp() {
   await exclusions.addExclusion({ path: '/storage/emulated/0/Music', sha256: null });
   await protection.settings.updateSettings({ isWifiOnly: true });
   await fileRecovery.setBudget(5e9);
+  await app.services.firewall.setNetworkAllowed([NOTES], 'wifi', false);
   return app;
 }
 
@@ -39,6 +40,7 @@ async function readChoices({ services }) {
   return [
     await services.parentalControl.getStatus(),
     await services.urlFilter.getSettings(),
+    await services.firewall.readSettings(),
     await services.exclusions.listExclusions(),
     await services.permissions.isOnboardingComplete(),
     (await services.fileRecovery.getStatus()).budgetBytes,
