@@ -3,6 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButtons, renderApp } from '../../../dev/testing/render-app';
 import { createProtectedApp } from '../../../dev/testing/test-app';
 
+// Fake timers run the focus manager's frames inside act().
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function createTvApp() {
   const app = await createProtectedApp();
   app.device.device.kind = 'tv';
