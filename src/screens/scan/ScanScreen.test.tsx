@@ -62,7 +62,7 @@ it('does not call an apps-only scan clean', async () => {
   app.device.permissions.setStatus('storage', 'denied');
   await renderApp(app);
 
-  await pressButtons('Quick scan');
+  await pressButtons(/Scanner/, /Quick scan/);
 
   expect(await screen.findByText('Only apps were checked')).toBeOnTheScreen();
   expect(screen.queryByText(/no threats/i)).toBeNull();

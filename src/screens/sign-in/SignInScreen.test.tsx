@@ -6,6 +6,7 @@ import { createFreshApp, createProtectedApp } from '../../../dev/testing/test-ap
 
 async function openSignIn() {
   const app = await createFreshApp();
+  app.device.permissions.setStatus('storage', 'granted');
   await app.services.permissions.completeOnboarding();
   await renderApp(app);
   await pressButtons('Sign in');
