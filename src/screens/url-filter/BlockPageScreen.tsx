@@ -9,6 +9,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ScreenFrame } from '../../ui/screen/ScreenFrame';
 import { StatusMark } from '../../ui/StatusMark';
 import { Text } from '../../ui/Text';
+import { TextGroup } from '../../ui/TextGroup';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Wordmark } from '../../ui/Wordmark';
@@ -20,10 +21,10 @@ const MARK_SIZE = 168;
 
 function DetailRow({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
   return (
-    <View accessible style={styles.row}>
+    <TextGroup style={styles.row}>
       <Text>{label}</Text>
       <View style={styles.value}>{children}</View>
-    </View>
+    </TextGroup>
   );
 }
 
