@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Its private key is in the repository, so anyone can sign a threat database with it. */
 export const DEVELOPMENT_PUBLIC_KEY =

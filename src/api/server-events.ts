@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Platform } from '../platform/platform';
 import { ApiError } from './api-error';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createKeyValueStore } from '../../dev/stand-ins/key-value-store';
 import { createDocumentStore, MAX_DOCUMENT_SIZE_BYTES } from './document-store';

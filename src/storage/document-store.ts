@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { KeyValueStore } from '../platform/key-value-store';
 import type { Logger } from '../platform/logger';

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { BuildConfiguration } from '../platform';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { ParapetFiles } from '../../../modules/parapet-files';
 import { FileError, type FileSystem } from '../file-system';

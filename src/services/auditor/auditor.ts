@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { SettingsPage } from '../../platform/security-settings';
 import type { ChangeTopic } from '../change-feed';

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { requireStoragePermission } from '../detections/verify-detected-file';
 import { containsPath } from '../files/paths';

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { ServiceContext } from '../service-context';
 

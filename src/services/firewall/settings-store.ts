@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { ServiceContext } from '../service-context';
 import { MAX_PORT, MIN_PORT } from './ports';

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const TRIAL_DAY_COUNT = 30;
 export const OFFLINE_GRACE_MS = 30 * millisecondsInDay;

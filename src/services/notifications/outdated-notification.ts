@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { i18n } from '../../i18n/i18n';
 import { createSerialJob } from '../background/serial-job';

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createDocumentStore } from '../../storage/document-store';
 import type { ServiceContext } from '../service-context';

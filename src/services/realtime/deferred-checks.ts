@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createSerialJob, type SerialJob } from '../background/serial-job';
 import type { InstantCheck } from '../scanner/instant-check';

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Analyzer } from '../analysis/analyzer';
 import { type DetectionSubject, getFileContext } from '../detections/detection';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { PickedDocument } from '../../platform/document-picker';
 import type { FileErrorCode, FileInfo } from '../../platform/file-system';

@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const FREQUENCIES = ['off', 'daily', 'weekly'] as const;
 export const SCHEDULED_SCAN_TYPES = ['quick', 'full'] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { DEVICE_STATE_TASK } from '../../platform/protection-service';
 import { createSerialJob } from '../background/serial-job';

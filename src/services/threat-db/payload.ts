@@ -1,6 +1,6 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { hexToBytes } from '@noble/curves/utils.js';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Platform } from '../../platform/platform';
 import { TABLE_NAMES } from './threat-db-schema';

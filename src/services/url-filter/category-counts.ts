@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { ServiceContext } from '../service-context';
 import type { ThreatDatabase } from '../threat-db/threat-database';
