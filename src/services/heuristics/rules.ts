@@ -34,24 +34,28 @@ export type Condition =
 const namesSchema = z.array(z.string().min(1)).min(1);
 
 // Objects are strict, because ignoring a property from a newer format could widen a rule.
+// One object of optional properties parses several times faster than a union of 14 objects.
 const conditionSchema: z.ZodType<Condition> = z.lazy(() =>
-  z.union([
-    z.strictObject({ all: z.array(conditionSchema).min(1) }),
-    z.strictObject({ any: z.array(conditionSchema).min(1) }),
-    z.strictObject({ not: conditionSchema }),
-    z.strictObject({ permission: namesSchema }),
-    z.strictObject({ componentPermission: namesSchema }),
-    z.strictObject({ action: namesSchema }),
-    z.strictObject({ priorityAction: namesSchema }),
-    z.strictObject({ packageName: namesSchema }),
-    z.strictObject({ label: namesSchema }),
-    z.strictObject({ fileExtension: namesSchema }),
-    z.strictObject({ codeString: z.array(z.string().min(4).max(200)).min(1) }),
-    z.strictObject({ trait: z.array(z.enum(TRAITS)).min(1) }),
-    z.strictObject({ targetSdkBelow: z.int() }),
-    z.strictObject({ activityCountBelow: z.int() }),
-  ]),
-);
+  z
+    .strictObject({
+      all: z.array(conditionSchema).min(1),
+      any: z.array(conditionSchema).min(1),
+      not: conditionSchema,
+      permission: namesSchema,
+      componentPermission: namesSchema,
+      action: namesSchema,
+      priorityAction: namesSchema,
+      packageName: namesSchema,
+      label: namesSchema,
+      fileExtension: namesSchema,
+      codeString: z.array(z.string().min(4).max(200)).min(1),
+      trait: z.array(z.enum(TRAITS)).min(1),
+      targetSdkBelow: z.int(),
+      activityCountBelow: z.int(),
+    })
+    .partial()
+    .refine((condition) => Object.keys(condition).length === 1),
+) as z.ZodType<Condition>;
 
 const ruleSchema = z.strictObject({
   threatName: z.string().min(1),
