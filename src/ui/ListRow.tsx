@@ -18,8 +18,10 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A value or badge inside the row's press target. */
   trailing?: ReactNode;
-  /** A separate control at the end of the row. */
+  /** A separate icon-sized control at the end of the row. */
   control?: ReactNode;
+  /** A labelled button in place of `control`. It moves below the texts when they need the width. */
+  button?: ReactNode;
   onPress?: () => void;
   /** Makes the whole row a checkbox or a switch, whose picture is `trailing`. */
   toggle?: { role: 'checkbox' | 'switch'; isChecked: boolean };
@@ -32,17 +34,19 @@ export function ListRow({
   leading,
   trailing,
   control,
+  button,
   onPress,
   toggle,
 }: ListRowProps): ReactElement {
-  const { isCompact, hasLargeText } = useLayout();
+  const { needsFullWidth } = useLayout();
   const Title = untrusted === 'title' || untrusted === 'both' ? UntrustedText : Text;
   const Subtitle = untrusted === 'subtitle' || untrusted === 'both' ? UntrustedText : Text;
-  const hasControl = Boolean(control);
+  const endControl = control ?? (!needsFullWidth && button);
+  const hasControl = Boolean(endControl);
   const contentStyle = [styles.content, hasControl && styles.beforeControl];
   const content = (
     <>
-      {!(isCompact && hasLargeText) && leading}
+      {!needsFullWidth && leading}
       <View style={styles.texts}>
         <Title variant="row">{title}</Title>
         {subtitle !== undefined && <Subtitle variant="secondary">{subtitle}</Subtitle>}
@@ -52,21 +56,24 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, hasControl && styles.withControl]}>
-      {onPress ? (
-        <Touchable
-          role={toggle?.role ?? 'button'}
-          aria-checked={toggle?.isChecked}
-          hasInsetRing
-          onPress={onPress}
-          style={contentStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <ReadOnlyRow style={contentStyle}>{content}</ReadOnlyRow>
-      )}
-      {control}
+    <View>
+      <View style={[styles.row, hasControl && styles.withControl]}>
+        {onPress ? (
+          <Touchable
+            role={toggle?.role ?? 'button'}
+            aria-checked={toggle?.isChecked}
+            hasInsetRing
+            onPress={onPress}
+            style={contentStyle}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <ReadOnlyRow style={contentStyle}>{content}</ReadOnlyRow>
+        )}
+        {endControl}
+      </View>
+      {needsFullWidth && button ? <View style={styles.buttonLine}>{button}</View> : null}
     </View>
   );
 }
@@ -84,6 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.list,
   },
-  beforeControl: { paddingEnd: SPACING.xs },
+  beforeControl: { paddingEnd: SPACING.sm },
+  buttonLine: { alignItems: 'flex-end', paddingEnd: SPACING.xs, paddingBottom: SPACING.xs },
   texts: { flex: 1, gap: 1 },
 });

@@ -10,6 +10,7 @@ import { IconTile, type Tone } from './IconTile';
 import { Text } from './Text';
 import { TextGroup } from './TextGroup';
 import { SPACING } from './tokens';
+import { useLayout } from './useLayout';
 
 interface NoticeProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -30,11 +31,14 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const isDashboard = use(DashboardContext);
   const isInline = useIsTv() && (isDashboard || !children);
+  const { needsFullWidth } = useLayout();
   return (
     <Card style={isInline && styles.inlineCard}>
-      <TextGroup style={[styles.row, isInline && styles.inlineRow]}>
+      <TextGroup
+        style={[styles.row, isInline && styles.inlineRow, needsFullWidth && styles.column]}
+      >
         <IconTile icon={icon} tone={tone} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, !needsFullWidth && styles.besideIcon]}>
           <Text variant="heading">{title}</Text>
           <Text>{message}</Text>
         </View>
@@ -49,5 +53,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   inlineCard: { flexDirection: 'row', alignItems: 'center' },
   inlineRow: { flex: 1 },
-  texts: { flex: 1, gap: 2 },
+  column: { flexDirection: 'column' },
+  texts: { gap: 2 },
+  besideIcon: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { RADII, SPACING } from './tokens';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
 
 const SEGMENT_BORDER_WIDTH = 3;
 
@@ -17,6 +18,7 @@ export interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const { isCompact } = useLayout();
   return (
     <View
       role="radiogroup"
@@ -33,7 +35,11 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             aria-checked={isSelected}
             hasInsetRing
             onPress={() => props.onChange(value)}
-            style={[styles.segment, { backgroundColor, borderColor: colors.track }]}
+            style={[
+              styles.segment,
+              isCompact ? styles.fittedSegment : styles.equalSegment,
+              { backgroundColor, borderColor: colors.track },
+            ]}
           >
             <Text variant={isSelected ? 'value' : 'body'} isCentered>
               {label}
@@ -46,13 +52,15 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADII.field },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.field },
   // A border, not a margin, so that the touch target is as high as the track.
   segment: {
-    flex: 1,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderWidth: SEGMENT_BORDER_WIDTH,
     borderRadius: RADII.field,
   },
+  equalSegment: { flex: 1 },
+  // As wide as its label, so that a segment moves to the next line before a word breaks.
+  fittedSegment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -12,6 +12,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { type Toast, ToastContext } from './toast-store';
 import { DURATIONS_MS, FLOATING_SHADOW, RADII, SIZES, SPACING } from './tokens';
+import { useLayout } from './useLayout';
 
 interface ToastPillProps {
   bottomInset?: number;
@@ -23,6 +24,8 @@ interface ToastPillProps {
 export function ToastPill({ bottomInset = 0, isStacked }: ToastPillProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { needsFullWidth } = useLayout();
+  const isColumn = isStacked || needsFullWidth;
   const store = use(ToastContext);
   const toast = useStore(store, (state) => state.toast);
   const durationMs = useIsTv() ? DURATIONS_MS.tvToast : DURATIONS_MS.toast;
@@ -56,7 +59,7 @@ export function ToastPill({ bottomInset = 0, isStacked }: ToastPillProps): React
           key={toast.message}
           style={[
             styles.pill,
-            isStacked && styles.stackedPill,
+            isColumn && styles.stackedPill,
             { backgroundColor: colors.floating, borderColor: colors.border },
           ]}
         >
@@ -64,7 +67,7 @@ export function ToastPill({ bottomInset = 0, isStacked }: ToastPillProps): React
           <Text
             role={toast.isError ? 'alert' : 'status'}
             color="text"
-            style={!isStacked && styles.message}
+            style={!isColumn && styles.message}
           >
             {toast.message}
           </Text>
@@ -111,5 +114,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingStart: SPACING.lg,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm, paddingEnd: SPACING.sm },
+  message: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm, paddingEnd: SPACING.sm },
 });

@@ -14,16 +14,21 @@ interface Layout {
   isCompact: boolean;
   /** Text needs the width that decorative icons would take. */
   hasLargeText: boolean;
+  /** Both `isCompact` and `hasLargeText`: text shares its line with no icon or labelled button. */
+  needsFullWidth: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const scaledWidth = width / Math.max(fontScale, 1);
   const isWide = scaledWidth >= WIDE_MIN_WIDTH;
+  const isCompact = scaledWidth < COMPACT_MAX_WIDTH;
+  const hasLargeText = fontScale >= LARGE_TEXT_MIN_SCALE;
   return {
     isWide,
     isSpacious: isWide && height >= TALL_MIN_HEIGHT,
-    isCompact: scaledWidth < COMPACT_MAX_WIDTH,
-    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
+    isCompact,
+    hasLargeText,
+    needsFullWidth: isCompact && hasLargeText,
   };
 }

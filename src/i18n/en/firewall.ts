@@ -48,7 +48,7 @@ export const firewall = {
     consequence: 'The firewall stops using your earlier rules and switches. This cannot be undone.',
   },
   tile: {
-    off: 'Choose which apps connect',
+    off: 'Keep apps offline',
     blocked: '{{count, number}} blocked today',
     notFiltering: 'Nothing is blocked',
     unreadable: 'Rules need your attention',
@@ -210,7 +210,7 @@ export const firewall = {
     liveCount_one: '{{count, number}} open connection',
     liveCount_other: '{{count, number}} open connections',
     retention: 'Kept for 30 days, up to 50,000 connections',
-    search: 'Address, network or name',
+    search: 'Address or name',
     verdict: 'Verdict',
     verdicts: { allowed: 'Allowed', blocked: 'Blocked' },
     network: 'Network',

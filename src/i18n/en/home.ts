@@ -1,7 +1,7 @@
 export const home = {
   statuses: { protected: 'Protected', at_risk: 'At risk', database_outdated: 'Database outdated' },
   realtimeMessages: {
-    running: 'Up to date, with nothing to review.',
+    running: 'New files and apps are checked as they arrive.',
     off: 'Real-time protection is off.',
     permission_needed: 'Real-time protection needs file access.',
     stopped: 'Android has stopped real-time protection.',

@@ -10,7 +10,7 @@ export const license = {
   },
   messages: {
     trial: 'One license covers threat updates on {{maxDevices}} devices, with no end date.',
-    active: 'Threat updates never expire on up to {{maxDevices}} devices.',
+    active: 'It covers threat updates on {{maxDevices}} devices, with no end date.',
     trial_ended: 'Scans still work, but threat updates have stopped. A license resumes them.',
     revoked: 'Scans still work, but threat updates have stopped. A new license resumes them.',
     unverified:

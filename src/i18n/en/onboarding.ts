@@ -36,12 +36,15 @@ export const onboarding = {
     },
   },
   features: {
-    scanner: { title: 'Scanner', summary: 'Finds malware in downloads and files' },
+    scanner: { title: 'Scanner', summary: 'Checks your files and each new download' },
     quarantine: { title: 'Quarantine', summary: 'Isolates a threat without deleting it' },
     removalProtection: { title: 'Removal protection', summary: 'Keeps parental control in place' },
     urlFilter: { title: 'URL filter', summary: 'Blocks dangerous and unwanted sites' },
     appLock: { title: 'App lock', summary: 'Asks for a PIN before an app opens' },
-    unlockAssistant: { title: 'Unlock assistant', summary: 'Frees a screen locked by ransomware' },
+    unlockAssistant: {
+      title: 'Unlock Assistant',
+      summary: 'Frees a screen that an app has locked',
+    },
     firewall: { title: 'Firewall', summary: 'Allows or blocks each app’s connections' },
     trafficMonitor: { title: 'Traffic monitor', summary: 'Shows where your apps connect' },
     threatAlerts: { title: 'Threat alerts', summary: 'Tells you when a threat is found' },

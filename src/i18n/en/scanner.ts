@@ -1,6 +1,6 @@
 export const scanner = {
   title: 'Scanner',
-  subtitle: 'Everything is checked on this device',
+  subtitle: 'Your files never leave this device',
   types: { quick: 'Quick scan', full: 'Full scan', custom: 'Custom scan' },
   summaries: {
     quick: 'Apps, downloads and media',

@@ -21,7 +21,7 @@ export const settings = {
     permission_needed: 'Off – permission needed',
     stopped: 'Not running',
   },
-  realtimeFixes: { permission_needed: 'Allow file access', stopped: 'Start protection' },
+  realtimeFixes: { permission_needed: 'Allow file access', stopped: 'Turn on protection' },
   batteryRestriction: 'If it stays off, allow background use in App info → Battery.',
   schedule: {
     title: 'Scheduled scan',

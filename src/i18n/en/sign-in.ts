@@ -3,7 +3,7 @@ export const signIn = {
   message:
     'We send you a code, so there is no password to remember. New here? This creates your account.',
   expiredTitle: 'Sign in again',
-  expiredMessage: 'Your session has ended. Scans still work, but threat updates are paused.',
+  expiredMessage: 'Your sign-in has expired. Scans still work, but threat updates are paused.',
   emailLabel: 'E-mail address',
   emailPlaceholder: 'name@example.com',
   emailInvalid: 'Enter an address like name@example.com.',

@@ -4,7 +4,7 @@ export const urlFilter = {
   masterOn: 'Sites are checked on this device',
   masterOff: 'Off. Nothing is blocked',
   permissionOff: 'Without accessibility access, Parapet cannot see or block sites.',
-  allowAccessibility: 'Open accessibility settings',
+  allowAccessibility: 'Turn on accessibility',
   siteCount_one: '{{count, number}} site',
   siteCount_other: '{{count, number}} sites',
   tile: {

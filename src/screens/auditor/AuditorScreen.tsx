@@ -49,7 +49,7 @@ function IgnoredGroup({ checks, actions }: GroupProps): ReactElement {
             key={check.code}
             leading={<IconTile icon={CHECK_ICONS[check.code]} tone="muted" />}
             title={title}
-            control={
+            button={
               <Button
                 variant="text"
                 size="small"

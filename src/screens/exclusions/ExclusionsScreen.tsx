@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getFileName } from '../../services/files/paths';
 import { Button } from '../../ui/Button';
+import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { MessageCard } from '../../ui/MessageCard';
 import { ListScreen } from '../../ui/screen/ListScreen';
-import { Text } from '../../ui/Text';
 import { useStackNavigation } from '../routes';
 import { usePathFormatter } from '../shared/useVolumes';
 import { useExclusionRemoval, useExclusions } from './useExclusions';
@@ -35,7 +35,7 @@ export function ExclusionsScreen(): ReactElement {
           title={getFileName(exclusion.path)}
           subtitle={formatPath(exclusion.path)}
           untrusted="both"
-          control={
+          button={
             <Button
               size="small"
               variant="text"
@@ -56,9 +56,7 @@ export function ExclusionsScreen(): ReactElement {
       }
       afterItems={
         query.data?.some(({ sha256 }) => sha256 !== null) && (
-          <Text variant="secondary" isCentered>
-            {t('exclusions.contentNote')}
-          </Text>
+          <Footnote>{t('exclusions.contentNote')}</Footnote>
         )
       }
       empty={

@@ -7,9 +7,9 @@ import { useToast } from '../../ui/toast-store';
 import { useStackNavigation } from '../routes';
 import { describeError } from '../shared/describe-error';
 import { useServices } from '../shared/services-context';
+import { type FieldForm, useFieldForm } from '../shared/useFieldForm';
 import { useKeyedMutation } from '../shared/useKeyedMutation';
 import { useServiceQuery } from '../shared/useServiceQuery';
-import { type FieldForm, useFieldForm } from '../sign-in/useFieldForm';
 
 export function useExclusions(): UseQueryResult<Exclusion[]> {
   return useServiceQuery(['exclusions', 'list'], ({ exclusions }) => exclusions.listExclusions());

@@ -10,6 +10,7 @@ import type { RecoveryStatus } from '../../services/file-recovery/file-recovery'
 import { BUDGET_OPTIONS_BYTES } from '../../services/file-recovery/recovery-settings';
 import { Button } from '../../ui/Button';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
+import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -22,7 +23,6 @@ import { ChoiceGrid } from '../settings/ChoiceGrid';
 import { useRealtimeFix, useRealtimeState } from '../settings/useRealtime';
 import { StoragePermissionNotice } from '../shared/PermissionNotice';
 import { DirectoriesSection } from './DirectoriesSection';
-import { Footnote } from './Footnote';
 import { SummaryCard } from './SummaryCard';
 import { useRecoveryAction, useRecoveryStatus } from './useFileRecovery';
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDay, joinFacts } from '../../i18n/format';
 import { isFromStore } from '../../services/heuristics/app-stores';
 import { Button } from '../../ui/Button';
+import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -12,7 +13,6 @@ import { useStackNavigation } from '../routes';
 import { AppIcon } from '../shared/AppIcon';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { useServiceQuery } from '../shared/useServiceQuery';
-import { Footnote } from './Footnote';
 import { useRecoveryAction } from './useFileRecovery';
 
 export function LikelyApps(): ReactElement {
@@ -36,7 +36,7 @@ export function LikelyApps(): ReactElement {
               !isFromStore(app) && t('fileRecovery.alert.sideloaded'),
               formatDay(app.installedAt, now),
             )}
-            control={
+            button={
               <Button
                 variant="text"
                 size="small"

@@ -8,13 +8,13 @@ import { VERSION_GROUPS, type VersionGroup } from '../../services/file-recovery/
 import { Button } from '../../ui/Button';
 import { CheckboxMark } from '../../ui/Checkbox';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
+import { Footnote } from '../../ui/Footnote';
 import { MessageCard } from '../../ui/MessageCard';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { SearchField } from '../../ui/SearchField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { FileRow } from './FileRow';
-import { Footnote } from './Footnote';
 import { useRecoveryAction, useRecoveryStatus, useRestoreStart } from './useFileRecovery';
 import { useVersionSelection } from './useVersionSelection';
 

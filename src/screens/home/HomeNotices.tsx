@@ -33,7 +33,8 @@ export function HomeNotices({ status }: { status: ProtectionStatus }): ReactElem
       {/* While the database is outdated, the status card says why. */}
       {status !== 'database_outdated' && <LicenseNotice />}
       <StorageNotices />
-      <RecoveryOffer />
+      {/* The offer must not compete with a status that needs action. */}
+      {status === 'protected' && <RecoveryOffer />}
     </>
   );
 }

@@ -5,16 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/api-error';
 import { i18n } from '../../i18n/i18n';
 import { parseDesktopKey } from '../../services/license/desktop-key';
-import { Button } from '../../ui/Button';
-import { Hero } from '../../ui/Hero';
 import { IconTile } from '../../ui/IconTile';
-import { ScrollScreen } from '../../ui/screen/ScrollScreen';
-import { TextField } from '../../ui/TextField';
 import { useToast } from '../../ui/toast-store';
 import { useStackNavigation } from '../routes';
 import { describeError } from '../shared/describe-error';
+import { FieldFormScreen } from '../shared/FieldFormScreen';
 import { useServices } from '../shared/services-context';
-import { useFieldForm } from '../sign-in/useFieldForm';
+import { useFieldForm } from '../shared/useFieldForm';
 
 function describeFailure(error: unknown): string {
   const failure = error instanceof ApiError && error.failure;
@@ -46,34 +43,21 @@ export function DesktopKeyScreen(): ReactElement {
     describeFailure,
   });
   return (
-    <ScrollScreen
-      isForm
-      footer={
-        <Button
-          label={t('license.keySubmit')}
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
-    >
-      <Hero
-        picture={<IconTile icon={KeyRound} tone="neutral" size={72} />}
-        title={t('license.keyTitle')}
-        message={t('license.keyMessage')}
-      />
-      <TextField
-        label={t('license.keyLabel')}
-        placeholder={t('license.keyPlaceholder')}
-        value={form.input}
-        errorMessage={form.errorMessage}
-        onChangeText={form.setInput}
-        onSubmitEditing={form.submitForm}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        autoFocus
-      />
-    </ScrollScreen>
+    <FieldFormScreen
+      picture={<IconTile icon={KeyRound} tone="neutral" size={72} />}
+      title={t('license.keyTitle')}
+      message={t('license.keyMessage')}
+      form={form}
+      field={{
+        label: t('license.keyLabel'),
+        placeholder: t('license.keyPlaceholder'),
+        autoCapitalize: 'characters',
+        autoComplete: 'off',
+        autoCorrect: false,
+        enterKeyHint: 'done',
+        autoFocus: true,
+      }}
+      submitLabel={t('license.keySubmit')}
+    />
   );
 }

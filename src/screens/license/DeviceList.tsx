@@ -46,7 +46,7 @@ export function DeviceList({
                 ? t('license.thisDevice')
                 : t('license.lastSeen', { age: formatAge(Date.parse(device.lastSeen), now) }),
             )}
-            control={
+            button={
               !device.isThisDevice && (
                 <Button
                   size="small"

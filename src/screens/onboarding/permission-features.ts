@@ -4,8 +4,8 @@ import Archive from 'lucide-react-native/icons/archive';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Bug from 'lucide-react-native/icons/bug';
 import Globe from 'lucide-react-native/icons/globe';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 
 import type { onboarding } from '../../i18n/en/onboarding';
@@ -27,7 +27,7 @@ export const PERMISSION_FEATURES: Record<PermissionName, Feature[]> = {
   accessibility: [
     { name: 'urlFilter', icon: Globe, hue: 'urlFilter' },
     { name: 'appLock', icon: Lock, hue: 'parentalControl' },
-    { name: 'unlockAssistant', icon: LifeBuoy, hue: 'recovery' },
+    { name: 'unlockAssistant', icon: LockOpen, hue: 'recovery' },
   ],
   vpn: [
     { name: 'firewall', icon: BrickWall, hue: 'firewall' },

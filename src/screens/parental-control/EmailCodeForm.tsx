@@ -12,7 +12,7 @@ import { ScrollScreen } from '../../ui/screen/ScrollScreen';
 import { TextField } from '../../ui/TextField';
 import { describeError } from '../shared/describe-error';
 import { useServices } from '../shared/services-context';
-import { useFieldForm } from '../sign-in/useFieldForm';
+import { useFieldForm } from '../shared/useFieldForm';
 
 interface EmailCodeFormProps {
   email: string;

@@ -2,11 +2,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '../../ui/Footnote';
 import { MessageCard } from '../../ui/MessageCard';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { SearchField } from '../../ui/SearchField';
 import { SwitchRow } from '../../ui/Switch';
-import { Text } from '../../ui/Text';
 import { AppIcon } from '../shared/AppIcon';
 import { useServices } from '../shared/services-context';
 import { useKeyedMutation } from '../shared/useKeyedMutation';
@@ -49,11 +49,7 @@ export function LockedAppsScreen(): ReactElement {
           onChangeText={setSearchText}
         />
       }
-      afterItems={
-        <Text variant="secondary" isCentered>
-          {t('parentalControl.apps.note')}
-        </Text>
-      }
+      afterItems={<Footnote>{t('parentalControl.apps.note')}</Footnote>}
       empty={
         <MessageCard
           icon={SearchX}

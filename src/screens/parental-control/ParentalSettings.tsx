@@ -8,11 +8,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ParentalStatus } from '../../services/parental-control/parental-control';
+import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/Switch';
-import { Text } from '../../ui/Text';
 import { useStackNavigation } from '../routes';
 import { useServices } from '../shared/services-context';
 import { useKeyedMutation } from '../shared/useKeyedMutation';
@@ -78,11 +78,11 @@ export function ParentalSettings({ status }: { status: ParentalStatus }): ReactE
           onPress={() => runOperation('code', showNewCode)}
         />
       </ListGroup>
-      <Text variant="secondary" isCentered>
+      <Footnote>
         {status.owner
           ? t('parentalControl.resetAddress', { email: status.owner.email })
           : t('parentalControl.noResetAddress')}
-      </Text>
+      </Footnote>
     </>
   );
 }

@@ -3,11 +3,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
-import { Text } from '../../ui/Text';
 import { useServiceQuery } from '../shared/useServiceQuery';
 
 interface RecoveryChoiceProps {
@@ -32,18 +32,18 @@ export function RecoveryChoice(props: RecoveryChoiceProps): ReactElement {
         />
         {byEmail?.status === 'available' && (
           <ListRow
-            leading={<IconTile icon={Mail} tone="neutral" />}
+            leading={<IconTile icon={Mail} tone="parentalControl" />}
             title={t('parentalControl.forgot.useEmail')}
             subtitle={t('parentalControl.forgot.useEmailMessage')}
             onPress={() => props.onChooseEmail(byEmail.email)}
           />
         )}
       </ListGroup>
-      <Text variant="secondary" isCentered>
+      <Footnote>
         {byEmail?.status === 'no_owner' && t('parentalControl.forgot.noOwner')}
         {byEmail?.status === 'signed_out' &&
           t('parentalControl.forgot.signedOut', { email: byEmail.email })}
-      </Text>
+      </Footnote>
     </ScrollScreen>
   );
 }

@@ -6,14 +6,11 @@ import {
   parseRecoveryCode,
   WrongRecoveryCodeError,
 } from '../../services/parental-control/recovery-code';
-import { Button } from '../../ui/Button';
-import { Hero } from '../../ui/Hero';
 import { IconTile } from '../../ui/IconTile';
-import { ScrollScreen } from '../../ui/screen/ScrollScreen';
-import { TextField } from '../../ui/TextField';
 import { describeError } from '../shared/describe-error';
+import { FieldFormScreen } from '../shared/FieldFormScreen';
 import { useServices } from '../shared/services-context';
-import { useFieldForm } from '../sign-in/useFieldForm';
+import { useFieldForm } from '../shared/useFieldForm';
 
 interface RecoveryCodeFormProps {
   onVerified: (resetPin: (pin: string) => Promise<string>) => void;
@@ -35,36 +32,23 @@ export function RecoveryCodeForm({ onVerified, onBack }: RecoveryCodeFormProps):
         : describeError(error),
   });
   return (
-    <ScrollScreen
-      isForm
-      onBack={onBack}
-      footer={
-        <Button
-          label={t('parentalControl.continue')}
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
-    >
-      <Hero
-        picture={<IconTile icon={KeyRound} tone="parentalControl" size={72} />}
-        title={t('parentalControl.forgot.codeTitle')}
-        message={t('parentalControl.forgot.codeMessage')}
-      />
-      <TextField
-        label={t('parentalControl.forgot.codeLabel')}
-        value={form.input}
-        errorMessage={form.errorMessage}
-        onChangeText={form.setInput}
-        onSubmitEditing={form.submitForm}
+    <FieldFormScreen
+      picture={<IconTile icon={KeyRound} tone="parentalControl" size={72} />}
+      title={t('parentalControl.forgot.codeTitle')}
+      message={t('parentalControl.forgot.codeMessage')}
+      form={form}
+      field={{
+        label: t('parentalControl.forgot.codeLabel'),
         // A keyboard does not learn what is typed into a password field.
-        keyboardType="visible-password"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        autoFocus
-      />
-    </ScrollScreen>
+        keyboardType: 'visible-password',
+        autoCapitalize: 'characters',
+        autoComplete: 'off',
+        autoCorrect: false,
+        enterKeyHint: 'done',
+        autoFocus: true,
+      }}
+      submitLabel={t('parentalControl.continue')}
+      onBack={onBack}
+    />
   );
 }

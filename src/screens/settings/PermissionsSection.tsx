@@ -35,7 +35,7 @@ export function PermissionsSection(): ReactElement {
             leading={icon}
             title={title}
             subtitle={t('permissions.off')}
-            control={
+            button={
               <Button
                 size="small"
                 variant="text"

@@ -9,6 +9,7 @@ import {
   type ScanSchedule,
   SCHEDULED_SCAN_TYPES,
 } from '../../services/schedule/scan-schedule';
+import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -74,9 +75,7 @@ function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): ReactEleme
         value={schedule.scanType}
         onChange={(scanType) => onChange({ scanType })}
       />
-      <Text variant="secondary" isCentered>
-        {t('settings.schedule.note')}
-      </Text>
+      <Footnote>{t('settings.schedule.note')}</Footnote>
       <StoragePermissionNotice />
       {isEditingTime && (
         <TimeSheet

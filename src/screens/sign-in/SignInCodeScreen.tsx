@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/Button';
-import { Hero } from '../../ui/Hero';
 import { IconTile } from '../../ui/IconTile';
-import { ScrollScreen } from '../../ui/screen/ScrollScreen';
-import { TextField } from '../../ui/TextField';
 import type { ScreenProps } from '../routes';
+import { FieldFormScreen } from '../shared/FieldFormScreen';
 import { useCodeForm } from './useSignIn';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
@@ -15,38 +13,29 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
   const { email } = route.params;
   const form = useCodeForm(email);
   return (
-    <ScrollScreen
-      isForm
-      footer={
-        <>
-          <Button label={t('signIn.submit')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-          <Button
-            variant="text"
-            label={t('signIn.resend')}
-            isBusy={form.isResending}
-            onPress={form.resendCode}
-          />
-        </>
+    <FieldFormScreen
+      picture={<IconTile icon={Mail} tone="neutral" size={72} />}
+      title={t('signIn.codeTitle')}
+      message={t('signIn.codeMessage', { email })}
+      form={form}
+      // No `maxLength`: it would truncate a pasted code that contains spaces.
+      field={{
+        variant: 'code',
+        label: t('signIn.codeLabel'),
+        inputMode: 'numeric',
+        autoComplete: 'one-time-code',
+        enterKeyHint: 'done',
+        autoFocus: true,
+      }}
+      submitLabel={t('signIn.submit')}
+      secondaryButton={
+        <Button
+          variant="text"
+          label={t('signIn.resend')}
+          isBusy={form.isResending}
+          onPress={form.resendCode}
+        />
       }
-    >
-      <Hero
-        picture={<IconTile icon={Mail} tone="neutral" size={72} />}
-        title={t('signIn.codeTitle')}
-        message={t('signIn.codeMessage', { email })}
-      />
-      {/* No `maxLength`: it would truncate a pasted code that contains spaces. */}
-      <TextField
-        variant="code"
-        label={t('signIn.codeLabel')}
-        value={form.input}
-        errorMessage={form.errorMessage}
-        onChangeText={form.setInput}
-        onSubmitEditing={form.submitForm}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        enterKeyHint="done"
-        autoFocus
-      />
-    </ScrollScreen>
+    />
   );
 }

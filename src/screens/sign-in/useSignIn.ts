@@ -8,8 +8,8 @@ import { useToast } from '../../ui/toast-store';
 import { useStackNavigation } from '../routes';
 import { describeError } from '../shared/describe-error';
 import { useServices } from '../shared/services-context';
+import { type FieldForm, useFieldForm } from '../shared/useFieldForm';
 import { useHomeReset } from '../shared/useHomeReset';
-import { type FieldForm, useFieldForm } from './useFieldForm';
 
 export function useEmailForm(initialEmail: string): FieldForm {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { ListRow, type ListRowProps } from '../../ui/ListRow';
 import { AppIcon } from '../shared/AppIcon';
 import { useCurrentTime } from '../shared/useCurrentTime';
 
-interface AppRowProps extends Pick<ListRowProps, 'control' | 'onPress' | 'subtitle'> {
+interface AppRowProps extends Pick<ListRowProps, 'button' | 'onPress' | 'subtitle'> {
   app: InstalledApp;
 }
 

@@ -54,7 +54,7 @@ export function UnlockGuideScreen(): ReactElement {
           <AppRow
             key={app.packageName}
             app={app}
-            control={
+            button={
               <Button
                 size="small"
                 variant="tonal"

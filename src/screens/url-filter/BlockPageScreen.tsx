@@ -20,10 +20,11 @@ const MAX_WIDTH = 480;
 const MARK_SIZE = 168;
 
 function DetailRow({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
+  const { needsFullWidth } = useLayout();
   return (
-    <TextGroup style={styles.row}>
+    <TextGroup style={[styles.detail, needsFullWidth ? styles.column : styles.row]}>
       <Text>{label}</Text>
-      <View style={styles.value}>{children}</View>
+      <View style={needsFullWidth ? styles.stackedValue : styles.value}>{children}</View>
     </TextGroup>
   );
 }
@@ -32,7 +33,7 @@ function DetailRow({ label, children }: PropsWithChildren<{ label: string }>): R
 export function BlockPageScreen({ request }: OverlayScreenProps): ReactElement {
   const { t } = useTranslation();
   const { overlay } = useServices().platform;
-  const { isCompact, isWide, isSpacious } = useLayout();
+  const { isCompact, isWide, isSpacious, needsFullWidth } = useLayout();
   const leave = useMutation({ mutationFn: () => overlay.runCoverAction() });
   const { host, reasonName = '', message } = request.parameters;
   const isSpaceLimited = isCompact || (isWide && !isSpacious);
@@ -64,7 +65,7 @@ export function BlockPageScreen({ request }: OverlayScreenProps): ReactElement {
           <ListGroup>
             <DetailRow label={t('urlFilter.blockPage.site')}>
               {/* In full and in punycode, so that a look-alike name cannot pass for another. */}
-              <Text variant="value" style={styles.host}>
+              <Text variant="value" style={[styles.host, !needsFullWidth && styles.endAligned]}>
                 {host}
               </Text>
             </DetailRow>
@@ -82,14 +83,15 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.lg },
   centered: { alignItems: 'center' },
   summary: { gap: SPACING.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
+  detail: {
     minHeight: SIZES.button + SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  column: { gap: SPACING.xs },
   value: { flex: 1, alignItems: 'flex-end' },
-  host: { maxWidth: '100%', textAlign: 'right' },
+  stackedValue: { alignItems: 'flex-start' },
+  host: { maxWidth: '100%' },
+  endAligned: { textAlign: 'right' },
 });

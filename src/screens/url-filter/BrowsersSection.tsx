@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { EffectiveSettings } from '../../services/url-filter/url-filter';
 import { Badge } from '../../ui/Badge';
+import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/Switch';
-import { Text } from '../../ui/Text';
 import { AppIcon } from '../shared/AppIcon';
 import { useIsPermissionDenied } from '../shared/usePermissions';
 import { useServiceQuery } from '../shared/useServiceQuery';
@@ -49,9 +49,7 @@ export function BrowsersSection({ settings }: { settings: EffectiveSettings }): 
           onChange={(isOn) => changeFilter((filter) => filter.setUnsupportedBrowsersLocked(isOn))}
         />
       </ListGroup>
-      <Text variant="secondary" isCentered>
-        {t('urlFilter.browsers.supported')}
-      </Text>
+      <Footnote>{t('urlFilter.browsers.supported')}</Footnote>
     </>
   );
 }

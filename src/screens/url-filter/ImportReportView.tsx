@@ -45,7 +45,7 @@ function RejectionRow({ list, rejection }: { list: ListName; rejection: Rejectio
         t('urlFilter.import.line', { lineNumber }),
         describeRejection(rejection, list),
       )}
-      control={
+      button={
         reason === 'on_other_list' &&
         host !== null && (
           <Button
