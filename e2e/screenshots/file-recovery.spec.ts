@@ -54,3 +54,25 @@ test('a running restore', async ({ camera }) => {
   await camera.pressButtons('Review attack', 'Restore all 62 files');
   await camera.capturePhone('restore--running', /^[1-9]\d* of 62 done/);
 });
+
+test('file recovery confirmation sheets', async ({ camera }) => {
+  await camera.openScenario('recovery-on');
+  await camera.pressButtons(TILE, 'Remove Documents');
+  await camera.capturePhone('file-recovery--remove-directory', 'Stop protecting Documents?');
+  await camera.pressButtons('Cancel', 'Turn off', 'Delete all copies');
+  await camera.capturePhone('file-recovery--delete-all', 'Delete all copies?');
+});
+
+test('confirmation sheet for deleting a copy', async ({ camera, page }) => {
+  await camera.openScenario('recovery-deleted-files');
+  await camera.pressButtons(TILE, /^Restore files/);
+  await page.getByRole('radio', { name: 'Deleted' }).click();
+  await camera.pressButtons('Delete 1 copy');
+  await camera.capturePhone('restore--delete', 'Delete this copy?');
+});
+
+test('confirmation sheet for dismissing an attack', async ({ camera }) => {
+  await camera.openScenario('recovery-attack');
+  await camera.pressButtons('Review attack', 'Dismiss alert');
+  await camera.capturePhone('attack--dismiss', 'Dismiss this alert?');
+});

@@ -9,6 +9,9 @@ const TEXTS_BY_SCENARIO = {
   'signed-out': 'Threat updates are paused',
   'no-permission': 'Off – permission needed',
   scanning: 'Quick scan in progress',
+  downloading: '42%',
+  'start-step-failed': 'Part of Parapet could not start',
+  'data-lost': 'Some settings were reset',
 };
 
 for (const [scenario, text] of Object.entries(TEXTS_BY_SCENARIO)) {

@@ -29,7 +29,8 @@ test('without file access', async ({ camera }) => {
 
 test('progress and cancellation', async ({ camera }) => {
   await camera.openScenario('scanning');
-  await camera.pressButtons('View scan');
+  // Not "View scan": real-time protection finds the threat first, and that button becomes "Review threats".
+  await camera.pressButtons(/^Quick scan in progress/);
   await camera.capturePhone('scan--running', '1 threat');
   await camera.pressButtons('Cancel');
   await camera.capturePhone('scan-result--cancelled', 'Scan cancelled');

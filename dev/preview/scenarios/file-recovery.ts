@@ -33,6 +33,11 @@ export const fileRecoveryScenarios: Record<string, Scenario> = {
     },
     synchronize,
   ),
+  'recovery-deleted-files': combineSteps(
+    turnOn,
+    async ({ device }) => device.files.removePath(`${DOCUMENTS_PATH}/Household budget.xlsx`),
+    synchronize,
+  ),
   'recovery-attack': attack,
   'recovery-attack-disk-full': combineSteps(attack, async ({ device }) =>
     device.files.setDiskFull(true),

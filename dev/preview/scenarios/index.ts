@@ -1,8 +1,10 @@
 import { accountScenarios } from './account';
 import { auditorScenarios } from './auditor';
 import { backgroundScenarios } from './background';
+import { faultScenarios } from './faults';
 import { fileRecoveryScenarios } from './file-recovery';
 import { firewallScenarios } from './firewall';
+import { largeCountScenarios } from './large-counts';
 import { licenseScenarios } from './license';
 import { parentalControlScenarios } from './parental-control';
 import { protectionScenarios } from './protection';
@@ -18,7 +20,9 @@ const SCENARIOS = new Map<string, Scenario>(
   Object.entries({
     ...accountScenarios,
     ...auditorScenarios,
+    ...faultScenarios,
     ...firewallScenarios,
+    ...largeCountScenarios,
     ...licenseScenarios,
     ...backgroundScenarios,
     ...fileRecoveryScenarios,

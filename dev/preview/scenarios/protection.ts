@@ -23,6 +23,10 @@ export const protectionScenarios: Record<string, Scenario> = {
     async ({ device }) => device.clock.skipTime(4 * millisecondsInDay),
     checkForUpdate,
   ),
+  downloading: combineSteps(setUpDevice, runQuickScan, async ({ services }) =>
+    // The stand-in's payload arrives in one chunk, so a real download has no intermediate percent.
+    services.updater.state.setState({ phase: 'downloading', percent: 42 }, true),
+  ),
   'no-database': combineSteps(
     completeOnboarding,
     async ({ api }) => {

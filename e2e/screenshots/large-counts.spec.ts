@@ -1,0 +1,13 @@
+import { test } from './camera';
+
+test('500 apps', async ({ camera }) => {
+  await camera.openScenario('many-apps');
+  await camera.pressButtons(/^Firewall/);
+  await camera.capturePhone('firewall--many-apps', /^Arcade/);
+});
+
+test('1,000 sites', async ({ camera }) => {
+  await camera.openScenario('many-sites');
+  await camera.pressButtons(/^URL filter/, /^Block list/);
+  await camera.capturePhone('url-filter-list--full', '1,000 of 1,000 sites');
+});
