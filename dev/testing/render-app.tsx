@@ -6,7 +6,8 @@ import type { TestApp } from './test-app';
 /** Renders the real root component and waits for its first screen. */
 export async function renderApp({ services }: Pick<TestApp, 'services'>) {
   const Root = createRootComponent(services);
-  render(<Root />);
+  // A string outside <Text> is an error on Android, which the browser preview does not show.
+  render(<Root />, { unstable_validateStringsRenderedWithinText: true });
   await screen.findAllByRole('button');
 }
 

@@ -20,7 +20,6 @@ export function ScreenBoundary({ children }: PropsWithChildren): ReactElement {
   return (
     <ScreenContext value={{ isFocused, goBack: isFirst ? undefined : () => navigation.goBack() }}>
       <FocusBoundary isOpen={isFocused}>
-        {' '}
         <ErrorBoundary
           onError={(error) => logger.logError(`Screen "${route.name}" failed to render`, error)}
           fallbackRender={({ resetErrorBoundary }) => (
