@@ -12,6 +12,7 @@ async function createFilter(domains: Record<string, number> = {}) {
 
 async function createFilterUnderParentalControl() {
   const { device, services } = await createFreshApp();
+  device.restart();
   const context = createServiceContext(device, async () => {});
   const dependencies = { threatDb: services.threatDb, isParentalControlOn: async () => true };
   return { context, urlFilter: createUrlFilter(context, dependencies) };
