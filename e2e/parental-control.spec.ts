@@ -70,7 +70,9 @@ test('a code from the server schedules a PIN reset', async ({ app, screens, pane
   await screens.pressButton('Forgot PIN?');
   await screens.pressButton(/^Get a code by e-mail/);
   await screens.pressButton('Send code');
-  await expect(panel.getSection('Mail').getByText(/PIN/).first()).toBeVisible();
+  // The list also holds the mail of other tests.
+  const ownMail = panel.getSection('Mail').getByRole('listitem').filter({ hasText: email });
+  await expect(ownMail.first()).toContainText('PIN');
 
   await app.getByLabel('6-digit code').fill(await panel.readSignInCode(email));
   await screens.pressButton('Continue');
