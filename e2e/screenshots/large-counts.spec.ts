@@ -11,3 +11,9 @@ test('1,000 sites', async ({ camera }) => {
   await camera.pressButtons(/^URL filter/, /^Block list/);
   await camera.capturePhone('url-filter-list--full', '1,000 of 1,000 sites');
 });
+
+test('5,000 threats', async ({ camera }) => {
+  await camera.openScenario('many-threats');
+  await camera.pressButtons('Review threats');
+  await camera.capturePhone('threats--many', /^5,000 need/);
+});

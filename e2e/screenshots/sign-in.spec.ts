@@ -1,3 +1,4 @@
+import { TEST_EMAIL } from '../../dev/stand-ins/test-login';
 import { expect, test } from './camera';
 
 test('e-mail and code', async ({ camera, page }) => {
@@ -7,7 +8,7 @@ test('e-mail and code', async ({ camera, page }) => {
   await page.getByLabel('E-mail address').fill('owner@parapet');
   await camera.pressButtons('Send code');
   await camera.capturePhone('sign-in--invalid-email', 'Enter an address like');
-  await page.getByLabel('E-mail address').fill('owner@parapet.test');
+  await page.getByLabel('E-mail address').fill(TEST_EMAIL);
   await camera.pressButtons('Send code');
   await camera.capturePhone('sign-in--code', 'Check your e-mail');
   await page.getByLabel('6-digit code').fill('000 000');
