@@ -1,5 +1,6 @@
 import { createFileCache } from '../../src/services/scanner/file-cache';
 import { MIN_FINGERPRINT_AGE_MS } from '../../src/services/scanner/file-reader';
+import { DOWNLOADS_PATH } from '../stand-ins/paths';
 import { createProtectedApp, runScan, type TestApp } from './test-app';
 
 /** A protected app that checks a file only when the test asks for it. */
@@ -26,4 +27,10 @@ export async function listCachedPaths({ device }: TestApp): Promise<string[]> {
     paths.push(...entries.map(({ path }) => path));
   });
   return paths;
+}
+
+export function addCleanFiles({ device }: TestApp, fileCount: number): void {
+  for (let index = 0; index < fileCount; index += 1) {
+    device.files.writeFile(`${DOWNLOADS_PATH}/${index}.txt`, `content ${index}`);
+  }
 }

@@ -53,6 +53,18 @@ it('does not hide a clean file from a signature that no re-check has applied', a
   expect((await runScan(app)).threatsFound).toBe(1);
 });
 
+it('does not hide a file from a signature that arrives between its lookup and its entry', async () => {
+  files.writeFile(THREAT_PATH, HARMLESS_TEXT);
+  const { threatDb } = app.services;
+  jest.spyOn(threatDb, 'findEntries').mockImplementationOnce(async () => {
+    const signatures = { [hashText(HARMLESS_TEXT)]: ['malware', 'Test.New'] };
+    await publishUpdate(app, { upserts: { file_hashes: signatures } });
+    return new Map();
+  });
+
+  expect((await scanIntoCache(app)).threatsFound).toBe(1);
+});
+
 it('does not hide new content with the old size and modification time', async () => {
   files.writeFile(THREAT_PATH, HARMLESS_TEXT, 1000);
   await scanIntoCache(app);

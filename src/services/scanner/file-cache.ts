@@ -33,17 +33,21 @@ export interface CacheEntry {
   facts: FileFacts;
 }
 
+export interface JudgedEntry extends CacheEntry {
+  isClean: boolean;
+}
+
+/** `true` stands for the facts of a file that is marked clean. */
+export type CachedFacts = FileFacts | true;
+
 export interface FileCache {
-  /**
-   * Returns the facts of the `files` whose fingerprint is unchanged, by index in `files`. A file that is marked
-   * clean for the threat database's `revision` has `true` instead.
-   */
+  /** Returns one result per file: null unless its fingerprint is unchanged. A clean mark counts only for `revision`. */
   findFacts(
     files: readonly Pick<FileInfo, 'path' | 'fingerprint'>[],
     revision: string | null,
-  ): Promise<Partial<Record<number, FileFacts | true>>>;
-  /** Removes the entries' clean marks. */
-  storeEntries(entries: readonly CacheEntry[]): Promise<void>;
+  ): Promise<(CachedFacts | null)[]>;
+  /** Marks the entries with `isClean` for `revision`, as `markClean` does, and removes the marks of the others. */
+  storeEntries(entries: readonly JudgedEntry[], revision: string | null): Promise<void>;
   /**
    * Records that `files` have no threat, which saves later scans their lookups. Take `revision` before judging.
    * Leaves out a file with a skip reason, and an APK, whose verdict also depends on how it was installed.
@@ -83,6 +87,10 @@ function getPathBounds(directory: string): [string, string] {
   return [prefix, `${prefix.slice(0, -1)}0`];
 }
 
+function canMarkClean({ skipReason, apk, members }: FileFacts): boolean {
+  return !skipReason && !apk && !members?.some((member) => member.apk);
+}
+
 export function createFileCache(sqlite: Sqlite): FileCache {
   let isCorrupt = false;
   const database = createDatabase(async () => {
@@ -111,31 +119,38 @@ export function createFileCache(sqlite: Sqlite): FileCache {
     async findFacts(files, revision) {
       // One JSON value crosses the native boundary much faster than a row per file.
       const [row] = await query<{ json: string }>(
-        `SELECT json_group_object(CAST(requested.key AS TEXT), json(iif(clean_revision = ?, 'true', facts))) AS json
-         FROM json_each(?) AS requested
-         CROSS JOIN files ON files.path = value ->> 0 AND fingerprint = value ->> 1`,
-        [revision, JSON.stringify(files.map(({ path, fingerprint }) => [path, fingerprint]))],
+        `SELECT json_group_array(json_array(fingerprint, json(iif(clean_revision = ?, 'true', facts)))) AS json
+         FROM json_each(?) AS requested LEFT JOIN files ON files.path = requested.value`,
+        [revision, JSON.stringify(files.map(({ path }) => path))],
       );
-      return JSON.parse(row?.json ?? '{}') as Record<number, FileFacts | true>;
+      const stored = JSON.parse(row?.json ?? '[]') as [fingerprint: string | null, CachedFacts][];
+      return files.map(({ fingerprint }, index) =>
+        stored[index]?.[0] === fingerprint ? stored[index][1] : null,
+      );
     },
 
-    async storeEntries(entries) {
+    async storeEntries(entries, revision) {
+      const rows = entries.map(({ path, fingerprint, isApp, isClean, facts }) => [
+        path,
+        fingerprint,
+        isApp,
+        isClean && canMarkClean(facts) ? revision : null,
+        facts,
+      ]);
       await query(
-        `INSERT INTO files (path, fingerprint, is_app, facts)
-         SELECT value ->> 'path', value ->> 'fingerprint', value ->> 'isApp', value -> 'facts'
+        `INSERT INTO files (path, fingerprint, is_app, clean_revision, facts)
+         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4
          FROM json_each(?) WHERE true
          ON CONFLICT DO UPDATE
-           SET fingerprint = excluded.fingerprint, is_app = excluded.is_app, facts = excluded.facts,
-               clean_revision = NULL`,
-        [JSON.stringify(entries)],
+           SET fingerprint = excluded.fingerprint, is_app = excluded.is_app,
+               clean_revision = excluded.clean_revision, facts = excluded.facts`,
+        [JSON.stringify(rows)],
       );
     },
 
     async markClean(files, revision) {
       const rows = files
-        .filter(
-          ({ facts }) => !facts.skipReason && !facts.apk && !facts.members?.some(({ apk }) => apk),
-        )
+        .filter(({ facts }) => canMarkClean(facts))
         .map(({ path, facts }) => [path, facts.sha256]);
       if (rows.length > 0) {
         // Another check may have stored other content for the path meanwhile.

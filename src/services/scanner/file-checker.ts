@@ -1,10 +1,10 @@
 import type { Analyzer } from '../analysis/analyzer';
-import type { Threat } from '../analysis/judgement';
+import type { Judgement, Threat } from '../analysis/judgement';
 import type { Detection, DetectionSubject, Finding } from '../detections/detection';
 import type { DetectionRepository, FindingSource } from '../detections/detection-repository';
 import type { Exclusions } from '../exclusions/exclusions';
 import type { ThreatDatabase } from '../threat-db/threat-database';
-import type { FileReader, KnownFile } from './file-reader';
+import type { FileReader, KnownFile, ReadFile } from './file-reader';
 import type { ScanTarget, SkippedFile } from './scan';
 
 export interface CheckOptions extends FindingSource {
@@ -58,6 +58,14 @@ export function createFileChecker(dependencies: Dependencies): FileChecker {
     return findings.filter(({ path, facts }) => !isContentExcluded(path, facts.sha256));
   }
 
+  async function judgeAndStore(files: readonly ReadFile[]): Promise<Judgement[]> {
+    const revision = threatDb.getRevision();
+    const judgements = await analyzer.judgeFiles(files);
+    await reader.storeFiles(files, judgements, revision);
+    // The re-check of an update that arrived meanwhile may have read the cache before these entries were in it.
+    return threatDb.getRevision() === revision ? judgements : analyzer.judgeFiles(files);
+  }
+
   async function checkFiles(
     targets: readonly ScanTarget[],
     options: CheckOptions,
@@ -91,18 +99,17 @@ export function createFileChecker(dependencies: Dependencies): FileChecker {
         addOutcome(file, cachedJudgements[index]?.threat);
       }
     });
+    await reader.markClean(cleanFiles, revision);
 
     if (uncachedTargets.length > 0) {
-      // Judging after the cache is written means that a concurrent update applies here or in its re-check.
       const read = await reader.readFiles(uncachedTargets, options.signal);
-      const judgements = await analyzer.judgeFiles(read.knownFiles);
+      const judgements = await judgeAndStore(read.knownFiles);
       read.knownFiles.forEach((file, index) => addOutcome(file, judgements[index]?.threat));
       skippedFiles.push(...read.skippedFiles);
     }
 
     const threats = await omitExcluded(findings);
     const newDetections = await detections.recordFindings(threats, options);
-    await reader.markClean(cleanFiles, revision);
     return {
       checkedCount: markedCount + cleanFiles.length + threats.length,
       threatCount: threats.length,

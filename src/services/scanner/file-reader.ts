@@ -2,10 +2,10 @@ import type { FileHash } from '../../platform/file-system';
 import type { Platform } from '../../platform/platform';
 import type { Analyzer } from '../analysis/analyzer';
 import type { FileFacts } from '../analysis/facts';
-import type { JudgedFile } from '../analysis/judgement';
+import type { JudgedFile, Judgement } from '../analysis/judgement';
 import { getFileContext } from '../detections/detection';
 import { NoThreatDatabaseError } from '../threat-db/threat-database';
-import type { CacheEntry, FileCache } from './file-cache';
+import type { FileCache, JudgedEntry } from './file-cache';
 import { createSkippedFile, type ScanTarget, type SkippedFile } from './scan';
 
 /**
@@ -18,6 +18,11 @@ export interface KnownFile extends JudgedFile {
   target: ScanTarget;
 }
 
+export interface ReadFile extends KnownFile {
+  /** See `CacheEntry.fingerprint`. */
+  stableFingerprint: string | null;
+}
+
 /** Gets the facts of files. The cache only saves time: a failure of it is logged, and the files are read. */
 export interface FileReader {
   /** A target that is marked clean for the threat database's `revision` is in neither list. */
@@ -27,15 +32,17 @@ export interface FileReader {
   ): Promise<{ knownFiles: KnownFile[]; uncachedTargets: ScanTarget[] }>;
   /** See `FileCache.markClean`. */
   markClean(files: readonly KnownFile[], revision: string | null): Promise<void>;
-  /** Reads the content and updates the cache. After `signal` aborts, unfinished files are in neither list. */
+  /** Reads the content. After `signal` aborts, unfinished files are in neither list. */
   readFiles(
     targets: readonly ScanTarget[],
     signal: AbortSignal,
-  ): Promise<{ knownFiles: KnownFile[]; skippedFiles: SkippedFile[] }>;
-}
-
-function createKnownFile(target: ScanTarget, facts: FileFacts): KnownFile {
-  return { target, facts, context: getFileContext(target.path, target.subject) };
+  ): Promise<{ knownFiles: ReadFile[]; skippedFiles: SkippedFile[] }>;
+  /** Writes the cache. `judgements` has one element per file, made after `revision` was taken. */
+  storeFiles(
+    files: readonly ReadFile[],
+    judgements: readonly Judgement[],
+    revision: string | null,
+  ): Promise<void>;
 }
 
 export function createFileReader(
@@ -87,10 +94,10 @@ export function createFileReader(
       const uncachedTargets: ScanTarget[] = [];
       targets.forEach((target, index) => {
         const facts = factsByIndex?.[index];
-        if (facts === undefined) {
+        if (!facts) {
           uncachedTargets.push(target);
         } else if (facts !== true) {
-          knownFiles.push(createKnownFile(target, facts));
+          knownFiles.push({ target, facts, context: getFileContext(target.path, target.subject) });
         }
       });
       return { knownFiles, uncachedTargets };
@@ -102,9 +109,8 @@ export function createFileReader(
         targets.map(({ path }) => path),
         signal,
       );
-      const knownFiles: KnownFile[] = [];
+      const knownFiles: ReadFile[] = [];
       const skippedFiles: SkippedFile[] = [];
-      const entries: CacheEntry[] = [];
       for (const [index, target] of targets.entries()) {
         const { path, subject, fingerprint, changedAt } = target;
         const hash = hashes[index] ?? { path, error: 'io_error' };
@@ -116,8 +122,8 @@ export function createFileReader(
           ? await readArchive(target, hash, signal)
           : { sha256: hash.sha256 };
         const isComplete = facts.skipReason !== 'unreadable';
-        if (isComplete || !signal.aborted) {
-          knownFiles.push(createKnownFile({ ...target, sizeBytes: hash.sizeBytes }, facts));
+        if (!isComplete && signal.aborted) {
+          continue;
         }
         // The facts belong to the fingerprint only if it was the same before the first read and after the last.
         const isStable =
@@ -125,13 +131,27 @@ export function createFileReader(
           Math.abs(startedAt - changedAt) >= MIN_FINGERPRINT_AGE_MS &&
           hash.fingerprint === fingerprint &&
           (!hash.isZipCandidate || (await isUnchanged(target)));
-        if (subject.type !== 'document') {
-          const isApp = subject.type === 'app';
-          entries.push({ path, fingerprint: isStable ? fingerprint : null, isApp, facts });
-        }
+        knownFiles.push({
+          target:
+            hash.sizeBytes === target.sizeBytes ? target : { ...target, sizeBytes: hash.sizeBytes },
+          facts,
+          context: getFileContext(path, subject),
+          stableFingerprint: isStable ? fingerprint : null,
+        });
       }
-      await cache.storeEntries(entries).catch(logWriteError);
       return { knownFiles, skippedFiles: signal.aborted ? [] : skippedFiles };
+    },
+
+    async storeFiles(readFiles, judgements, revision) {
+      const entries: JudgedEntry[] = [];
+      readFiles.forEach(({ target: { path, subject }, facts, stableFingerprint }, index) => {
+        if (subject.type !== 'document') {
+          const isClean = judgements[index]?.threat === null;
+          const isApp = subject.type === 'app';
+          entries.push({ path, fingerprint: stableFingerprint, isApp, isClean, facts });
+        }
+      });
+      await cache.storeEntries(entries, revision).catch(logWriteError);
     },
   };
 }
