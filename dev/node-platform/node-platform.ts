@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { homedir, hostname } from 'node:os';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 
 import signingKey from '../../server/dev/signing-key.json';
 import type { BinaryCodec } from '../../src/platform/binary-codec';
@@ -33,8 +34,11 @@ export interface NodePlatform extends Platform {
 
 const codec: BinaryCodec = {
   computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
-  decompressText: async (bytes, maxOutputLength) =>
-    gunzipSync(bytes, { maxOutputLength }).toString(),
+  async decompressText(bytes, maxOutputLength) {
+    // With one output chunk, libuv's pool needs no turn of the main thread until it has finished.
+    const options = { maxOutputLength, chunkSize: maxOutputLength };
+    return (await promisify(gunzip)(bytes, options)).toString();
+  },
 };
 
 const noApps: InstalledApps = {

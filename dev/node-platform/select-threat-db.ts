@@ -1,20 +1,15 @@
-import { statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { statSync } from 'node:fs';
 
-import seed from '../../server/dev/seed.json';
-import heuristicRules from '../../server/parapet/threatdb/heuristic_rules.json';
-import { MANIFEST_OFFSET, openPayload } from '../../src/services/threat-db/payload';
+import { MANIFEST_OFFSET } from '../../src/services/threat-db/payload';
 import { FILE_NAMES, type ThreatDatabase } from '../../src/services/threat-db/threat-database';
-import { buildPayload } from '../threat-db/build-payload';
 import type { NodePlatform } from './node-platform';
 
 const IDENTITY_KEY = 'installed-payload';
 
-function writeSeedPayload(directory: string): string {
-  const path = join(directory, 'seed.ptdb');
-  const upserts = { ...seed, heuristic_rules: heuristicRules };
-  writeFileSync(path, buildPayload({ fromVersion: null, version: 1, releasedAt: 0, upserts }));
-  return path;
+// This function and `selectThreatDb` import on demand: the cryptography library takes a tenth of the start-up time.
+async function getSeedPayloadPath({ privateDirectories }: NodePlatform): Promise<string> {
+  const { writeSeedPayload } = await import('./seed-payload');
+  return writeSeedPayload(privateDirectories.cache);
 }
 
 /** The header holds the signature, which covers all content. Comparing it is much faster than verifying it again. */
@@ -24,14 +19,15 @@ async function readIdentity({ configuration, files }: NodePlatform, path: string
 }
 
 /**
- * Opens `threatDb` with the payload at `payloadPath` (default: the test signatures and the rules), which it
+ * Opens `threatDb` with the payload at `selectedPath` (default: the test signatures and the rules), which it
  * installs unless the previous run did.
  */
 export async function selectThreatDb(
   platform: NodePlatform,
   threatDb: ThreatDatabase,
-  payloadPath = writeSeedPayload(platform.privateDirectories.cache),
+  selectedPath?: string,
 ): Promise<void> {
+  const payloadPath = selectedPath ?? (await getSeedPayloadPath(platform));
   const { keyValueStore, sqlite } = platform;
   const identity = await readIdentity(platform, payloadPath);
   if ((await keyValueStore.getItem(IDENTITY_KEY)) === identity) {
@@ -40,6 +36,7 @@ export async function selectThreatDb(
   if (threatDb.getInfo() !== null) {
     return;
   }
+  const { openPayload } = await import('../../src/services/threat-db/open-payload');
   const payload = await openPayload(platform, payloadPath);
   // The app refuses a version that is not newer, but here the caller's snapshot always applies.
   if (payload.manifest.fromVersion === null) {

@@ -10,7 +10,7 @@ import { createRule } from '../../../dev/testing/test-firewall';
 import { DATABASE_NAME } from '../../storage/app-database';
 import { createServices } from '../create-services';
 import { parseRuleFile } from '../firewall/rule-file';
-import { openPayload } from '../threat-db/payload';
+import { openPayload } from '../threat-db/open-payload';
 
 // These files stand for data on users' devices. If a test fails, add a migration: do not write the files again.
 const readFixture = (name) =>

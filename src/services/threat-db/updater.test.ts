@@ -119,6 +119,15 @@ it.each([
   expect(await findEntry()).toBeUndefined();
 });
 
+it('applies no chunk of a delta whose last chunk is altered', async () => {
+  const file_hashes = { [HASH]: ENTRY, ['fe'.repeat(32)]: ENTRY, ['ff'.repeat(32)]: ENTRY };
+  const delta = buildSnapshot({ fromVersion: 1, upserts: { file_hashes }, maxRowsPerChunk: 1 });
+  serveOnce(flipBit(delta, -12));
+
+  expect(await checkForUpdate()).toBe('invalid_payload');
+  expect(await findEntry()).toBeUndefined();
+});
+
 it('refuses an older version', async () => {
   serveOnce(buildSnapshot({ version: 5 }));
   await checkForUpdate();

@@ -9,7 +9,8 @@ import { type LicenseService, LicenseUnverifiedError } from '../license/license-
 import type { ServiceContext } from '../service-context';
 import { EntryCountMismatchError, type ThreatDbInfo } from './apply-payload';
 import { saveDownload } from './download-payload';
-import { InvalidPayloadError, openPayload } from './payload';
+import { openPayload } from './open-payload';
+import { InvalidPayloadError } from './payload';
 import { NoThreatDatabaseError, type ThreatDatabase } from './threat-database';
 import type { UpdateHistory, UpdateRecord } from './update-history';
 
