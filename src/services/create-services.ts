@@ -17,6 +17,7 @@ import type { Notifications } from './notifications/notifications';
 import { createParentalControl, type ParentalControl } from './parental-control/parental-control';
 import { createPermissionService, type PermissionService } from './permissions/permission-service';
 import { createProtection, type Protection } from './protection/create-protection';
+import { createQuarantine, type Quarantine } from './quarantine/quarantine';
 import { createScanServices, type ScanServices } from './scanner/create-scan-services';
 import { createServiceContext } from './service-context';
 import { createStartup, type Startup } from './startup/startup';
@@ -54,6 +55,7 @@ export interface Services extends UrlFilterServices, AccountServices, ScanServic
   parentalControl: ParentalControl;
   permissions: PermissionService;
   protection: Protection;
+  quarantine: Quarantine;
   session: Session;
   signIn: SignIn;
   statistics: Statistics;
@@ -86,8 +88,15 @@ export function createServices(platform: Platform): Services {
   const updater = createUpdater(context, { api, license, session, threatDb, updateHistory });
 
   const scanServices = createScanServices(context, threatDb);
-  const { quarantine, recheck, scanner, threatActions } = scanServices;
-  const protection = createProtection(context, { ...scanServices, session, threatDb, updater });
+  const { recheck, scanner, threatActions } = scanServices;
+  const quarantine = createQuarantine(context, scanServices);
+  const protection = createProtection(context, {
+    ...scanServices,
+    quarantine,
+    session,
+    threatDb,
+    updater,
+  });
   const urlFilterServices = createUrlFilterServices(context, {
     threatDb,
     isParentalControlOn: parentalControl.isEnabled,
@@ -128,6 +137,7 @@ export function createServices(platform: Platform): Services {
     notifications,
     parentalControl,
     permissions,
+    quarantine,
     auditor: createAuditor(context, { fileRecovery, permissions, updater }),
     session,
     protection,

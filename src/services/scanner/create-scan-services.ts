@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 
 import { createAnalyzer } from '../analysis/analyzer';
 import {
@@ -7,7 +7,6 @@ import {
 } from '../detections/detection-repository';
 import { createThreatActions, type ThreatActions } from '../detections/threat-actions';
 import { createExclusions, type Exclusions } from '../exclusions/exclusions';
-import { createQuarantine, type Quarantine } from '../quarantine/quarantine';
 import type { ServiceContext } from '../service-context';
 import type { ThreatDatabase } from '../threat-db/threat-database';
 import { createFileCache } from './file-cache';
@@ -20,15 +19,16 @@ import { createScanner, type Scanner } from './scanner';
 
 export interface ScanServices {
   detections: DetectionRepository;
+  /** Runs one action on a threat at a time. */
+  enqueueAction: LimitFunction;
   exclusions: Exclusions;
   instantCheck: InstantCheck;
-  quarantine: Quarantine;
   recheck: Recheck;
   scanner: Scanner;
   threatActions: ThreatActions;
 }
 
-/** Everything that finds threats or acts on them. The scan command uses it without the rest of the app. */
+/** Everything that finds threats. The scan command uses it without the rest of the app. */
 export function createScanServices(
   context: ServiceContext,
   threatDb: ThreatDatabase,
@@ -46,10 +46,8 @@ export function createScanServices(
   const scanHistory = createScanHistory(context);
 
   return {
-    detections,
-    exclusions,
+    ...actionDependencies,
     instantCheck: createInstantCheck(context, checkDependencies),
-    quarantine: createQuarantine(context, actionDependencies),
     recheck: createRecheck(context, { ...checkDependencies, analyzer, detections, threatDb }),
     scanner: createScanner(context, { ...checkDependencies, scanHistory, threatActions, threatDb }),
     threatActions,
