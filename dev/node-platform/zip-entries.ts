@@ -38,11 +38,9 @@ async function* inflateRange(
 }
 
 export function createNodeZipEntries({ openWriter }: Pick<FileSystem, 'openWriter'>): ZipEntries {
-  const reader = createRangeReader();
   return createStreamedZipEntries({
-    files: { ...reader, openWriter },
-    inflateRange: (range, neededSizeBytes, isWhole) =>
-      inflateRange(reader, range, neededSizeBytes, isWhole),
+    files: { ...createRangeReader(), openWriter },
+    inflateRange,
     includesBytes: (bytes, sequence) =>
       Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).includes(sequence as Buffer),
     createHash(algorithm) {

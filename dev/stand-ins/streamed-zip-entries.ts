@@ -8,6 +8,7 @@ import {
   findStoredRange,
   type RangeReader,
 } from '../../src/services/archives/zip-directory';
+import { createReadAheadReader } from './read-ahead';
 import { type ByteSearch, createZipDetector, keepLastBytes } from './zip-detector';
 
 const READ_SIZE_BYTES = 256 * 1024;
@@ -20,6 +21,7 @@ export interface ZipPrimitives {
    * declared size if `isWhole`.
    */
   inflateRange(
+    reader: RangeReader,
     range: FileRange,
     neededSizeBytes: number,
     isWhole: boolean,
@@ -29,6 +31,12 @@ export interface ZipPrimitives {
     getHexDigest(): string;
   };
   includesBytes: ByteSearch;
+}
+
+interface StreamOptions {
+  maxSizeBytes?: number;
+  reader?: RangeReader;
+  signal?: AbortSignal;
 }
 
 /** Ends early at the end of the file. */
@@ -54,21 +62,22 @@ export function createStreamedZipEntries(primitives: ZipPrimitives): ZipEntries 
   async function streamEntry(
     path: string,
     entry: EntryLocation,
-    { maxSizeBytes = Infinity, signal }: { maxSizeBytes?: number; signal?: AbortSignal },
+    { maxSizeBytes = Infinity, reader = files, signal }: StreamOptions,
     onChunk: (chunk: Uint8Array) => void | Promise<void>,
   ): Promise<number | null> {
-    const range = await findStoredRange(files, path, entry);
+    const range = await findStoredRange(reader, path, entry);
     if (range === null) {
       return null;
     }
     const neededSizeBytes = Math.min(maxSizeBytes, entry.sizeBytes);
     const chunks = entry.isDeflated
       ? primitives.inflateRange(
+          reader,
           { ...range, sizeBytes: entry.compressedSizeBytes },
           neededSizeBytes,
           neededSizeBytes === entry.sizeBytes,
         )
-      : readChunks(files, { ...range, sizeBytes: neededSizeBytes }, READ_SIZE_BYTES);
+      : readChunks(reader, { ...range, sizeBytes: neededSizeBytes }, READ_SIZE_BYTES);
     let sizeBytes = 0;
     try {
       for await (const wholeChunk of chunks) {
@@ -122,10 +131,11 @@ export function createStreamedZipEntries(primitives: ZipPrimitives): ZipEntries 
 
     async hashEntries(path, entries, signal) {
       const hashes: (EntryHash | null)[] = [];
+      const reader = createReadAheadReader(files);
       for (const entry of entries) {
         const hash = primitives.createHash('sha256');
         const detector = createZipDetector(includesBytes);
-        const sizeBytes = await streamEntry(path, entry, { signal }, (chunk) => {
+        const sizeBytes = await streamEntry(path, entry, { reader, signal }, (chunk) => {
           hash.update(chunk);
           detector.update(chunk);
         });

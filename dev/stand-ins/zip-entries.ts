@@ -24,7 +24,7 @@ export function createPortableZipEntries(files: ZipPrimitives['files']): ZipEntr
       };
     },
 
-    async *inflateRange(range) {
+    async *inflateRange(reader, range) {
       const output: Uint8Array[] = [];
       const inflater = new Inflate((chunk) => output.push(chunk));
       function inflateChunk(chunk: Uint8Array, isLast: boolean): Uint8Array[] {
@@ -36,7 +36,7 @@ export function createPortableZipEntries(files: ZipPrimitives['files']): ZipEntr
         return output.splice(0);
       }
 
-      for await (const chunk of readChunks(files, range, INPUT_SIZE_BYTES)) {
+      for await (const chunk of readChunks(reader, range, INPUT_SIZE_BYTES)) {
         yield* inflateChunk(chunk, false);
       }
       yield* inflateChunk(new Uint8Array(), true);
