@@ -8,7 +8,7 @@ import { splitIntoBatches } from './split-into-batches';
 const CONCURRENT_BATCH_COUNT = 3;
 
 /**
- * Passes the targets of all pages to `processBatch`, and reads a page only when the previous one is used up. Stops
+ * Passes the targets of all pages to `processBatch`, and reads a page only when at most one batch is left. Stops
  * taking batches at the first failure, and rejects only after the running ones have ended.
  */
 export async function processBatches(
@@ -18,18 +18,18 @@ export async function processBatches(
 ): Promise<void> {
   const enqueue = pLimit(1);
   const errors: unknown[] = [];
-  let batches: ScanTarget[][] = [];
+  const batches: ScanTarget[][] = [];
+  let hasMorePages = true;
 
   async function takeBatch(): Promise<ScanTarget[] | undefined> {
     while (!signal.aborted && errors.length === 0) {
-      if (batches.length > 0) {
+      // The last batch waits for the next page, so that small directories do not each cost a native call and a lookup.
+      if (batches.length > 1 || !hasMorePages) {
         return batches.shift();
       }
       const page = await readPage();
-      if (page === null) {
-        break;
-      }
-      batches = splitIntoBatches(page.targets);
+      hasMorePages = page !== null;
+      batches.push(...splitIntoBatches([...(batches.pop() ?? []), ...(page?.targets ?? [])]));
     }
     return undefined;
   }
