@@ -65,6 +65,20 @@ it('does not hide a file from a signature that arrives between its lookup and it
   expect((await scanIntoCache(app)).threatsFound).toBe(1);
 });
 
+it('does not hide an unchanged app that no longer counts as from a store', async () => {
+  const { apps } = app.device;
+  const installedApp = apps.installApp({
+    packageName: 'test.parapet.locker',
+    apkBytes: buildSample('locker'),
+    installerPackageName: 'com.android.vending',
+  });
+  expect((await scanIntoCache(app)).threatsFound).toBe(0);
+
+  jest.spyOn(apps, 'listApps').mockResolvedValue([{ ...installedApp, installerPackageName: null }]);
+
+  expect((await runScan(app)).threatsFound).toBe(1);
+});
+
 it('does not hide new content with the old size and modification time', async () => {
   files.writeFile(THREAT_PATH, HARMLESS_TEXT, 1000);
   await scanIntoCache(app);
