@@ -9,6 +9,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { useToast } from '../../ui/toast-store';
+import { useEmailFormatter } from '../parental-control/useParentalControl';
 import { useServices } from '../shared/services-context';
 import { useHomeReset } from '../shared/useHomeReset';
 
@@ -19,6 +20,7 @@ export function AccountActions({ email }: { email: string }): ReactElement {
   const { account } = useServices();
   const showToast = useToast();
   const resetToHome = useHomeReset();
+  const formatEmail = useEmailFormatter();
   const [actionToConfirm, setActionToConfirm] = useState<AccountAction>();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (action: AccountAction) => account[action](),
@@ -38,7 +40,7 @@ export function AccountActions({ email }: { email: string }): ReactElement {
       <ListGroup title={t('settings.account')}>
         <ListRow
           leading={<IconTile icon={User} tone="neutral" />}
-          title={email}
+          title={formatEmail(email)}
           untrusted="title"
           subtitle={t('settings.signedIn')}
         />

@@ -15,13 +15,17 @@ import { useServices } from '../shared/services-context';
 import { useFieldForm } from '../shared/useFieldForm';
 
 interface EmailCodeFormProps {
-  email: string;
+  maskedEmail: string;
   onVerified: (scheduleReset: (pin: string) => Promise<void>) => void;
   onBack: () => void;
 }
 
 /** Sending is a separate step: leaving to read the mail closes the prompt, and the code must still work afterwards. */
-export function EmailCodeForm({ email, onVerified, onBack }: EmailCodeFormProps): ReactElement {
+export function EmailCodeForm({
+  maskedEmail,
+  onVerified,
+  onBack,
+}: EmailCodeFormProps): ReactElement {
   const { t } = useTranslation();
   const { recovery } = useServices().parentalControl;
   const sending = useMutation({
@@ -64,7 +68,7 @@ export function EmailCodeForm({ email, onVerified, onBack }: EmailCodeFormProps)
         picture={<IconTile icon={Mail} tone="parentalControl" size={72} />}
         title={t('parentalControl.forgot.emailTitle')}
         message={t(`parentalControl.forgot.${sending.isSuccess ? 'emailSent' : 'emailMessage'}`, {
-          email,
+          email: maskedEmail,
         })}
       />
       <TextField

@@ -14,7 +14,7 @@ import { RecoveryCodeView } from './RecoveryCodeView';
 
 type Step =
   | { name: 'choice' | 'recovery_code' | 'scheduled' }
-  | { name: 'email_code'; email: string }
+  | { name: 'email_code'; maskedEmail: string }
   | { name: 'new_pin'; savePin: (pin: string) => Promise<Step> }
   | { name: 'next_code'; code: string };
 
@@ -29,7 +29,7 @@ export function ForgotPin({ onClose }: { onClose: () => void }): ReactElement {
       return (
         <RecoveryChoice
           onChooseCode={() => setStep({ name: 'recovery_code' })}
-          onChooseEmail={(email) => setStep({ name: 'email_code', email })}
+          onChooseEmail={(maskedEmail) => setStep({ name: 'email_code', maskedEmail })}
           onBack={onClose}
         />
       );
@@ -48,7 +48,7 @@ export function ForgotPin({ onClose }: { onClose: () => void }): ReactElement {
     case 'email_code':
       return (
         <EmailCodeForm
-          email={step.email}
+          maskedEmail={step.maskedEmail}
           onVerified={(scheduleReset) =>
             setStep({
               name: 'new_pin',

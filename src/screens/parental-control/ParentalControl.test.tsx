@@ -119,6 +119,14 @@ describe('over a locked app', () => {
     expect(device.screen.readStack()[0].packageName).toBe(LAUNCHER_PACKAGE);
   });
 
+  it('masks the address that a reset code is sent to', async () => {
+    await openCalculator();
+
+    await pressButtons('Forgot PIN?', /Get a code by e-mail/);
+
+    expect(await screen.findByText(/Send a code to o•••@p•••\.test,/)).toBeOnTheScreen();
+  });
+
   it('resets the PIN with the recovery code', async () => {
     const { device, recoveryCode } = await openCalculator();
     await pressButtons('Forgot PIN?', /Use the recovery code/);
@@ -158,6 +166,23 @@ describe('inside Parapet', () => {
     await act(() => device.notifier.pressAction(createOpenScreenAction('Settings')));
 
     expect(await screen.findByText('Enter the PIN')).toBeOnTheScreen();
+  });
+
+  it('masks the address on the License screen, which needs no PIN', async () => {
+    await openApp();
+
+    await pressButtons(/license/i);
+
+    expect(await screen.findByText('o•••@p•••.test')).toBeOnTheScreen();
+  });
+
+  it('does not fill in the address of an expired session', async () => {
+    const { api } = await openApp();
+    api.revokeSessions();
+
+    await pressButtons(/license/i);
+
+    expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('');
   });
 
   it('says calmly that nothing changed, and logs no error', async () => {

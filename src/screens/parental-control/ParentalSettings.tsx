@@ -7,6 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { maskEmail } from '../../i18n/mask-email';
 import type { ParentalStatus } from '../../services/parental-control/parental-control';
 import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
@@ -80,7 +81,7 @@ export function ParentalSettings({ status }: { status: ParentalStatus }): ReactE
       </ListGroup>
       <Footnote>
         {status.owner
-          ? t('parentalControl.resetAddress', { email: status.owner.email })
+          ? t('parentalControl.resetAddress', { email: maskEmail(status.owner.email) })
           : t('parentalControl.noResetAddress')}
       </Footnote>
     </>

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { maskEmail } from '../../i18n/mask-email';
 import { Footnote } from '../../ui/Footnote';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
@@ -12,10 +13,11 @@ import { useServiceQuery } from '../shared/useServiceQuery';
 
 interface RecoveryChoiceProps {
   onChooseCode: () => void;
-  onChooseEmail: (email: string) => void;
+  onChooseEmail: (maskedEmail: string) => void;
   onBack: () => void;
 }
 
+/** Anyone who holds the device can open this, also above the lock screen, so the address is masked. */
 export function RecoveryChoice(props: RecoveryChoiceProps): ReactElement {
   const { t } = useTranslation();
   const { data: byEmail } = useServiceQuery(['parental-control', 'email'], ({ parentalControl }) =>
@@ -35,14 +37,14 @@ export function RecoveryChoice(props: RecoveryChoiceProps): ReactElement {
             leading={<IconTile icon={Mail} tone="parentalControl" />}
             title={t('parentalControl.forgot.useEmail')}
             subtitle={t('parentalControl.forgot.useEmailMessage')}
-            onPress={() => props.onChooseEmail(byEmail.email)}
+            onPress={() => props.onChooseEmail(maskEmail(byEmail.email))}
           />
         )}
       </ListGroup>
       <Footnote>
         {byEmail?.status === 'no_owner' && t('parentalControl.forgot.noOwner')}
         {byEmail?.status === 'signed_out' &&
-          t('parentalControl.forgot.signedOut', { email: byEmail.email })}
+          t('parentalControl.forgot.signedOut', { email: maskEmail(byEmail.email) })}
       </Footnote>
     </ScrollScreen>
   );

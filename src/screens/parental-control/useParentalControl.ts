@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { maskEmail } from '../../i18n/mask-email';
 import type { InstalledApp } from '../../platform/installed-apps';
 import { isAppLocked } from '../../services/parental-control/app-locks';
 import type { ParentalStatus } from '../../services/parental-control/parental-control';
@@ -30,4 +31,14 @@ export function useLockableApps(): LockableApps {
   });
   const apps = status && query.data?.map((app) => ({ ...app, isLocked: isAppLocked(app, status) }));
   return { query, apps, lockedCount: apps?.filter(({ isLocked }) => isLocked).length };
+}
+
+/** True unless parental control is known to be off, since the restricted user may then hold the device. */
+export function useIsEmailMasked(): boolean {
+  return useParentalStatus().data?.isEnabled !== false;
+}
+
+/** Returns a function that gives the account's address as a screen may show it. */
+export function useEmailFormatter(): (email: string) => string {
+  return useIsEmailMasked() ? maskEmail : (email) => email;
 }

@@ -6,6 +6,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { useLicense } from '../license/useLicense';
+import { useEmailFormatter } from '../parental-control/useParentalControl';
 import { useStackNavigation } from '../routes';
 import { useSession } from '../shared/useSession';
 
@@ -14,13 +15,14 @@ export function AccountSection(): ReactElement {
   const navigation = useStackNavigation();
   const session = useSession();
   const license = useLicense();
+  const formatEmail = useEmailFormatter();
   const icon = <IconTile icon={User} tone="neutral" />;
   return (
     <ListGroup title={t('settings.account')}>
       {session.status === 'signed_in' ? (
         <ListRow
           leading={icon}
-          title={session.email}
+          title={formatEmail(session.email)}
           untrusted="title"
           subtitle={license ? t(`license.titles.${license.state}`) : t('settings.signedIn')}
           onPress={() => navigation.navigate('License')}
@@ -31,7 +33,7 @@ export function AccountSection(): ReactElement {
           title={t('signIn.submit')}
           subtitle={
             session.status === 'expired'
-              ? t('settings.sessionExpired', { email: session.email })
+              ? t('settings.sessionExpired', { email: formatEmail(session.email) })
               : t('settings.signInSummary')
           }
           onPress={() => navigation.navigate('SignIn')}

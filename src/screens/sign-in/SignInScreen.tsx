@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/Button';
 import { Mark } from '../../ui/Mark';
+import { ScrollScreen } from '../../ui/screen/ScrollScreen';
+import { useIsEmailMasked, useParentalStatus } from '../parental-control/useParentalControl';
 import { FieldFormScreen } from '../shared/FieldFormScreen';
 import { useHomeReset } from '../shared/useHomeReset';
 import { useSession } from '../shared/useSession';
 import { useEmailForm } from './useSignIn';
 
-export function SignInScreen(): ReactElement {
+function EmailForm({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
   const resetToHome = useHomeReset();
-  const isExpired = session.status === 'expired';
-  const form = useEmailForm(isExpired ? session.email : '');
+  const isExpired = useSession().status === 'expired';
+  const form = useEmailForm(initialEmail);
   return (
     <FieldFormScreen
       picture={<Mark size={72} />}
@@ -33,4 +34,15 @@ export function SignInScreen(): ReactElement {
       secondaryButton={<Button variant="text" label={t('signIn.notNow')} onPress={resetToHome} />}
     />
   );
+}
+
+export function SignInScreen(): ReactElement {
+  const session = useSession();
+  const parentalStatus = useParentalStatus();
+  const isEmailMasked = useIsEmailMasked();
+  if (session.status === 'expired' && parentalStatus.isPending) {
+    return <ScrollScreen query={parentalStatus} />;
+  }
+  const initialEmail = session.status === 'expired' && !isEmailMasked ? session.email : '';
+  return <EmailForm initialEmail={initialEmail} />;
 }
