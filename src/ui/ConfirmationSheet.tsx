@@ -34,4 +34,4 @@ export function ConfirmationSheet(props: ConfirmationSheetProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { gap: SPACING.xs, marginTop: SPACING.md } });
+const styles = StyleSheet.create({ buttons: { gap: SPACING.md, marginTop: SPACING.md } });

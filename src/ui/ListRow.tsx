@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { FocusPriority } from './focus/focus-manager';
 import { Icon } from './Icon';
 import { ReadOnlyRow } from './ReadOnlyRow';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export interface ListRowProps {
   onPress?: () => void;
   /** Makes the whole row a checkbox or a switch, whose picture is `trailing`. */
   toggle?: { role: 'checkbox' | 'switch'; isChecked: boolean };
+  focusPriority?: FocusPriority;
 }
 
 export function ListRow({
@@ -37,6 +39,7 @@ export function ListRow({
   button,
   onPress,
   toggle,
+  focusPriority,
 }: ListRowProps): ReactElement {
   const { needsFullWidth } = useLayout();
   const Title = untrusted === 'title' || untrusted === 'both' ? UntrustedText : Text;
@@ -63,6 +66,7 @@ export function ListRow({
             role={toggle?.role ?? 'button'}
             aria-checked={toggle?.isChecked}
             hasInsetRing
+            focusPriority={focusPriority}
             onPress={onPress}
             style={contentStyle}
           >

@@ -5,7 +5,8 @@ import { StatusMark } from './StatusMark';
 import { Text } from './Text';
 import { SPACING, type Status } from './tokens';
 
-const MARK_SIZE = 216;
+/** The banner, one notice and the tiles then fit on the screen together. */
+const MARK_SIZE = 172;
 
 interface StatusBannerProps extends PropsWithChildren {
   status: Status;

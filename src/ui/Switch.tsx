@@ -54,7 +54,7 @@ export function Switch({ label, isOn, onChange }: SwitchState & { label: string 
 }
 
 type SwitchRowProps = SwitchState &
-  Pick<ListRowProps, 'title' | 'subtitle' | 'untrusted' | 'leading'>;
+  Pick<ListRowProps, 'title' | 'subtitle' | 'untrusted' | 'leading' | 'focusPriority'>;
 
 /** The whole row is the switch. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {

@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 2, padding: SPACING.lg, borderRadius: RADII.tile },
   rowViewport: { marginHorizontal: -SPACING.lg },
   row: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  dashboardTile: { gap: SPACING.xl, padding: SPACING.lg, borderRadius: RADII.tile },
+  dashboardTile: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.tile },
   dashboardTexts: { gap: 2 },
   selection: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADII.tile },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 2 },

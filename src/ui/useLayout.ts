@@ -12,6 +12,8 @@ interface Layout {
   isSpacious: boolean;
   /** The window is narrow or the font is large, so side-by-side text must stack. */
   isCompact: boolean;
+  /** The window is compact, or wide and low, so a large picture would push the content out of view. */
+  isSpaceLimited: boolean;
   /** Text needs the width that decorative icons would take. */
   hasLargeText: boolean;
   /** Both `isCompact` and `hasLargeText`: text shares its line with no icon or labelled button. */
@@ -28,6 +30,7 @@ export function useLayout(): Layout {
     isWide,
     isSpacious: isWide && height >= TALL_MIN_HEIGHT,
     isCompact,
+    isSpaceLimited: isCompact || (isWide && height < TALL_MIN_HEIGHT),
     hasLargeText,
     needsFullWidth: isCompact && hasLargeText,
   };

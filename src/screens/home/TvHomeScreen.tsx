@@ -110,5 +110,5 @@ export function TvHomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   deviceName: { maxWidth: 320, marginEnd: SPACING.sm },
-  banner: { paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
+  banner: { flexGrow: 1, justifyContent: 'center' },
 });

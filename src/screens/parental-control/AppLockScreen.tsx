@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { SIZES } from '../../ui/tokens';
 import { AppIcon } from '../shared/AppIcon';
 import type { OverlayScreenProps } from '../shared/overlay-screen';
 import { useServices } from '../shared/services-context';
+import { useCoverAction } from '../shared/useCoverAction';
 import { useServiceQuery } from '../shared/useServiceQuery';
 import { PICTURE_SIZE } from './PinEntry';
 import { PinPrompt } from './PinPrompt';
@@ -20,7 +20,7 @@ export function AppLockScreen({ request }: OverlayScreenProps): ReactElement {
   const { data: app } = useServiceQuery(['parental-control', 'app', packageName], () =>
     platform.apps.findApp(packageName),
   );
-  const leaving = useMutation({ mutationFn: () => platform.overlay.runCoverAction() });
+  const coverAction = useCoverAction(request);
   return (
     <PinPrompt
       picture={
@@ -36,7 +36,7 @@ export function AppLockScreen({ request }: OverlayScreenProps): ReactElement {
           : request.cover.title
       }
       message={t('parentalControl.prompt.appMessage')}
-      close={{ label: request.cover.actionLabel, onPress: () => leaving.mutate() }}
+      close={coverAction}
       verifyPin={(pin) => parentalControl.unlockApp(packageName, pin)}
     />
   );

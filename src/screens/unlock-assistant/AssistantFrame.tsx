@@ -40,10 +40,9 @@ export function AssistantFrame({
 }: AssistantFrameProps): ReactElement {
   const { t } = useTranslation();
   const { unlockAssistant } = useServices();
-  const { isCompact, isWide, isSpacious } = useLayout();
+  const { isSpaceLimited } = useLayout();
   const close = useMutation({ mutationFn: unlockAssistant.closeAssistant });
   const safeMode = useMutation({ mutationFn: () => unlockAssistant.requireRemovalAccess(step) });
-  const isSpaceLimited = isCompact || (isWide && !isSpacious);
 
   if (safeMode.isSuccess) {
     return (

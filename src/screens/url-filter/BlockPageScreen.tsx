@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
-import { ScreenFrame } from '../../ui/screen/ScreenFrame';
+import { ScreenFrame, useContentPadding } from '../../ui/screen/ScreenFrame';
 import { StatusMark } from '../../ui/StatusMark';
 import { Text } from '../../ui/Text';
 import { TextGroup } from '../../ui/TextGroup';
@@ -14,7 +13,7 @@ import { SIZES, SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Wordmark } from '../../ui/Wordmark';
 import type { OverlayScreenProps } from '../shared/overlay-screen';
-import { useServices } from '../shared/services-context';
+import { useCoverAction } from '../shared/useCoverAction';
 
 const MAX_WIDTH = 480;
 const MARK_SIZE = 168;
@@ -32,11 +31,10 @@ function DetailRow({ label, children }: PropsWithChildren<{ label: string }>): R
 /** Shown over a blocked site and, without `host`, over a locked browser. */
 export function BlockPageScreen({ request }: OverlayScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { overlay } = useServices().platform;
-  const { isCompact, isWide, isSpacious, needsFullWidth } = useLayout();
-  const leave = useMutation({ mutationFn: () => overlay.runCoverAction() });
+  const { isSpaceLimited, needsFullWidth } = useLayout();
+  const { paddingHorizontal } = useContentPadding(MAX_WIDTH);
+  const coverAction = useCoverAction(request);
   const { host, reasonName = '', message } = request.parameters;
-  const isSpaceLimited = isCompact || (isWide && !isSpacious);
   return (
     <ScreenFrame
       maxWidth={MAX_WIDTH}
@@ -45,15 +43,9 @@ export function BlockPageScreen({ request }: OverlayScreenProps): ReactElement {
           <Wordmark />
         </View>
       }
-      footer={
-        <Button
-          label={request.cover.actionLabel}
-          isBusy={leave.isPending}
-          onPress={() => leave.mutate()}
-        />
-      }
+      footer={<Button {...coverAction} />}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal }]}>
         <View style={[styles.centered, styles.summary]}>
           <StatusMark status="danger" size={isSpaceLimited ? undefined : MARK_SIZE} />
           <Text role="heading" variant="title" isCentered>
@@ -80,7 +72,7 @@ export function BlockPageScreen({ request }: OverlayScreenProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingVertical: SPACING.lg },
   centered: { alignItems: 'center' },
   summary: { gap: SPACING.sm },
   detail: {

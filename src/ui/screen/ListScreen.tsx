@@ -19,6 +19,8 @@ export interface ListScreenProps<Item> extends ScreenFrameProps, QueryFallbackPr
   afterItems?: ReactNode;
   /** A change resets the scroll position. */
   listKey?: string;
+  /** Called when the end is less than two viewports away. */
+  onEndReached?: () => void;
 }
 
 /** The root of a screen with a virtualized list. Shows error, loading, empty or content, in that order. */
@@ -34,9 +36,10 @@ export function ListScreen<Item>({
   beforeItems,
   afterItems,
   listKey,
+  onEndReached,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
-  const contentPadding = useContentPadding();
+  const contentPadding = useContentPadding(frameProps.maxWidth);
   const isLoaded = query.status === 'success';
   const data = isLoaded && items ? items : [];
   return (
@@ -65,6 +68,8 @@ export function ListScreen<Item>({
         ListFooterComponent={afterItems ? <View style={styles.after}>{afterItems}</View> : null}
         // Otherwise an item that Undo puts back at the top is inserted above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentPadding}
       />

@@ -1,5 +1,11 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTv } from '../focus/focus-context';
@@ -16,17 +22,19 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   maxWidth?: number;
 }
 
-/** The padding of a screen's scrolling content. The last item can scroll clear of a toast and the navigation bar. */
-const CONTENT_PADDING: ViewStyle = {
-  paddingHorizontal: SPACING.lg,
-  paddingTop: SPACING.sm,
-  paddingBottom: 2 * SIZES.row,
-};
-
-const TV_CONTENT_PADDING: ViewStyle = { ...CONTENT_PADDING, paddingBottom: SPACING.sm };
-
-export function useContentPadding(): ViewStyle {
-  return useIsTv() ? TV_CONTENT_PADDING : CONTENT_PADDING;
+/**
+ * The padding of a screen's scrolling content. It centers the column, so that a tablet's margins scroll too, and lets
+ * the last item scroll clear of a toast and the navigation bar.
+ */
+export function useContentPadding(maxWidth: number = SIZES.column): ViewStyle {
+  const isTv = useIsTv();
+  const { left, right } = useSafeAreaInsets();
+  const freeWidth = useWindowDimensions().width - left - right - maxWidth;
+  return {
+    paddingHorizontal: SPACING.lg + (isTv ? 0 : Math.max(0, freeWidth / 2)),
+    paddingTop: SPACING.sm,
+    paddingBottom: isTv ? SPACING.sm : 2 * SIZES.row,
+  };
 }
 
 function HandheldFrame({
@@ -40,16 +48,14 @@ function HandheldFrame({
   return (
     // Without a footer, content scrolls behind the system's navigation bar.
     <SafeAreaView edges={footer ? undefined : ['top', 'left', 'right']} style={styles.fill}>
-      <View style={[styles.column, { maxWidth }]}>
-        <View style={styles.header}>
-          <ScreenHeader {...headerProps} />
-        </View>
-        <View style={styles.fill}>
-          {children}
-          {isFocused && <ToastPill bottomInset={footer ? 0 : insets.bottom} />}
-        </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={[styles.column, styles.header, { maxWidth }]}>
+        <ScreenHeader {...headerProps} />
       </View>
+      <View style={styles.fill}>
+        {children}
+        {isFocused && <ToastPill bottomInset={footer ? 0 : insets.bottom} />}
+      </View>
+      {footer ? <View style={[styles.column, styles.footer, { maxWidth }]}>{footer}</View> : null}
     </SafeAreaView>
   );
 }
@@ -70,7 +76,7 @@ export function ScreenFrame(props: PropsWithChildren<ScreenFrameProps>): ReactEl
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  column: { width: '100%', alignSelf: 'center' },
   header: { paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -19,7 +19,7 @@ export function ScrollScreen({
   children,
   ...frameProps
 }: PropsWithChildren<ScrollScreenProps>): ReactElement {
-  const contentPadding = useContentPadding();
+  const contentPadding = useContentPadding(frameProps.maxWidth);
   const scrollView = useRef<ScrollView>(null);
   function revealField(): void {
     if (isForm && Keyboard.isVisible()) {
@@ -46,6 +46,6 @@ export function ScrollScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md },
+  content: { flexGrow: 1, gap: SPACING.md },
   form: { paddingBottom: SPACING.sm },
 });
