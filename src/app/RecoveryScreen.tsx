@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageCard } from '../ui/MessageCard';
@@ -9,14 +9,20 @@ import { Wordmark } from '../ui/Wordmark';
 interface RecoveryScreenProps {
   title: string;
   message: string;
+  footer?: ReactNode;
   onRetry: () => void;
 }
 
 /** Replaces the app when it cannot start, or a screen that threw while rendering. */
-export function RecoveryScreen({ title, message, onRetry }: RecoveryScreenProps): ReactElement {
+export function RecoveryScreen({
+  title,
+  message,
+  footer,
+  onRetry,
+}: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollScreen headerContent={<Wordmark />}>
+    <ScrollScreen headerContent={<Wordmark />} footer={footer}>
       <MessageCard
         icon={CircleAlert}
         tone="warning"

@@ -1,16 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { type ComponentType, type ReactElement, useEffect, useSyncExternalStore } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 import type { OverlayScreenProps } from '../screens/shared/overlay-screen';
 import { useServices } from '../screens/shared/services-context';
+import { useCoverAction } from '../screens/shared/useCoverAction';
 import type { Services } from '../services/create-services';
-import { FONT_ASSETS } from '../ui/font-assets';
+import { Button } from '../ui/Button';
 import { createProviders } from './create-providers';
 import { OVERLAY_ROUTES } from './overlay-routes';
-import { RecoveryScreen } from './RecoveryScreen';
+import { RecoveryBoundary } from './RecoveryBoundary';
+import { useStartup } from './useStartup';
 
 function OverlayScreen({ request }: OverlayScreenProps): ReactElement | null {
   const { overlay } = useServices().platform;
@@ -23,35 +21,28 @@ function OverlayScreen({ request }: OverlayScreenProps): ReactElement | null {
   return <Screen request={request} />;
 }
 
+function CoverActionButton({ request }: OverlayScreenProps): ReactElement {
+  return <Button variant="tonal" {...useCoverAction(request)} />;
+}
+
 /** Renders nothing until the services have started. Until then, and if they fail, the native cover is shown. */
 function OverlayContent(): ReactElement | null {
-  const { t } = useTranslation();
-  const services = useServices();
-  const { logger, overlay } = services.platform;
+  const { overlay } = useServices().platform;
   const request = useSyncExternalStore(overlay.onChange, overlay.getCurrent);
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { isSuccess: isStarted } = useQuery({
-    queryKey: ['overlay-startup'],
-    queryFn: () => services.start().then(() => true),
-  });
+  const startup = useStartup(async () => null);
 
-  if (request === null || !isStarted || (!areFontsLoaded && fontError === null)) {
+  if (request === null || !startup?.isSuccess) {
     return null;
   }
   return (
-    <ErrorBoundary
+    <RecoveryBoundary
       key={request.id}
-      onError={(error) => logger.logError(`Overlay "${request.route}" failed to render`, error)}
-      fallbackRender={({ resetErrorBoundary }) => (
-        <RecoveryScreen
-          title={t('errors.screenFailed')}
-          message={request.cover.failureMessage ?? request.cover.message}
-          onRetry={() => resetErrorBoundary()}
-        />
-      )}
+      name={`Overlay "${request.route}"`}
+      message={request.cover.failureMessage ?? request.cover.message}
+      footer={<CoverActionButton request={request} />}
     >
       <OverlayScreen request={request} />
-    </ErrorBoundary>
+    </RecoveryBoundary>
   );
 }
 

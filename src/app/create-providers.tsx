@@ -15,6 +15,7 @@ import { createFocusManager } from '../ui/focus/focus-manager';
 import { ColorSchemeContext } from '../ui/theme';
 import { createToastStore, ToastContext } from '../ui/toast-store';
 import { createQueryClient } from './create-query-client';
+import { RecoveryBoundary } from './RecoveryBoundary';
 
 /** Creates what every React root is wrapped in. Call once per root component. */
 export function createProviders(services: Services): ComponentType<PropsWithChildren> {
@@ -37,8 +38,11 @@ export function createProviders(services: Services): ComponentType<PropsWithChil
                 <FocusManagerContext value={focusManager}>
                   <SafeAreaProvider>
                     <StatusBar style={isDark ? 'light' : 'dark'} />
-                    <PinRequestHost />
-                    {children}
+                    {/* For the PIN prompt, the navigator and the TV's alert, which lie outside every screen. */}
+                    <RecoveryBoundary name="Root component">
+                      <PinRequestHost />
+                      {children}
+                    </RecoveryBoundary>
                   </SafeAreaProvider>
                 </FocusManagerContext>
               </ToastContext>
