@@ -11,16 +11,32 @@ import { ThreatCard } from './ThreatCard';
 import { ThreatDetailsSheet } from './ThreatDetailsSheet';
 import { useThreatActions } from './useThreatActions';
 
-type ThreatListScreenProps = Omit<ListScreenProps<Detection>, 'getKey' | 'renderItem' | 'layout'>;
+type ThreatListScreenProps = Omit<
+  ListScreenProps<Detection>,
+  'getKey' | 'renderItem' | 'layout' | 'footer'
+>;
 
 /** A list of detections with their actions: a scan's result, or every pending threat. */
-export function ThreatListScreen({ footer, ...props }: ThreatListScreenProps): ReactElement {
+export function ThreatListScreen(props: ThreatListScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { runAction, isBusy } = useThreatActions();
+  const { runAction, isBusy, quarantineFiles, isQuarantiningFiles } = useThreatActions();
   const hasQuarantineItems = Boolean(useQuarantineItems().data?.length);
   const [sheet, setSheet] = useState<{ type: 'delete' | 'details'; detection: Detection }>();
   const closeSheet = (): void => setSheet(undefined);
+  // A suspicious file may be harmless, so each needs its own decision.
+  const malwareFiles = (props.items ?? []).filter(
+    ({ action, subject, verdict }) =>
+      action === 'pending' && subject.type === 'file' && verdict === 'malware',
+  );
+  const bulkButton = malwareFiles.length > 1 && (
+    <Button
+      variant="tonal"
+      label={t('threats.quarantineFiles', { count: malwareFiles.length })}
+      isBusy={isQuarantiningFiles}
+      onPress={() => quarantineFiles(malwareFiles)}
+    />
+  );
   const quarantineButton = hasQuarantineItems && (
     <Button
       variant="text"
@@ -47,7 +63,14 @@ export function ThreatListScreen({ footer, ...props }: ThreatListScreenProps): R
             }
           />
         )}
-        footer={footer ?? quarantineButton}
+        footer={
+          (bulkButton || quarantineButton) && (
+            <>
+              {bulkButton}
+              {quarantineButton}
+            </>
+          )
+        }
       />
       {sheet?.type === 'details' && (
         <ThreatDetailsSheet detection={sheet.detection} onClose={closeSheet} />

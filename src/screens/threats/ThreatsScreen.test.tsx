@@ -133,6 +133,22 @@ async function openFileThreat(content) {
   await pressButtons('Review threats');
 }
 
+it('quarantines every malware file with one press, but no suspicious file', async () => {
+  const app = await createProtectedApp();
+  app.device.files.writeFile(`${DOWNLOADS_PATH}/first.com`, createEicarBytes());
+  app.device.files.writeFile(`${DOWNLOADS_PATH}/second.com`, createEicarBytes());
+  app.device.files.writeFile(THREAT_PATH, buildSample('impersonator'));
+  await runScan(app);
+  await renderApp(app);
+
+  await pressButtons('Review threats', 'Quarantine 2 malware files');
+
+  expect(await screen.findByText('2 files moved to quarantine')).toBeOnTheScreen();
+  expect(await app.services.detections.listPendingDetections()).toMatchObject([
+    { path: THREAT_PATH },
+  ]);
+});
+
 it('says why a file looks suspicious', async () => {
   await openFileThreat(buildSample('impersonator'));
 
