@@ -1,7 +1,8 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { Sqlite } from '../sqlite';
+import type { Sqlite, SqlValue } from '../sqlite';
 import { files } from './file-system';
+import { escapeParameter, unescapeRow } from './reserved-prefix';
 
 // The main file goes first: SQLite discards a journal without a database, but not the reverse.
 const DATABASE_FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
@@ -13,7 +14,14 @@ export function createSqlite(directory: string): Sqlite {
       const database = await openDatabaseAsync(name, { useNewConnection: true }, directory);
       return {
         execute: (sql) => database.execAsync(sql),
-        query: (sql, parameters) => database.getAllAsync(sql, [...parameters]),
+        async query<Row>(sql: string, parameters: readonly SqlValue[]) {
+          const rows = await database.getAllAsync<Row & Record<string, unknown>>(
+            sql,
+            parameters.map(escapeParameter),
+          );
+          rows.forEach(unescapeRow);
+          return rows;
+        },
         close: () => database.closeAsync(),
       };
     },
