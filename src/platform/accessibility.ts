@@ -39,10 +39,13 @@ export type GlobalAction = 'back' | 'home';
 
 /**
  * The accessibility service. Each feature has a native listener, which decides from its configuration whether an
- * event is worth a headless task. Without any configuration the service subscribes to no event.
+ * event starts a headless task. Without any configuration the service subscribes to no event.
  */
 export interface Accessibility {
-  /** Stores `configuration` natively as JSON, where it outlives the process. Null turns the feature off. */
+  /**
+   * Stores `configuration` natively as JSON, where it outlives the process. Null turns the feature off. If the write
+   * fails, it rejects and the previous configuration stays in force.
+   */
   configureFeature(featureName: string, configuration: object | null): Promise<void>;
   /** Null while the service is not connected. */
   getWindowSnapshot(): Promise<WindowSnapshot | null>;

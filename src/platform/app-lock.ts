@@ -7,7 +7,7 @@ export interface AppLockConfiguration {
   lockedPackages: string[];
   /** If set, each non-system app that is missing from this list is locked too. */
   knownPackages: string[] | null;
-  /** How long an unlocked app may be out of sight before it locks again. */
+  /** How long an unlocked app may be invisible before it locks again. */
   relockDelayMs: number;
   priority: number;
   route: string;
@@ -29,6 +29,6 @@ export interface PackageRoles {
 
 export interface AppLock {
   getPackageRoles(): Promise<PackageRoles>;
-  /** Lasts until screen-off, the end of the process, or `relockDelayMs` with none of the packages in sight. */
+  /** Lasts until screen-off, the end of the process, or `relockDelayMs` with none of the packages visible. */
   unlockPackages(packageNames: string[]): Promise<void>;
 }

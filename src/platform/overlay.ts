@@ -4,7 +4,7 @@ export const OVERLAY_COMPONENT_NAME = 'overlay';
 /** Of several requests, the one with the highest priority is shown. */
 export const OVERLAY_PRIORITIES = { blockPage: 1, pinPrompt: 2, unlockAssistant: 3 } as const;
 
-/** What the native cover shows until the React screen is drawn, and for good if that fails. */
+/** What the native cover shows until the React screen is drawn, and permanently if that fails. */
 export interface OverlayCover {
   title: string;
   message: string;

@@ -15,7 +15,7 @@ it.each(table.cases)('$name', ({ steps }) => {
       policy.lockAll();
     } else {
       const windows = show.map((name) => ({ type: 'application', ...table.windows[name] }));
-      const { promptPackage, maskedWindows } = policy.decide(windows, rules, at);
+      const { promptPackage, maskedWindows } = policy.decideLocks(windows, rules, at);
       decisions.push([promptPackage, maskedWindows.map(({ packageName }) => packageName)]);
       expected.push([prompt, masked]);
     }

@@ -12,12 +12,12 @@ interface LockDecision {
 export interface AppLockPolicy {
   unlockPackages(packageNames: string[], elapsedTime: number): void;
   lockAll(): void;
-  decide(windows: WindowInfo[], rules: LockRules, elapsedTime: number): LockDecision;
+  decideLocks(windows: WindowInfo[], rules: LockRules, elapsedTime: number): LockDecision;
 }
 
 /** Mirrors `AppLockPolicy.kt`. Both run modules/parapet-accessibility/app-lock-cases.json. */
 export function createAppLockPolicy(): AppLockPolicy {
-  let sessions: { packageNames: string[]; leftAt: number | null }[] = [];
+  let sessions: { packageNames: string[]; hiddenAt: number | null }[] = [];
 
   function isLocked({ packageName, type, isSystemApp }: WindowInfo, rules: LockRules): boolean {
     const exempt = [...rules.essential, ...sessions.flatMap(({ packageNames }) => packageNames)];
@@ -30,19 +30,19 @@ export function createAppLockPolicy(): AppLockPolicy {
   }
 
   return {
-    unlockPackages: (packageNames, leftAt) => void sessions.push({ packageNames, leftAt }),
+    unlockPackages: (packageNames, hiddenAt) => void sessions.push({ packageNames, hiddenAt }),
     lockAll() {
       sessions = [];
     },
-    decide(windows, rules, elapsedTime) {
+    decideLocks(windows, rules, elapsedTime) {
       const applications = windows.filter(({ type }) => type === 'application');
       sessions = sessions
-        .filter(({ leftAt }) => leftAt === null || elapsedTime - leftAt < rules.relockDelayMs)
-        .map(({ packageNames, leftAt }) => ({
+        .filter(({ hiddenAt }) => hiddenAt === null || elapsedTime - hiddenAt < rules.relockDelayMs)
+        .map(({ packageNames, hiddenAt }) => ({
           packageNames,
-          leftAt: applications.some(({ packageName }) => packageNames.includes(packageName ?? ''))
+          hiddenAt: applications.some(({ packageName }) => packageNames.includes(packageName ?? ''))
             ? null
-            : (leftAt ?? elapsedTime),
+            : (hiddenAt ?? elapsedTime),
         }));
       const maskedWindows = windows.filter((window) => isLocked(window, rules));
       const prompted = maskedWindows.find(

@@ -64,7 +64,7 @@ export function createAppLock(options: AppLockOptions): SimulatedAppLock {
         policy.lockAll();
       } else if (event.type === 'windows') {
         const rules = { ...configuration, ...ROLES };
-        const decision = policy.decide(event.windows, rules, event.elapsedTime);
+        const decision = policy.decideLocks(event.windows, rules, event.elapsedTime);
         maskedWindows = decision.maskedWindows;
         if (decision.promptPackage !== null) {
           showPrompt(decision.promptPackage);
