@@ -36,7 +36,7 @@ import { widget } from './widget';
 import { zipEntries } from './zip-entries';
 
 export function createAndroidPlatform(): Platform {
-  const { databases, quarantine, cache } = ParapetFiles.createPrivateDirectories();
+  const { databases, quarantine, recovery, cache } = ParapetFiles.createPrivateDirectories();
   return {
     configuration: readBuildConfiguration(),
     device: readDeviceInfo(),
@@ -64,7 +64,7 @@ export function createAndroidPlatform(): Platform {
     overlay,
     permissions,
     protectionService,
-    recoveryStorage: createRecoveryStorage(),
+    recoveryStorage: createRecoveryStorage(recovery),
     secretHasher,
     secureStore,
     securitySettings,

@@ -2,13 +2,11 @@ import * as z from 'zod';
 
 import { ParapetFiles } from '../../../modules/parapet-files';
 import { FileError, type FileSystem } from '../file-system';
-import { logger } from './logger';
+import { runCancellable } from './run-cancellable';
 
 const nativeErrorSchema = z.object({
   code: z.enum(['not_found', 'permission_denied', 'already_exists', 'disk_full']),
 });
-
-let nextBatchId = 0;
 
 /** Runs a native `operation` on `path`, and rejects only with a `FileError`. */
 export async function translateFileError<Result>(
@@ -40,18 +38,11 @@ export const files: FileSystem = {
     if (signal?.aborted) {
       return paths.map((path) => ({ path, error: 'io_error' }));
     }
-    const batchId = nextBatchId++;
-    const cancelBatch = (): void => {
-      ParapetFiles.cancelHashing(batchId).catch((error: unknown) =>
-        logger.logError(`cancelHashing failed for batchId ${batchId}`, error),
-      );
-    };
-    signal?.addEventListener('abort', cancelBatch);
-    try {
-      return await translateBatchError(paths, () => ParapetFiles.hashFiles(batchId, paths));
-    } finally {
-      signal?.removeEventListener('abort', cancelBatch);
-    }
+    return runCancellable(
+      signal,
+      (batchId) => translateBatchError(paths, () => ParapetFiles.hashFiles(batchId, paths)),
+      (batchId) => ParapetFiles.cancelHashing(batchId),
+    );
   },
 
   readRange: (path, offset, length) =>

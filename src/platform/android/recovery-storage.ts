@@ -2,8 +2,7 @@ import { ParapetRecovery } from '../../../modules/parapet-recovery';
 import type { RecoveryStorage } from '../recovery-storage';
 import { translateFileError } from './file-system';
 
-export function createRecoveryStorage(): RecoveryStorage {
-  const copyDirectory = ParapetRecovery.createCopyDirectory();
+export function createRecoveryStorage(copyDirectory: string): RecoveryStorage {
   return {
     copyDirectory,
     getFreeBytes: () =>

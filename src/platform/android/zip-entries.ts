@@ -2,11 +2,9 @@ import { ParapetArchives } from '../../../modules/parapet-archives';
 import { FileError } from '../file-system';
 import type { EntryLocation, ZipEntries } from '../zip-entries';
 import { translateFileError } from './file-system';
-import { logger } from './logger';
+import { runCancellable } from './run-cancellable';
 
-let nextOperationId = 0;
-
-async function runCancellable<Result>(
+async function runArchiveOperation<Result>(
   path: string,
   signal: AbortSignal,
   operation: (operationId: number) => Promise<Result>,
@@ -14,18 +12,11 @@ async function runCancellable<Result>(
   if (signal.aborted) {
     throw new FileError('io_error', path);
   }
-  const operationId = nextOperationId++;
-  const cancelOperation = (): void => {
-    ParapetArchives.cancelOperation(operationId).catch((error: unknown) =>
-      logger.logError(`cancelOperation failed for operationId ${operationId}`, error),
-    );
-  };
-  signal.addEventListener('abort', cancelOperation);
-  try {
-    return await translateFileError(path, () => operation(operationId));
-  } finally {
-    signal.removeEventListener('abort', cancelOperation);
-  }
+  return runCancellable(
+    signal,
+    (operationId) => translateFileError(path, () => operation(operationId)),
+    (operationId) => ParapetArchives.cancelOperation(operationId),
+  );
 }
 
 /** A flat array of numbers crosses into Kotlin much faster than objects do. */
@@ -48,17 +39,17 @@ export const zipEntries: ZipEntries = {
     translateFileError(path, () => ParapetArchives.readMagicNumbers(path, packEntries(entries))),
 
   hashEntries: (path, entries, signal) =>
-    runCancellable(path, signal, (id) =>
+    runArchiveOperation(path, signal, (id) =>
       ParapetArchives.hashEntries(id, path, packEntries(entries)),
     ),
 
   extractEntry: (path, entry, targetPath, signal) =>
-    runCancellable(path, signal, (id) =>
+    runArchiveOperation(path, signal, (id) =>
       ParapetArchives.extractEntry(id, path, packEntries([entry]), targetPath),
     ),
 
   findStrings: (path, entries, strings, signal) =>
-    runCancellable(path, signal, (id) =>
+    runArchiveOperation(path, signal, (id) =>
       ParapetArchives.findStrings(id, path, packEntries(entries), strings),
     ),
 
