@@ -24,8 +24,15 @@ export interface SimulatedBrowsers extends Browsers {
   visit(address: string, packageName?: string): void;
   /** The address of the current page, or an empty string on the start page. */
   readAddress(packageName?: string): string;
-  /** Makes the browser ignore Back, as a site that fills its history does, or refuse a blank page. */
-  setQuirks(quirks: { ignoresBack?: boolean; refusesBlankPage?: boolean }): void;
+  setQuirks(quirks: BrowserQuirks): void;
+}
+
+interface BrowserQuirks {
+  /** As on a site that fills its history. */
+  ignoresBack?: boolean;
+  refusesBlankPage?: boolean;
+  /** As after an update that renames the address bar. */
+  hidesAddressBar?: boolean;
 }
 
 interface BrowserOptions extends Pick<AccessibilityStandIns, 'accessibility' | 'screen'> {
@@ -36,7 +43,7 @@ interface BrowserOptions extends Pick<AccessibilityStandIns, 'accessibility' | '
 export function createBrowsers(options: BrowserOptions): SimulatedBrowsers {
   const { accessibility, apps, backgroundTasks, screen } = options;
   const historyByPackage = new Map<string, string[]>();
-  let quirks: Parameters<SimulatedBrowsers['setQuirks']>[0] = {};
+  let quirks: BrowserQuirks = {};
   let reportedWindows = '[]';
 
   const readAddress = (packageName = CHROME_PACKAGE): string =>
@@ -50,7 +57,7 @@ export function createBrowsers(options: BrowserOptions): SimulatedBrowsers {
           return [];
         }
         const isReadable = addressBars.some((bar) => bar.packageName === packageName);
-        const address = isReadable ? readAddress(packageName) : null;
+        const address = isReadable && !quirks.hidesAddressBar ? readAddress(packageName) : null;
         return [{ id, packageName, address, isPictureInPicture }];
       });
   }

@@ -13,6 +13,7 @@ export const urlFilter = {
     offCaption: 'Nothing is blocked',
     permissionNeeded: 'Permission needed',
     noDatabase: 'Lists only, no database',
+    unreadableBrowser: 'Check {{name}}',
     blockedToday_zero: 'Nothing blocked today',
     blockedToday_one: '{{count, number}} blocked today',
     blockedToday_other: '{{count, number}} blocked today',
@@ -128,6 +129,9 @@ export const urlFilter = {
     lockNoneSubtitle: 'None is installed now',
     locked: 'Locked',
     open: 'Not filtered',
+    unreadableTitle: '{{name}} may not be filtered',
+    unreadableMessage:
+      'Parapet has not seen an address in {{name}} lately. Open any site in it. If this notice stays, update Parapet or use another browser.',
     supported:
       'Parapet filters Chrome, Firefox, Samsung Internet, Edge, Brave, Opera, Vivaldi and DuckDuckGo.',
   },

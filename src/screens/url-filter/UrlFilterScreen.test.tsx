@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, pressButtons, renderApp } from '../../../dev/testing/render-app';
 import { createFreshApp, createProtectedApp } from '../../../dev/testing/test-app';
+import { createBrowsingApp, runBrowserSessions } from '../../../dev/testing/test-browser';
+import { MISSED_SESSION_LIMIT } from '../../services/url-filter/address-bar-health';
 
 async function openFilter({ allow = '', block = '' } = {}) {
   const app = await createProtectedApp();
@@ -33,6 +35,17 @@ describe('the overview', () => {
 
     expect(await screen.findByText(/cannot see or block sites/)).toBeOnTheScreen();
     expect(await screen.findByText('Categories are not working')).toBeOnTheScreen();
+  });
+
+  it('names a browser whose address bar cannot be read, also on Home', async () => {
+    const app = await createBrowsingApp();
+    app.device.browsers.setQuirks({ hidesAddressBar: true });
+    await runBrowserSessions(app, MISSED_SESSION_LIMIT);
+    await renderApp(app);
+
+    expect(await screen.findByText('Check Chrome')).toBeOnTheScreen();
+    await pressButtons(/^URL filter/);
+    expect(await screen.findByText('Chrome may not be filtered')).toBeOnTheScreen();
   });
 
   it('warns that an empty allow list blocks every site', async () => {

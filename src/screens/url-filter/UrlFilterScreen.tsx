@@ -15,6 +15,7 @@ import { useIsPermissionDenied } from '../shared/usePermissions';
 import { BrowsersSection } from './BrowsersSection';
 import { CategoriesSection } from './CategoriesSection';
 import { ListsSection } from './ListsSection';
+import { UnreadableBrowserNotices } from './UnreadableBrowserNotices';
 import { useFilterChange, useFilterSettings } from './useUrlFilter';
 
 export function UrlFilterScreen(): ReactElement {
@@ -34,6 +35,7 @@ export function UrlFilterScreen(): ReactElement {
             message={t('urlFilter.permissionOff')}
             actionLabel={t('urlFilter.allowAccessibility')}
           />
+          {settings.isEnabled && !isDenied && <UnreadableBrowserNotices />}
           <ListGroup>
             <SwitchRow
               leading={<IconTile icon={Globe} tone="urlFilter" />}

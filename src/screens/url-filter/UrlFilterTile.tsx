@@ -8,7 +8,7 @@ import { useStackNavigation } from '../routes';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { useIsPermissionDenied } from '../shared/usePermissions';
 import { useServiceQuery } from '../shared/useServiceQuery';
-import { useFilterSettings, useHasThreatDb } from './useUrlFilter';
+import { useFilterSettings, useHasThreatDb, useUnreadableBrowsers } from './useUrlFilter';
 
 interface TileSummary {
   value?: string;
@@ -21,10 +21,11 @@ function useTileSummary(): TileSummary {
   const settings = useFilterSettings().data;
   const isDenied = useIsPermissionDenied('accessibility');
   const hasThreatDb = useHasThreatDb();
+  const [unreadableBrowser] = useUnreadableBrowsers();
   const dayStart = startOfDay(useCurrentTime()).getTime();
   const { data: count } = useServiceQuery(
-    ['blocked-sites', 'count', String(dayStart)],
-    ({ blockHistory }) => blockHistory.countEventsSince(dayStart),
+    ['statistics', 'blocked-sites', String(dayStart)],
+    async ({ statistics }) => (await statistics.readPeriod(1)).totals.blocked_sites,
   );
   if (settings === undefined) {
     return {};
@@ -37,6 +38,10 @@ function useTileSummary(): TileSummary {
     return { value: t('urlFilter.tile.off'), caption, needsAttention: true };
   }
   const value = t('urlFilter.tile.on');
+  if (unreadableBrowser !== undefined) {
+    const caption = t('urlFilter.tile.unreadableBrowser', { name: unreadableBrowser.label });
+    return { value, caption, needsAttention: true };
+  }
   if (!hasThreatDb) {
     return { value, caption: t('urlFilter.tile.noDatabase'), needsAttention: true };
   }

@@ -1,5 +1,6 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 
+import type { InstalledApp } from '../../platform/installed-apps';
 import type { EffectiveSettings, UrlFilter } from '../../services/url-filter/url-filter';
 import { useServices } from '../shared/services-context';
 import { useServiceQuery } from '../shared/useServiceQuery';
@@ -14,6 +15,13 @@ export function useFilterChange(): (change: (urlFilter: UrlFilter) => Promise<un
   return useMutation({
     mutationFn: (change: (filter: UrlFilter) => Promise<unknown>) => change(urlFilter),
   }).mutate;
+}
+
+export function useUnreadableBrowsers(): InstalledApp[] {
+  const query = useServiceQuery(['url-filter', 'unreadable-browsers'], ({ addressBarHealth }) =>
+    addressBarHealth.listUnreadableBrowsers(),
+  );
+  return query.data ?? [];
 }
 
 /** False only once it is known that there is none. */
