@@ -43,6 +43,11 @@ export async function createParentalApp(): Promise<ParentalApp> {
   return turnOnParentalControl(await createFamilyApp());
 }
 
+/** Enters `pin` in Calculator's prompt. */
+export function tryPin({ services }: TestApp, pin: string) {
+  return services.parentalControl.unlockApp(CALCULATOR, pin);
+}
+
 /** Stands in for an open screen that answers each prompt with `pin`, or cancels it. Returns the prompt counter. */
 export function answerPrompts({ services }: TestApp, pin: string | null) {
   const { pinRequests } = services.parentalControl;
@@ -50,7 +55,9 @@ export function answerPrompts({ services }: TestApp, pin: string | null) {
 
   async function answerPrompt() {
     counter.promptCount += 1;
-    if (pin === null || (await pinRequests.submitPin(pin)).type !== 'correct') {
+    // The user also cancels after a failed write.
+    const result = pin === null ? null : await pinRequests.submitPin(pin).catch(() => null);
+    if (result?.type !== 'correct') {
       pinRequests.cancelRequest();
     }
   }

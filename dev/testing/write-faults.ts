@@ -3,8 +3,9 @@ import { createServices } from '../../src/services/create-services';
 import type { SimulatedDevice } from '../stand-ins/simulated-device';
 import { restartApp, type TestApp } from './test-app';
 
-/** `crash` ends the process just before a write. `error` fails that one write. */
-export type WriteFault = 'crash' | 'error';
+/** `crash` ends the process just before a write. `error` fails that one write, and `disk_full` every later one too. */
+export const WRITE_FAULTS = ['crash', 'error', 'disk_full'] as const;
+export type WriteFault = (typeof WRITE_FAULTS)[number];
 
 type AsyncFunction = (...parameters: never[]) => Promise<unknown>;
 
@@ -38,6 +39,13 @@ function interceptWrites(
     ...device,
     files: interceptMethods(device.files, fileWrites, beforeWrite),
     keyValueStore: interceptMethods(device.keyValueStore, ['setItem', 'removeItem'], beforeWrite),
+    secureStore: interceptMethods(device.secureStore, ['setItem', 'removeItem'], beforeWrite),
+    accessibility: interceptMethods(device.accessibility, ['configureFeature'], beforeWrite),
+    firewall: interceptMethods(
+      device.firewall,
+      ['setConfiguration', 'acknowledgeBatch'],
+      beforeWrite,
+    ),
     sqlite: {
       ...interceptMethods(device.sqlite, ['deleteDatabase', 'renameDatabase'], beforeWrite),
       openDatabase: async (name) =>
@@ -57,7 +65,7 @@ function createFaultyDevice(device: SimulatedDevice, fault: WriteFault, faultInd
     if (remainingWriteCount < 0 && fault === 'crash') {
       reportCrash();
       await new Promise(() => {});
-    } else if (remainingWriteCount === -1) {
+    } else if (remainingWriteCount === -1 || (remainingWriteCount < 0 && fault === 'disk_full')) {
       throw new FileError('io_error', `write ${faultIndex}`);
     }
   });
@@ -81,6 +89,8 @@ export async function injectFaultAtEachWrite<Subject>(
   steps: {
     prepare(): Promise<{ app: TestApp; subject: Subject }>;
     runOperation(app: TestApp, subject: Subject): Promise<unknown>;
+    /** Runs in the process that had the fault. A crash leaves none. */
+    verifyBeforeRestart?(app: TestApp, subject: Subject): Promise<void>;
     verify(app: TestApp, subject: Subject): Promise<void>;
   },
 ): Promise<number> {
@@ -94,6 +104,9 @@ export async function injectFaultAtEachWrite<Subject>(
 
     if (!(await runWithFault(() => steps.runOperation(app, subject)))) {
       return faultIndex;
+    }
+    if (fault !== 'crash') {
+      await steps.verifyBeforeRestart?.(app, subject);
     }
     app.api.setFailure('offline');
     await restartApp(app);

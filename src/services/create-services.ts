@@ -116,6 +116,7 @@ export function createServices(platform: Platform): Services {
     unlockAssistant: unlockAssistant.start,
     ...protection.startupSteps,
     urlFilter: urlFilterServices.urlFilter.configureBrowsers,
+    firewallRules: firewall.syncConfiguration,
     firewall: firewall.start,
     fileRecovery: fileRecovery.start,
     recheck: recheck.start,

@@ -38,7 +38,7 @@ export interface SimulatedFirewall extends Firewall {
   closeConnections(): void;
   /** Simulates another VPN that takes the slot, or a failure of the relay. */
   interruptTunnel(state: Extract<FirewallState, { status: 'paused' | 'failed' }>): void;
-  /** Applies a change of the network. */
+  /** Applies a change of the network or of the VPN consent. */
   refreshState(): void;
   removeListeners(): void;
 }
@@ -201,7 +201,11 @@ export function createFirewall({
       applyState();
     },
     refreshState() {
-      if (getNetwork() !== lastNetwork) {
+      if (readState().status === 'running' && permissions.readStatus('vpn') !== 'granted') {
+        // Android reports a revoked consent like another VPN's start.
+        record.interruption = { status: 'paused' };
+        applyState();
+      } else if (getNetwork() !== lastNetwork) {
         lastNetwork = getNetwork();
         applyState();
       }

@@ -41,6 +41,8 @@ export interface FirewallService extends Pick<TrafficLog, 'listHistory' | 'getSu
   /** Newest first. */
   listLiveConnections(): Promise<Connection[]>;
   drainJournal(): Promise<void>;
+  /** Sends the stored settings to native code. */
+  syncConfiguration(): Promise<void>;
   /** Never rejects: failures are logged. */
   start(): Promise<void>;
 }
@@ -55,7 +57,6 @@ export function createFirewallService(context: ServiceContext): FirewallService 
     trafficLog.getLastRuleNumber,
   );
 
-  const syncJob = createSerialJob(logger, 'Cannot apply the firewall settings', syncConfiguration);
   const drainJob = createSerialJob(
     logger,
     'Cannot store the firewall journal',
@@ -81,6 +82,7 @@ export function createFirewallService(context: ServiceContext): FirewallService 
   return {
     readSettings,
     resumeFirewall,
+    syncConfiguration,
     getState: () => firewall.getState(),
     listHistory: trafficLog.listHistory,
     getSummary: trafficLog.getSummary,
@@ -130,7 +132,7 @@ export function createFirewallService(context: ServiceContext): FirewallService 
           drainJob.request();
         }
       });
-      await Promise.all([syncJob.run(), pruneJob.run()]);
+      await pruneJob.run();
       // A long journal must not delay the first screen.
       drainJob.request();
     },

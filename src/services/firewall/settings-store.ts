@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import * as z from 'zod';
 
+import { mirrorDocument } from '../../storage/mirrored-document';
 import type { ServiceContext } from '../service-context';
 import { MAX_PORT, MIN_PORT } from './ports';
 import { type FirewallSettings, RULE_ACTIONS, RULE_DIRECTIONS } from './rules';
@@ -61,12 +62,21 @@ export function createSettingsStore(
 ): SettingsStore {
   const enqueue = pLimit(1);
   // The default is null, so that an absent or unreadable document is never mistaken for an empty rule list.
-  const document = documents.openDocument<FirewallSettings | null>({
+  const storedDocument = documents.openDocument<FirewallSettings | null>({
     key: 'firewall',
     hasBackup: true,
     version: 1,
     schema: settingsSchema.nullable(),
     createDefault: () => null,
+  });
+  const document = mirrorDocument(storedDocument, {
+    getConfiguration: (value) =>
+      value && { isEnabled: value.isEnabled, rules: value.rules, switches: value.switches },
+    async setConfiguration(configuration) {
+      if (configuration !== null) {
+        await platform.firewall.setConfiguration(configuration);
+      }
+    },
   });
 
   async function readSettings(): Promise<SettingsSnapshot> {
@@ -76,10 +86,6 @@ export function createSettingsStore(
     }
     const isEnabled = (await platform.firewall.getState()).status !== 'off';
     return { ...DEFAULT_SETTINGS, isEnabled, isUnreadable: isEnabled };
-  }
-
-  function pushConfiguration({ isEnabled, rules, switches }: FirewallSettings): Promise<void> {
-    return platform.firewall.setConfiguration({ isEnabled, rules, switches });
   }
 
   return {
@@ -96,25 +102,11 @@ export function createSettingsStore(
         if (storedSettings === null) {
           currentSettings.nextRuleNumber = (await getLastLoggedRuleNumber()) + 1;
         }
-        const settings = transform(currentSettings);
-        await document.update(() => settings);
-        try {
-          await pushConfiguration(settings);
-        } catch (error) {
-          await document.update(() => storedSettings);
-          throw error;
-        } finally {
-          changes.publishChange('firewall');
-        }
+        await document.update(() => transform(currentSettings));
+        changes.publishChange('firewall');
       });
     },
 
-    syncConfiguration: () =>
-      enqueue(async () => {
-        const settings = await document.read();
-        if (settings !== null) {
-          await pushConfiguration(settings);
-        }
-      }),
+    syncConfiguration: document.syncMirror,
   };
 }

@@ -16,7 +16,8 @@ import {
   WRONG_PIN,
 } from '../../../dev/testing/parental-app';
 import { restartApp } from '../../../dev/testing/test-app';
-import { isAppLocked, RELOCK_DELAY_MS } from './app-locks';
+import { isAppLocked } from './app-locks';
+import { RELOCK_DELAY_MS } from './lock-configuration';
 import { SettingsLockedError } from './settings-guard';
 
 const GAME = 'test.parapet.game';

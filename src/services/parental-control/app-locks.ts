@@ -1,13 +1,9 @@
-import pLimit from 'p-limit';
-
 import { i18n } from '../../i18n/i18n';
-import { APP_LOCK_FEATURE, type AppLockConfiguration } from '../../platform/app-lock';
+import { APP_LOCK_FEATURE } from '../../platform/app-lock';
 import type { InstalledApp } from '../../platform/installed-apps';
-import { OVERLAY_PRIORITIES, type OverlayCover } from '../../platform/overlay';
 import type { Platform } from '../../platform/platform';
-import type { ParentalSettings, SettingsDocument } from './parental-settings';
-
-export const RELOCK_DELAY_MS = 10_000;
+import type { LockedApps } from './lock-configuration';
+import type { SettingsDocument } from './parental-settings';
 
 export interface AppLocks {
   /** Sorted by label. Leaves out the apps that are never locked, and those that always are. */
@@ -18,38 +14,11 @@ export interface AppLocks {
   unlockApp(packageName: string): Promise<void>;
   /** `settings` includes the uninstallers. */
   unlockSystemApps(role: 'settings' | 'uninstallers'): Promise<void>;
-  /** Sends the stored settings to the accessibility service. */
-  pushConfiguration(): Promise<void>;
-}
-
-function createCover(name: 'app' | 'settings'): OverlayCover {
-  return {
-    title: i18n.t(`parentalControl.cover.${name}Title`),
-    message: i18n.t(`parentalControl.cover.${name}Message`),
-    actionLabel: i18n.t('parentalControl.goHome'),
-    action: 'home',
-  };
-}
-
-function createConfiguration(settings: ParentalSettings): AppLockConfiguration {
-  return {
-    lockedPackages: settings.lockedPackages,
-    knownPackages: settings.knownPackages,
-    relockDelayMs: RELOCK_DELAY_MS,
-    priority: OVERLAY_PRIORITIES.pinPrompt,
-    route: 'PinPrompt',
-    appCover: createCover('app'),
-    // Safe Mode gets around the lock, so a child must not read about it while the prompt loads.
-    settingsCover: {
-      ...createCover('settings'),
-      failureMessage: i18n.t('parentalControl.cover.settingsFailure'),
-    },
-  };
 }
 
 export function isAppLocked(
   { packageName, isSystem }: InstalledApp,
-  settings: Pick<ParentalSettings, 'lockedPackages' | 'knownPackages'>,
+  settings: LockedApps,
 ): boolean {
   const isNew = !isSystem && settings.knownPackages?.includes(packageName) === false;
   return isNew || settings.lockedPackages.includes(packageName);
@@ -62,31 +31,20 @@ function setMembership(list: string[], item: string, isMember: boolean): string[
 
 /** No method checks the PIN. */
 export function createAppLocks(platform: Platform, settings: SettingsDocument): AppLocks {
-  const { accessibility, appLock, apps, overlay } = platform;
-  const enqueue = pLimit(1);
-
-  function pushConfiguration(): Promise<void> {
-    return enqueue(async () => {
-      const value = await settings.read();
-      const configuration = value.isEnabled ? createConfiguration(value) : null;
-      await accessibility.configureFeature(APP_LOCK_FEATURE, configuration);
-    });
-  }
+  const { appLock, apps, overlay } = platform;
 
   return {
-    pushConfiguration,
-
     async listApps() {
       const [installedApps, roles] = await Promise.all([
         apps.listApps(),
         appLock.getPackageRoles(),
       ]);
-      const launchable = new Set(roles.launchable);
-      const fixed = new Set([...roles.essential, ...roles.settings, ...roles.uninstallers]);
+      const launchablePackages = new Set(roles.launchable);
+      const fixedPackages = new Set([...roles.essential, ...roles.settings, ...roles.uninstallers]);
       const collator = new Intl.Collator(i18n.language);
       return installedApps
-        .filter((app) => !app.isSystem || launchable.has(app.packageName))
-        .filter((app) => !fixed.has(app.packageName))
+        .filter((app) => !app.isSystem || launchablePackages.has(app.packageName))
+        .filter((app) => !fixedPackages.has(app.packageName))
         .sort((a, b) => collator.compare(a.label, b.label));
     },
 
@@ -96,7 +54,6 @@ export function createAppLocks(platform: Platform, settings: SettingsDocument): 
         lockedPackages: setMembership(lockedPackages, packageName, isLocked),
         knownPackages: knownPackages && setMembership(knownPackages, packageName, true),
       }));
-      await pushConfiguration();
     },
 
     async setNewAppsLocked(areLocked) {
@@ -111,7 +68,6 @@ export function createAppLocks(platform: Platform, settings: SettingsDocument): 
           knownPackages: areLocked ? installedApps.map(({ packageName }) => packageName) : null,
         };
       });
-      await pushConfiguration();
     },
 
     async unlockApp(packageName) {

@@ -75,13 +75,14 @@ export function createParentalControl(
   }
 
   async function savePin(pin: string): Promise<void> {
-    await pins.setPin(pin);
     const identity = await session.getIdentity();
     const { owner } = await settings.read();
     // Signing in needs no PIN, so a change of PIN must not hand the reset to whoever has signed in since.
     if (identity !== null && (owner === null || owner.email === identity.email)) {
       await updateSettings({ owner: { accountId: identity.accountId, email: identity.email } });
     }
+    // The last write, so that the old PIN is still valid if this rejects.
+    await pins.setPin(pin);
   }
 
   guard.addAccessCheck(async () => {
@@ -102,7 +103,7 @@ export function createParentalControl(
     unlockSystemApps: locks.unlockSystemApps,
 
     async start() {
-      await Promise.all([locks.pushConfiguration(), trackResetProgress()]);
+      await Promise.all([settings.syncMirror(), trackResetProgress()]);
     },
 
     // Turning on writes `isEnabled` last and turning off writes it first, so no crash leaves a lock without a PIN.
@@ -114,14 +115,12 @@ export function createParentalControl(
       const recoveryCode = await replaceRecoveryCode();
       await updateSettings({ isEnabled: true });
       access.grantAccess();
-      await locks.pushConfiguration();
       return recoveryCode;
     },
 
     async turnOff() {
       await confirmPin();
       await updateSettings({ isEnabled: false, recoveryCode: null, owner: null });
-      await locks.pushConfiguration();
       await pins.setPin(null);
     },
 

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 
-import type { StoredDocument } from '../../storage/document-store';
+import { APP_LOCK_FEATURE } from '../../platform/app-lock';
+import { type MirroredDocument, mirrorDocument } from '../../storage/mirrored-document';
 import type { ServiceContext } from '../service-context';
+import { createLockConfiguration } from './lock-configuration';
 import { secretHashSchema } from './secret-hash';
 
 const settingsSchema = z.object({
@@ -17,7 +19,7 @@ const settingsSchema = z.object({
 });
 
 export type ParentalSettings = z.infer<typeof settingsSchema>;
-export type SettingsDocument = StoredDocument<ParentalSettings>;
+export type SettingsDocument = MirroredDocument<ParentalSettings>;
 
 const DEFAULT_SETTINGS: ParentalSettings = {
   isEnabled: false,
@@ -29,7 +31,7 @@ const DEFAULT_SETTINGS: ParentalSettings = {
 };
 
 export function openParentalSettings(
-  { changes, damage, documents }: ServiceContext,
+  { changes, damage, documents, platform }: ServiceContext,
   hasPin: () => Promise<boolean>,
 ): SettingsDocument {
   /** A PIN without settings means that they were lost. Every installed app then counts as new, and so is locked. */
@@ -41,7 +43,7 @@ export function openParentalSettings(
     return { ...DEFAULT_SETTINGS, isEnabled: true, knownPackages: [] };
   }
 
-  return documents.openDocument(
+  const document = documents.openDocument(
     {
       key: 'parental-control',
       hasBackup: true,
@@ -51,4 +53,9 @@ export function openParentalSettings(
     },
     () => changes.publishChange('parental-control'),
   );
+  return mirrorDocument(document, {
+    getConfiguration: (value) => (value.isEnabled ? createLockConfiguration(value) : null),
+    setConfiguration: (configuration) =>
+      platform.accessibility.configureFeature(APP_LOCK_FEATURE, configuration),
+  });
 }

@@ -4,11 +4,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import {
   answerPrompts,
-  CALCULATOR,
   createFamilyApp,
   createParentalApp,
   PIN,
   rebootDevice,
+  tryPin,
   WRONG_PIN,
 } from '../../../dev/testing/parental-app';
 import { restartApp, type TestApp } from '../../../dev/testing/test-app';
@@ -16,9 +16,6 @@ import { LOCKOUT_MS } from './pin-store';
 
 const LOCKED_OUT = { type: 'locked_out' };
 const CORRECT = { type: 'correct' };
-
-const tryPin = ({ services }: TestApp, pin: string) =>
-  services.parentalControl.unlockApp(CALCULATOR, pin);
 
 async function failAttempts(app: TestApp, attemptCount: number) {
   const results = [];

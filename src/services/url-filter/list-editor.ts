@@ -1,4 +1,4 @@
-import type { StoredDocument } from '../../storage/document-store';
+import type { MirroredDocument } from '../../storage/mirrored-document';
 import type { ServiceContext } from '../service-context';
 import type { FilterSettings, ListName, SiteLists } from './filter-settings';
 import { parseListText } from './list-text';
@@ -29,7 +29,7 @@ export interface ListEditor {
 
 export function createListEditor(
   { platform, guard }: ServiceContext,
-  settings: StoredDocument<FilterSettings>,
+  settings: MirroredDocument<FilterSettings>,
 ): ListEditor {
   const { documentPicker, files } = platform;
 

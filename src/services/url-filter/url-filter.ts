@@ -1,5 +1,6 @@
 import { ADDRESS_BAR_FEATURE } from '../../platform/browsers';
 import type { InstalledApp } from '../../platform/installed-apps';
+import { mirrorDocument } from '../../storage/mirrored-document';
 import type { ServiceContext } from '../service-context';
 import { NoThreatDatabaseError, type ThreatDatabase } from '../threat-db/threat-database';
 import { ADDRESS_BARS, isSupportedBrowser } from './address-bars';
@@ -38,8 +39,13 @@ export function createUrlFilter(
   { threatDb, isParentalControlOn }: UrlFilterDependencies,
 ): UrlFilter {
   const { platform, documents, changes, guard } = context;
-  const document = documents.openDocument(SETTINGS_DOCUMENT, () =>
-    changes.publishChange('url-filter'),
+  const document = mirrorDocument(
+    documents.openDocument(SETTINGS_DOCUMENT, () => changes.publishChange('url-filter')),
+    {
+      getConfiguration: ({ isEnabled }) => (isEnabled ? { addressBars: ADDRESS_BARS } : null),
+      setConfiguration: (configuration) =>
+        platform.accessibility.configureFeature(ADDRESS_BAR_FEATURE, configuration),
+    },
   );
   let compiled: { settings: FilterSettings; rules: FilterRules } | null = null;
 
@@ -69,15 +75,9 @@ export function createUrlFilter(
     await document.update((settings) => ({ ...settings, ...getChanges(settings) }));
   }
 
-  async function configureBrowsers(): Promise<void> {
-    const { isEnabled } = await document.read();
-    const configuration = isEnabled ? { addressBars: ADDRESS_BARS } : null;
-    await platform.accessibility.configureFeature(ADDRESS_BAR_FEATURE, configuration);
-  }
-
   return {
     ...createListEditor(context, document),
-    configureBrowsers,
+    configureBrowsers: document.syncMirror,
     getCategoryCounts: createCategoryCounter(context, threatDb),
 
     async getSettings() {
@@ -86,11 +86,7 @@ export function createUrlFilter(
       return { ...settings, locksUnsupportedBrowsers: isLocked };
     },
 
-    async setEnabled(isEnabled) {
-      await updateSettings(() => ({ isEnabled }));
-      await configureBrowsers();
-    },
-
+    setEnabled: (isEnabled) => updateSettings(() => ({ isEnabled })),
     setAllowListOnly: (isAllowListOnly) => updateSettings(() => ({ isAllowListOnly })),
 
     setCategoryBlocked: (category, isBlocked) =>
