@@ -1,21 +1,25 @@
-import Papa from 'papaparse';
-
-import type { SqlValue } from '../../platform/sqlite';
-
 /** Without it, Excel reads UTF-8 in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
-/** Papa Parse's default pattern misses leading spaces and cells of several lines. */
-const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+const FORMULA_CHARACTERS = '-=+@＝＋－＠';
+/** A spreadsheet may skip these before it looks for a formula. */
+const BLANK_CHARACTERS = '\u0001-\u0020\u00a0\u1680\u2000-\u200f\u2028-\u202f\u205f\u3000\ufeff';
 
-/** A cell that a spreadsheet would evaluate gets a leading apostrophe, so that it stays text. */
-export function formatCsvRows(rows: SqlValue[][]): string {
-  // Excel splits at semicolons in many locales, which would start a new cell in an unquoted name.
-  const quotes = (value: unknown): boolean => typeof value === 'string';
-  return rows.length === 0
-    ? ''
-    : `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, quotes })}\r\n`;
+/**
+ * Text that a spreadsheet could evaluate gets a leading apostrophe. All text is quoted, because Excel splits at
+ * semicolons in many locales. The format `%w` doubles quotation marks.
+ */
+function buildCellSql(column: string): string {
+  return `CASE
+    WHEN typeof(${column}) != 'text' THEN ifnull(${column}, '')
+    WHEN ${column} GLOB '[${FORMULA_CHARACTERS}${BLANK_CHARACTERS}]*' THEN printf('"''%w"', ${column})
+    ELSE printf('"%w"', ${column}) END`;
+}
+
+/** Returns the SQL expression of one CSV line. SQLite formats it off the JavaScript thread. */
+export function buildCsvLineSql(columnNames: string[]): string {
+  return `${columnNames.map(buildCellSql).join(" || ',' || ")} || char(13, 10)`;
 }
 
 export function formatCsvHeader(columnNames: string[]): string {
-  return BYTE_ORDER_MARK + formatCsvRows([columnNames]);
+  return `${BYTE_ORDER_MARK}${columnNames.map((name) => `"${name}"`).join()}\r\n`;
 }

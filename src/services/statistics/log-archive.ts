@@ -3,10 +3,10 @@ import JSZip from 'jszip';
 import type { SqlValue } from '../../platform/sqlite';
 import type { SqlExecutor } from '../../storage/database';
 import type { UpdateRecord } from '../threat-db/update-history';
-import { formatCsvHeader, formatCsvRows } from './csv';
+import { buildCsvLineSql, formatCsvHeader } from './csv';
 import { COUNTER_NAMES } from './daily-counters';
 
-/** Other queries and the screen get their turn between pages. */
+/** Other statements run between pages. */
 const PAGE_ROW_COUNT = 2000;
 
 interface CsvExport {
@@ -16,6 +16,12 @@ interface CsvExport {
   /** The SQL expression of each column, by its header. */
   columns: Record<string, string>;
   sourceParameters?: SqlValue[];
+}
+
+/** Both fields are null after the last page. */
+interface CsvPage {
+  lastRowId: number | null;
+  text: string | null;
 }
 
 function buildTimeSql(expression: string): string {
@@ -78,18 +84,17 @@ function createUpdatesExport(updates: readonly UpdateRecord[]): CsvExport {
 
 async function buildCsv(database: SqlExecutor, csvExport: CsvExport): Promise<string> {
   const { source, columns, sourceParameters = [] } = csvExport;
-  // One JSON array per row crosses the native bridge far faster than one object per row.
-  const sql = `SELECT rowid AS rowId, json_array(${Object.values(columns).join()}) AS cells
-               FROM ${source} WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROW_COUNT}`;
-  const parts = [formatCsvHeader(Object.keys(columns))];
-  let lastRowId: number | undefined = Number.MIN_SAFE_INTEGER;
-  while (lastRowId !== undefined) {
-    const rows: { rowId: number; cells: string }[] = await database.query(sql, [
-      ...sourceParameters,
-      lastRowId,
-    ]);
-    parts.push(formatCsvRows(rows.map(({ cells }) => JSON.parse(cells) as SqlValue[])));
-    lastRowId = rows.at(-1)?.rowId;
+  const columnNames = Object.keys(columns);
+  const selectedColumns = columnNames.map((name) => `${columns[name]} AS ${name}`);
+  const sql = `SELECT max(row_id) AS lastRowId, group_concat(${buildCsvLineSql(columnNames)}, '') AS text
+               FROM (SELECT rowid AS row_id, ${selectedColumns.join()} FROM ${source}
+                     WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROW_COUNT})`;
+  const parts = [formatCsvHeader(columnNames)];
+  let lastRowId: number | null = Number.MIN_SAFE_INTEGER;
+  while (lastRowId !== null) {
+    const [page]: CsvPage[] = await database.query(sql, [...sourceParameters, lastRowId]);
+    parts.push(page?.text ?? '');
+    lastRowId = page?.lastRowId ?? null;
   }
   return parts.join('');
 }

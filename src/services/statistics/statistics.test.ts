@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import Papa from 'papaparse';
 
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
-import { DOWNLOADS_PATH } from '../../../dev/stand-ins/paths';
+import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES } from '../../../dev/stand-ins/paths';
 import { createProtectedApp, detectThreat, runScan } from '../../../dev/testing/test-app';
 import { getDayKey } from './daily-counters';
 
@@ -25,6 +25,12 @@ async function exportCsvText(fileName) {
 
 async function exportRows(fileName) {
   return Papa.parse(await exportCsvText(fileName), { header: true, skipEmptyLines: true }).data;
+}
+
+async function hasArchive() {
+  const path = `${PRIVATE_DIRECTORIES.cache}/parapet-logs.zip`;
+  const [file] = await app.device.files.resolvePaths([path]);
+  return !('error' in file);
 }
 
 describe('readPeriod', () => {
@@ -57,6 +63,32 @@ describe('readPeriod', () => {
     const { days } = await app.services.statistics.readPeriod(3);
 
     expect(days.map(({ startTime }) => getDayKey(startTime))).toEqual(expectedDays);
+  });
+
+  it('shows the same totals after the date was set a year ahead and back', async () => {
+    const now = app.device.clock.getWallTime();
+    await runScanAt(now);
+    await runScanAt(now + 365 * millisecondsInDay);
+
+    app.device.clock.setWallTime(now);
+
+    expect((await app.services.statistics.readPeriod(30)).totals.scans).toBe(1);
+  });
+
+  // Node reads the zone once per process. Moving west across midnight has the same effect as setting the time back.
+  it('adds to a day that begins again after a change of time zone', async () => {
+    for (const time of [
+      new Date(2027, 0, 12, 23),
+      new Date(2027, 0, 13, 1),
+      new Date(2027, 0, 12, 20),
+    ]) {
+      await runScanAt(time.getTime());
+    }
+    app.device.clock.setWallTime(new Date(2027, 0, 13, 9).getTime());
+
+    const { days } = await app.services.statistics.readPeriod(2);
+
+    expect(days.map(({ counts }) => counts.scans)).toEqual([2, 1]);
   });
 
   it('is empty after the logs are cleared', async () => {
@@ -92,7 +124,7 @@ describe('exportLogs', () => {
     expect(new Set((await exportRows('threats.csv')).map(({ path }) => path)).size).toBe(2001);
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1+1', '=1+1\nsecond line'])(
+  it.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1+1', '\t=1', '\u3000＝1', '=1+1\n"second" line'])(
     'keeps the app name %j as text',
     async (label) => {
       app.device.apps.installApp({ packageName: 'test.app', label, apkBytes: createEicarBytes() });
@@ -107,6 +139,25 @@ describe('exportLogs', () => {
     await detectThreat(app, path);
 
     expect(await exportRows('threats.csv')).toMatchObject([{ path }]);
+  });
+
+  it('leaves no archive behind on a full disk', async () => {
+    const writer = { write: () => Promise.reject(new Error('ENOSPC')), close: async () => {} };
+    await app.services.statistics.exportLogs();
+    jest.spyOn(app.device.files, 'openWriter').mockResolvedValueOnce(writer);
+
+    await expect(app.services.statistics.exportLogs()).rejects.toThrow('ENOSPC');
+
+    expect(await hasArchive()).toBe(false);
+  });
+
+  it('leaves no archive behind once the logs are cleared', async () => {
+    await app.services.statistics.exportLogs();
+    expect(await hasArchive()).toBe(true);
+
+    await app.services.logs.clearLogs();
+
+    expect(await hasArchive()).toBe(false);
   });
 
   it('marks the encoding of a log without rows', async () => {

@@ -2,11 +2,14 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
 import type { ChangeTopic } from '../change-feed';
+import { joinPath } from '../files/paths';
 import { shareBytes } from '../files/share-bytes';
 import type { ServiceContext } from '../service-context';
 import type { UpdateHistory, UpdateRecord } from '../threat-db/update-history';
 import { COUNTER_NAMES, type CounterName, getDayKey } from './daily-counters';
 import { buildLogArchive } from './log-archive';
+
+const ARCHIVE_FILE_NAME = 'parapet-logs.zip';
 
 /** The topics whose changes come with new counts or updates. */
 const SOURCE_TOPICS: readonly ChangeTopic[] = [
@@ -67,7 +70,14 @@ export function createStatistics(
   logs.addClearHandler(async () => {
     await database.execute('DELETE FROM daily_counters');
     changes.publishChange('statistics');
+    await deleteArchive();
   });
+
+  function deleteArchive(): Promise<void> {
+    return platform.files.deleteFile(
+      joinPath(platform.privateDirectories.cache, ARCHIVE_FILE_NAME),
+    );
+  }
 
   async function listUpdates(): Promise<UpdateRecord[]> {
     return (await updateHistory.readHistory()).updates;
@@ -95,7 +105,13 @@ export function createStatistics(
 
     async exportLogs() {
       const archive = await buildLogArchive(database, await listUpdates());
-      await shareBytes(platform, 'parapet-logs.zip', 'application/zip', archive);
+      try {
+        await shareBytes(platform, ARCHIVE_FILE_NAME, 'application/zip', archive);
+      } catch (error) {
+        // A partial archive would occupy the last free space of a full disk.
+        await deleteArchive();
+        throw error;
+      }
     },
   };
 }
