@@ -96,8 +96,9 @@ export function createSession({ platform, documents }: ServiceContext): Session 
     getIdentity: async () => (await account.read()).identity,
 
     async saveSession(token, identity) {
-      await secureStore.setItem(TOKEN_KEY, token);
+      // In this order, a failure never leaves the new token with the previous account's identity.
       await account.update((value) => ({ ...value, identity }));
+      await secureStore.setItem(TOKEN_KEY, token);
       currentToken = token;
       state.setState({ status: 'signed_in', email: identity.email }, true);
     },

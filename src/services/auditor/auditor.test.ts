@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { createProtectedApp } from '../../../dev/testing/test-app';
+import { createProtectedApp, restartApp } from '../../../dev/testing/test-app';
 
 const USER_APP = 'test.user';
 const SYSTEM_APP = 'test.system';
@@ -94,6 +94,14 @@ describe('an ignored issue', () => {
 
   it('is listed apart', async () => {
     expect((await runAudit()).ignored).toMatchObject([{ code: 'accessibility' }]);
+  });
+
+  it('stays ignored if its document is corrupt', async () => {
+    app.device.keyValueStore.items.set('ignored-audit-issues', '{');
+
+    await restartApp(app);
+
+    expect((await runAudit()).ignored).toHaveLength(1);
   });
 
   it('returns when another app gains the right', async () => {

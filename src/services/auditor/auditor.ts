@@ -43,6 +43,7 @@ export function createAuditor(context: ServiceContext, dependencies: Dependencie
   const ignoredEvidence = documents.openDocument<Record<string, string[]>>(
     {
       key: 'ignored-audit-issues',
+      hasBackup: true,
       version: 1,
       schema: z.record(z.string(), z.array(z.string())),
       createDefault: () => ({}),

@@ -27,7 +27,8 @@ export function getLicenseState(check: LicenseCheck, now: number): LicenseState 
   if (check.status === 'expired') {
     return 'trial_ended';
   }
-  if (now - check.checkedAt > OFFLINE_GRACE_MS) {
+  // A check that was stored under a wrong, later date must not extend the grace period by years.
+  if (Math.abs(now - check.checkedAt) > OFFLINE_GRACE_MS) {
     return 'unverified';
   }
   return check.status === 'active' ? 'active' : 'trial';

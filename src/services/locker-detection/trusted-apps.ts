@@ -15,6 +15,7 @@ export function createTrustedApps({ changes, documents, platform }: ServiceConte
   const installations = documents.openDocument(
     {
       key: 'trusted-apps',
+      hasBackup: true,
       version: 1,
       schema: z.array(z.object({ packageName: z.string(), installedAt: z.number() })),
       createDefault: () => [],

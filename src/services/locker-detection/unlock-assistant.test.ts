@@ -15,6 +15,7 @@ import {
   NOTES,
   PIN,
 } from '../../../dev/testing/parental-app';
+import { setDiskFull } from '../../../dev/testing/storage-faults';
 import { restartApp } from '../../../dev/testing/test-app';
 import { performGesture, pressHome, readShownStep } from '../../../dev/testing/unlock-assistant';
 import { SettingsLockedError } from '../parental-control/settings-guard';
@@ -68,6 +69,52 @@ describe('removal', () => {
     setLockerAdmin(device, false);
     await device.clock.advance(POLL_INTERVAL_MS);
     expect(readShownStep(app)).toEqual(step);
+  });
+});
+
+describe('with a fault', () => {
+  it('opens again after accessibility was revoked and granted', async () => {
+    const { app, device, step } = await lockScreen();
+    device.permissions.setStatus('accessibility', 'denied');
+    expect(readShownStep(app)).toBeNull();
+
+    device.permissions.setStatus('accessibility', 'granted');
+    await pressHome(app);
+
+    expect(readShownStep(app)).toEqual(step);
+  });
+
+  it('ends its task if accessibility is revoked during a removal', async () => {
+    const { assistant, device, step } = await lockScreen();
+    device.apps.setUninstallHandler(() => false);
+    await assistant.removeApp(step);
+
+    device.permissions.setStatus('accessibility', 'denied');
+    await device.clock.advance(STEP_TIMEOUT_MS + POLL_INTERVAL_MS);
+
+    expect(device.backgroundTasks.countRunningTasks()).toBe(0);
+  });
+
+  it('removes a locker on a full disk, with parental control on', async () => {
+    const app = await createParentalApp();
+    startTestLocker(app.device, 'overlay');
+    setDiskFull(app, true);
+    await restartApp(app);
+
+    await pressHome(app);
+    await app.services.unlockAssistant.removeApp(readShownStep(app));
+
+    expect(app.device.apps.uninstallRequests).toEqual([LOCKER_PACKAGE]);
+  });
+
+  it('keeps the trust if its document is corrupt', async () => {
+    const { app, assistant, device, step } = await lockScreen();
+    await assistant.trustApp(step.app);
+    device.keyValueStore.items.set('trusted-apps', '{');
+
+    await restartApp(app);
+
+    expect(await app.services.unlockAssistant.listTrustedApps()).toEqual([step.app]);
   });
 });
 

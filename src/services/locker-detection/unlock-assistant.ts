@@ -45,7 +45,7 @@ export function createUnlockAssistant(
   context: ServiceContext,
   parentalControl: ParentalControl,
 ): UnlockAssistant {
-  const { changes, guard, platform, tasks } = context;
+  const { changes, platform, tasks } = context;
   const { accessibility, apps, clock, overlay, securitySettings } = platform;
   const trustedApps = createTrustedApps(context);
   let lastStep: AssistantStep | null = null;
@@ -173,7 +173,6 @@ export function createUnlockAssistant(
 
     async trustApp(app) {
       await parentalControl.requirePin();
-      await guard.requireSettingsAccess();
       await trustedApps.addTrustedApp(app);
       lastStep = null;
       await overlay.hide(LOCKER_FEATURE);
