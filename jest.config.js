@@ -32,6 +32,7 @@ module.exports = {
       ...transformOptions,
       displayName: 'logic',
       testEnvironment: 'node',
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/logic-test-setup.ts'],
       testMatch: ['<rootDir>/**/*.test.ts'],
     },
     {

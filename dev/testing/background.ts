@@ -1,5 +1,6 @@
 import { EVENT_DELAY_MS } from '../stand-ins/background/protection-service';
 import { createEicarBytes } from '../stand-ins/eicar';
+import { DOWNLOADS_PATH } from '../stand-ins/paths';
 import { createProtectedApp, type TestApp, THREAT_PATH } from './test-app';
 
 /** Lets the service deliver the file and package changes made so far, and the tasks handle them. */
@@ -37,4 +38,22 @@ export async function pressNotificationButton({ device }: TestApp, label: string
 
 export async function listPendingPaths({ services }: TestApp) {
   return (await services.detections.listPendingDetections()).map(({ path }) => path);
+}
+
+export function readWidgetTitle({ device }: TestApp) {
+  return device.widget.readContent()?.title;
+}
+
+/** Moves the wall time as a user does in Android's settings, and lets the app handle the broadcast. */
+export async function shiftDate(app: TestApp, offsetMs: number) {
+  app.device.clock.setWallTime(app.device.clock.getWallTime() + offsetMs);
+  app.device.conditions.broadcastChange();
+  await deliverEvents(app);
+}
+
+/** Writes the files, which are named by their index, without delivering their events. */
+export function writeThreats({ device }: TestApp, fileCount: number) {
+  for (let index = 0; index < fileCount; index += 1) {
+    device.files.writeFile(`${DOWNLOADS_PATH}/threats/${index}.com`, createEicarBytes());
+  }
 }

@@ -2,6 +2,8 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '../api/api-error';
 import { describeError } from '../screens/shared/describe-error';
+import { createSerialJob, type SerialJob } from '../services/background/serial-job';
+import type { ChangeTopic } from '../services/change-feed';
 import type { Services } from '../services/create-services';
 import { SettingsLockedError } from '../services/parental-control/settings-guard';
 import type { ToastStore } from '../ui/toast-store';
@@ -39,10 +41,21 @@ export function createQueryClient(services: Services, toasts: ToastStore): Query
     }),
   });
 
-  services.changes.subscribe((topic) => {
+  // One refresh per topic at a time: if each change cancelled the running reads, none would finish during a burst.
+  const refreshJobs = new Map<ChangeTopic, SerialJob>();
+  function createRefreshJob(topic: ChangeTopic): SerialJob {
     const filters = { queryKey: [topic] };
-    // Invalidation alone does not restart a query's first read, which may predate the change.
-    void client.cancelQueries(filters).then(() => client.invalidateQueries(filters));
+    return createSerialJob(logger, `Cannot refresh the queries of topic "${topic}"`, async () => {
+      // Invalidation alone does not restart a query's first read, which may predate the change.
+      await client.cancelQueries(filters);
+      await client.invalidateQueries(filters);
+    });
+  }
+
+  services.changes.subscribe((topic) => {
+    const job = refreshJobs.get(topic) ?? createRefreshJob(topic);
+    refreshJobs.set(topic, job);
+    job.request();
   });
   return client;
 }

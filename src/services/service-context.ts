@@ -5,6 +5,7 @@ import { createDocumentBackups } from '../storage/document-backups';
 import { createDocumentStore, type DocumentStore } from '../storage/document-store';
 import { createTaskRegistry, type TaskRegistry } from './background/task-registry';
 import { createChangeFeed, type ChangeFeed, type ChangeTopic } from './change-feed';
+import { createExpiryClock, type ExpiryClock } from './clock/expiry-clock';
 import { createLogRegistry, type LogRegistry } from './logs/log-registry';
 import { createNotifications, type Notifications } from './notifications/notifications';
 import { createSettingsGuard, type SettingsGuard } from './parental-control/settings-guard';
@@ -25,6 +26,7 @@ export interface ServiceContext {
   database: AppDatabase;
   documents: DocumentStore;
   changes: ChangeFeed;
+  expiryClock: ExpiryClock;
   guard: SettingsGuard;
   logs: LogRegistry;
   notifications: Notifications;
@@ -56,5 +58,17 @@ export function createServiceContext(
   const logs = createLogRegistry(guard);
   const tasks = createTaskRegistry(platform, startServices);
   const notifications = createNotifications(platform, tasks);
-  return { platform, changes, damage, documents, database, guard, logs, notifications, tasks };
+  const expiryClock = createExpiryClock(platform, documents, tasks);
+  return {
+    platform,
+    changes,
+    damage,
+    documents,
+    database,
+    expiryClock,
+    guard,
+    logs,
+    notifications,
+    tasks,
+  };
 }

@@ -16,6 +16,13 @@ import { MIGRATIONS } from './migrations';
 export const DATABASE_NAME = 'parapet.db';
 export const CORRUPT_DATABASE_NAME = 'parapet-corrupt.db';
 
+/**
+ * Quarantine removes an original only after its record is on disk, so each commit syncs: once with WAL, and four times
+ * with a rollback journal. The exclusive lock avoids WAL's shared-memory file, which a full disk could not hold.
+ */
+const CONNECTION_PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON`;
+
 export interface RebuildContext {
   transaction: SqlExecutor;
   /** Queries the last corrupt database, which may be older than the lost one. Empty if that fails. */
@@ -92,8 +99,7 @@ export function createAppDatabase(
   async function connect(): Promise<SqliteConnection> {
     const connection = await sqlite.openDatabase(DATABASE_NAME);
     try {
-      // Quarantine removes an original only after its record is on disk, which needs a sync at each commit.
-      await connection.execute('PRAGMA synchronous = EXTRA; PRAGMA foreign_keys = ON');
+      await connection.execute(CONNECTION_PRAGMAS);
       await migrateDatabase(createSqlExecutor(connection), MIGRATIONS);
       await rebuildIfNew(createSqlExecutor(connection));
       return connection;

@@ -31,17 +31,8 @@ async function addMalwareFiles({ device }: ScenarioContext): Promise<void> {
   }
 }
 
-async function disableRealtimeProtection({ services }: ScenarioContext): Promise<void> {
-  await services.protection.settings.updateSettings({ isRealtimeEnabled: false });
-}
-
 export const largeCountScenarios: Record<string, Scenario> = {
   'many-apps': combineSteps(installApps, setUpDevice),
   'many-sites': combineSteps(setUpDevice, fillBlockList),
-  'many-threats': combineSteps(
-    setUpDevice,
-    disableRealtimeProtection,
-    addMalwareFiles,
-    runQuickScan,
-  ),
+  'many-threats': combineSteps(setUpDevice, addMalwareFiles, runQuickScan),
 };

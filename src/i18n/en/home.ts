@@ -6,6 +6,10 @@ export const home = {
     permission_needed: 'Real-time protection needs file access.',
     stopped: 'Android has stopped real-time protection.',
   },
+  checkMessages: {
+    rechecking: 'Parapet is checking your files again for the threats it had found.',
+    failed: 'Some files could not be checked. Free up some storage, then try again.',
+  },
   turnOnRealtime: 'Turn on protection',
   neverScannedMessage: 'Up to date and ready for your first scan.',
   atRiskMessage_one: '{{count, number}} threat is waiting for your decision.',

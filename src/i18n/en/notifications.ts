@@ -7,6 +7,7 @@ export const notifications = {
   threatsFound_one: '{{count, number}} threat found',
   threatsFound_other: '{{count, number}} threats found',
   summaryText: 'Open Parapet to review them.',
+  unsavedText: 'Do not open {{name}}. Free up some storage so that Parapet can deal with it.',
   quarantineMalware: 'Quarantine malware files',
   quarantineFailed: 'A file could not be quarantined',
   listing: 'Finding files',

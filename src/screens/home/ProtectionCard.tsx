@@ -11,6 +11,7 @@ import { StatusCard } from '../../ui/StatusCard';
 import { useStackNavigation } from '../routes';
 import { useRunningScanId, useScanStart } from '../scanner/useScanner';
 import { useRealtimeFix } from '../settings/useRealtime';
+import { useServices } from '../shared/services-context';
 import { UpdateStatus } from '../updates/UpdateStatus';
 import { useUpdateAction } from '../updates/useThreatDb';
 import type { HomeSummary } from './useHome';
@@ -22,18 +23,22 @@ export function useMainAction({ status, facts }: HomeSummary): Action {
   const startScan = useScanStart('navigate');
   const scanId = useRunningScanId();
   const fixRealtime = useRealtimeFix();
-  switch (status) {
-    case 'at_risk':
-      return facts.pendingThreatCount > 0
-        ? { label: t('home.reviewThreats'), onPress: () => navigation.navigate('Threats') }
-        : { label: t('home.turnOnRealtime'), onPress: fixRealtime };
-    case 'database_outdated':
-      return updateAction;
-    case 'protected':
-      return scanId === undefined
-        ? { label: t('scanner.types.quick'), onPress: () => startScan({ type: 'quick' }) }
-        : { label: t('home.viewScan'), onPress: () => navigation.navigate('Scan', { scanId }) };
+  const { protection } = useServices();
+  if (status === 'database_outdated') {
+    return updateAction;
   }
+  if (facts.pendingThreatCount > 0) {
+    return { label: t('home.reviewThreats'), onPress: () => navigation.navigate('Threats') };
+  }
+  if (facts.realtimeState !== 'running') {
+    return { label: t('home.turnOnRealtime'), onPress: fixRealtime };
+  }
+  if (facts.checkState === 'failed') {
+    return { label: t('common.tryAgain'), onPress: () => void protection.retryChecks() };
+  }
+  return scanId === undefined
+    ? { label: t('scanner.types.quick'), onPress: () => startScan({ type: 'quick' }) }
+    : { label: t('home.viewScan'), onPress: () => navigation.navigate('Scan', { scanId }) };
 }
 
 export function useStatusMessage({ status, facts, lastScan }: HomeSummary): string {

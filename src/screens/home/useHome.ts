@@ -25,15 +25,15 @@ export function useHome(): { query: ScreenQuery; summary: HomeSummary | null } {
   const realtimeState = useRealtimeState();
   const threatDb = useThreatDbStatus();
   const scans = useFinishedScans();
-  const pendingCount = useServiceQuery(['detections', 'pending-count'], ({ detections }) =>
-    detections.countPendingDetections(),
+  const threats = useServiceQuery(['detections', 'summary'], ({ protection }) =>
+    protection.getThreatSummary(),
   );
-  const query = combineQueries(threatDb, scans, pendingCount);
-  if (!threatDb.isSuccess || !scans.isSuccess || !pendingCount.isSuccess) {
+  const query = combineQueries(threatDb, scans, threats);
+  if (!threatDb.isSuccess || !scans.isSuccess || !threats.isSuccess) {
     return { query, summary: null };
   }
   const facts: ProtectionFacts = {
-    pendingThreatCount: pendingCount.data,
+    ...threats.data,
     hasDatabase: threatDb.data.info !== null,
     lastCheckedAt: threatDb.data.lastCheckedAt,
     currentTime: now,

@@ -1,20 +1,12 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { SqlValue } from '../../platform/sqlite';
-import type { SqlExecutor } from '../../storage/database';
 import { FACTS_VERSION, type FileFacts } from '../analysis/facts';
 import type { Threat } from '../analysis/judgement';
 import type { ServiceContext } from '../service-context';
-import { incrementCounters } from '../statistics/daily-counters';
-import type {
-  Detection,
-  DetectionAction,
-  DetectionOrigin,
-  DetectionSubject,
-  Finding,
-} from './detection';
+import type { Detection, DetectionAction, DetectionOrigin, Finding } from './detection';
+import { insertFindings, selectDetections } from './detection-rows';
 
-type DetectionRow = Omit<Detection, 'subject' | 'reasons'> & { subject: string; reasons: string };
+const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
+
 type DetectionListener = (detections: Detection[], origin: DetectionOrigin) => void;
 
 export interface FindingSource {
@@ -23,88 +15,91 @@ export interface FindingSource {
   scanId?: string;
 }
 
+export interface PendingSummary {
+  count: number;
+  hasMalwareFile: boolean;
+  /** True from the loss of the database to the end of the re-check that finds its pending detections again. */
+  isRecheckPending: boolean;
+}
+
 export interface DetectionRepository {
-  /** Keeps one pending detection per path and hash, however often it is found. Returns the new ones. */
+  /**
+   * Keeps one pending detection per path and hash, however often it is found. Returns the new ones. If it rejects,
+   * the findings stay in memory for `retryUnsavedFindings`.
+   */
   recordFindings(findings: readonly Finding[], source: FindingSource): Promise<Detection[]>;
+  listUnsavedFindings(): Finding[];
+  retryUnsavedFindings(): Promise<void>;
   /** Calls `listener` with what each `recordFindings` returns, unless that is empty. Returns a function that removes it. */
   onNewDetections(listener: DetectionListener): () => void;
   /** Rejects if there is no such detection. */
   getDetection(detectionId: string): Promise<Detection>;
-  /** Returns the facts on which a detection was judged, or null if they have an older `FACTS_VERSION`. */
-  findFacts(detectionId: string): Promise<FileFacts | null>;
-  listPendingDetections(): Promise<Detection[]>;
+  /** Returns the facts on which the detections were judged, by id. Omits those with an older `FACTS_VERSION`. */
+  findFacts(detectionIds: readonly string[]): Promise<Map<string, FileFacts>>;
+  /** With `paths`, only the detections at or below one of them. */
+  listPendingDetections(paths?: readonly string[]): Promise<Detection[]>;
   countPendingDetections(): Promise<number>;
+  getPendingSummary(): Promise<PendingSummary>;
   /** Includes the detections that have been resolved since. */
   listScanDetections(scanId: string): Promise<Detection[]>;
   setAction(detectionId: string, action: Exclude<DetectionAction, 'pending'>): Promise<void>;
-  /** Replaces the threat of a pending detection, or withdraws the detection if `threat` is null. */
-  reviseThreat(detectionId: string, threat: Threat | null): Promise<void>;
+  /** Leaves the detections that are no longer pending as they are. */
+  dismissDetections(detectionIds: readonly string[], action: 'gone' | 'withdrawn'): Promise<void>;
+  /** Replaces the threats of pending detections. */
+  reviseThreats(revisions: readonly (Threat & { id: string })[]): Promise<void>;
   /** Makes a detection pending again, at `path`. Does nothing if an equal one is already pending. */
   reopenDetection(detectionId: string, path: string): Promise<void>;
-}
-
-async function selectDetections(
-  executor: SqlExecutor,
-  condition: string,
-  parameters: SqlValue[] = [],
-): Promise<Detection[]> {
-  const rows = await executor.query<DetectionRow>(
-    `SELECT id, path, sha256, size_bytes AS sizeBytes, subject, threat_name AS threatName, kind,
-            verdict, reasons, member_path AS memberPath, action, detected_at AS detectedAt
-     FROM detections WHERE ${condition} ORDER BY verdict = 'malware' DESC, rowid`,
-    parameters,
-  );
-  return rows.map((row) => ({
-    ...row,
-    subject: JSON.parse(row.subject) as DetectionSubject,
-    reasons: JSON.parse(row.reasons) as Threat['reasons'],
-  }));
-}
-
-async function insertFindings(
-  transaction: SqlExecutor,
-  findings: readonly Finding[],
-  scanId: string | undefined,
-  now: number,
-): Promise<Detection[]> {
-  const rows = findings.map(({ threat, ...file }) => ({ ...file, ...threat, id: createUuid() }));
-  // `WHERE true` separates the upsert clause from a join constraint for SQLite's parser.
-  const pendingRows = await transaction.query<{ id: string }>(
-    `INSERT INTO detections
-       (id, path, sha256, size_bytes, subject, threat_name, kind, verdict, reasons, member_path,
-        facts, facts_version, action, detected_at)
-     SELECT value ->> 'id', value ->> 'path', value ->> '$.facts.sha256', value ->> 'sizeBytes',
-            value -> 'subject', value ->> 'threatName', value ->> 'kind', value ->> 'verdict',
-            value -> 'reasons', value ->> 'memberPath', value -> 'facts', ?, 'pending', ?
-     FROM json_each(?) WHERE true
-     ON CONFLICT (path, sha256) WHERE action = 'pending' DO UPDATE
-       SET threat_name = excluded.threat_name, kind = excluded.kind, verdict = excluded.verdict,
-           reasons = excluded.reasons, member_path = excluded.member_path,
-           facts = excluded.facts, facts_version = excluded.facts_version
-     RETURNING id`,
-    [FACTS_VERSION, now, JSON.stringify(rows)],
-  );
-  if (scanId !== undefined) {
-    await transaction.query(
-      `INSERT OR IGNORE INTO scan_detections SELECT ?, value ->> 'id' FROM json_each(?)`,
-      [scanId, JSON.stringify(pendingRows)],
-    );
-  }
-  // A row that was already pending keeps its id, so only the new rows have one of these.
-  const detections = await selectDetections(transaction, 'id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(rows.map(({ id }) => id)),
-  ]);
-  await incrementCounters(transaction, now, { threats: detections.length });
-  return detections;
 }
 
 export function createDetectionRepository(context: ServiceContext): DetectionRepository {
   const { database, changes, logs, platform } = context;
   const listeners = new Set<DetectionListener>();
+  const unsavedFindingsByPath = new Map<string, Finding>();
 
   async function changeDetections(sql: string, parameters: SqlValue[] = []): Promise<void> {
     await database.query(sql, parameters);
     changes.publishChange('detections');
+  }
+
+  async function saveFindings(findings: readonly Finding[], scanId?: string): Promise<Detection[]> {
+    try {
+      const detections = await database.runTransaction((transaction) =>
+        insertFindings(transaction, findings, scanId, platform.clock.getWallTime()),
+      );
+      findings.forEach(({ path }) => unsavedFindingsByPath.delete(path));
+      return detections;
+    } catch (error) {
+      findings.forEach((finding) => unsavedFindingsByPath.set(finding.path, finding));
+      throw error;
+    } finally {
+      changes.publishChange('detections');
+    }
+  }
+
+  async function recordFindings(
+    findings: readonly Finding[],
+    { origin, scanId }: FindingSource,
+  ): Promise<Detection[]> {
+    const detections = findings.length === 0 ? [] : await saveFindings(findings, scanId);
+    if (detections.length > 0) {
+      listeners.forEach((listener) => listener(detections, origin));
+    }
+    return detections;
+  }
+
+  async function getPendingSummary(): Promise<PendingSummary> {
+    // One statement, so that the count and the flag are never from different database files.
+    const [row] = await database.query<Record<keyof PendingSummary, number>>(
+      `SELECT count(*) AS count, EXISTS (SELECT 1 FROM pending_recheck) AS isRecheckPending,
+              EXISTS (SELECT 1 FROM detections WHERE action = 'pending' AND verdict = 'malware'
+                      AND subject ->> 'type' = 'file') AS hasMalwareFile
+       FROM detections WHERE action = 'pending'`,
+    );
+    return {
+      count: row?.count ?? 0,
+      hasMalwareFile: row?.hasMalwareFile === 1,
+      isRecheckPending: row?.isRecheckPending === 1,
+    };
   }
 
   logs.addClearHandler(() =>
@@ -115,18 +110,13 @@ export function createDetectionRepository(context: ServiceContext): DetectionRep
   );
 
   return {
-    async recordFindings(findings, { origin, scanId }) {
-      if (findings.length === 0) {
-        return [];
-      }
-      const detections = await database.runTransaction((transaction) =>
-        insertFindings(transaction, findings, scanId, platform.clock.getWallTime()),
-      );
-      changes.publishChange('detections');
-      if (detections.length > 0) {
-        listeners.forEach((listener) => listener(detections, origin));
-      }
-      return detections;
+    recordFindings,
+    getPendingSummary,
+    countPendingDetections: async () => (await getPendingSummary()).count,
+    listUnsavedFindings: () => [...unsavedFindingsByPath.values()],
+
+    async retryUnsavedFindings() {
+      await recordFindings([...unsavedFindingsByPath.values()], { origin: 'instant_check' });
     },
 
     onNewDetections(listener) {
@@ -142,21 +132,26 @@ export function createDetectionRepository(context: ServiceContext): DetectionRep
       return detection;
     },
 
-    async findFacts(detectionId) {
-      const [row] = await database.query<{ facts: string }>(
-        'SELECT facts FROM detections WHERE id = ? AND facts_version = ?',
-        [detectionId, FACTS_VERSION],
+    async findFacts(detectionIds) {
+      const rows = await database.query<{ id: string; facts: string }>(
+        `SELECT id, facts FROM detections WHERE ${HAS_LISTED_ID} AND facts_version = ?`,
+        [JSON.stringify(detectionIds), FACTS_VERSION],
       );
-      return row ? (JSON.parse(row.facts) as FileFacts) : null;
+      return new Map(rows.map(({ id, facts }) => [id, JSON.parse(facts) as FileFacts]));
     },
 
-    listPendingDetections: () => selectDetections(database, `action = 'pending'`),
-
-    async countPendingDetections() {
-      const [row] = await database.query<{ count: number }>(
-        `SELECT count(*) AS count FROM detections WHERE action = 'pending'`,
+    listPendingDetections(paths) {
+      if (paths === undefined) {
+        return selectDetections(database, `action = 'pending'`);
+      }
+      // '0' is the character after '/'.
+      return selectDetections(
+        database,
+        `rowid IN (SELECT found.rowid FROM json_each(?) AS root CROSS JOIN detections AS found
+                   WHERE action = 'pending' AND found.path >= value AND found.path < value || '0'
+                     AND (found.path = value OR found.path > value || '/'))`,
+        [JSON.stringify(paths)],
       );
-      return row?.count ?? 0;
     },
 
     listScanDetections: (scanId) =>
@@ -169,19 +164,25 @@ export function createDetectionRepository(context: ServiceContext): DetectionRep
     setAction: (detectionId, action) =>
       changeDetections('UPDATE detections SET action = ? WHERE id = ?', [action, detectionId]),
 
-    reviseThreat(detectionId, threat) {
-      if (threat === null) {
-        return changeDetections(
-          `UPDATE detections SET action = 'withdrawn' WHERE id = ? AND action = 'pending'`,
-          [detectionId],
+    async dismissDetections(detectionIds, action) {
+      if (detectionIds.length > 0) {
+        await changeDetections(
+          `UPDATE detections SET action = ? WHERE ${HAS_LISTED_ID} AND action = 'pending'`,
+          [action, JSON.stringify(detectionIds)],
         );
       }
-      const { threatName, kind, verdict, reasons, memberPath } = threat;
-      return changeDetections(
-        `UPDATE detections SET threat_name = ?, kind = ?, verdict = ?, reasons = ?, member_path = ?
-         WHERE id = ? AND action = 'pending'`,
-        [threatName, kind, verdict, JSON.stringify(reasons), memberPath, detectionId],
-      );
+    },
+
+    async reviseThreats(revisions) {
+      if (revisions.length > 0) {
+        await changeDetections(
+          `UPDATE detections
+           SET threat_name = value ->> 'threatName', kind = value ->> 'kind', verdict = value ->> 'verdict',
+               reasons = value -> 'reasons', member_path = value ->> 'memberPath'
+           FROM json_each(?) WHERE detections.id = value ->> 'id' AND action = 'pending'`,
+          [JSON.stringify(revisions)],
+        );
+      }
     },
 
     reopenDetection: (detectionId, path) =>

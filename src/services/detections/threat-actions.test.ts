@@ -1,4 +1,6 @@
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
+import { DOWNLOADS_PATH } from '../../../dev/stand-ins/paths';
+import { listPendingPaths } from '../../../dev/testing/background';
 import {
   createProtectedApp,
   detectThreat,
@@ -92,6 +94,23 @@ describe('resolveStaleDetections', () => {
     await app.services.threatActions.resolveStaleDetections();
 
     expect(await countPending()).toBe(0);
+  });
+
+  it('resolves only the threats at or below the given paths', async () => {
+    for (const name of ['a/x', 'a.b/x', 'b', 'b0']) {
+      await detectThreat(app, `${DOWNLOADS_PATH}/${name}`);
+    }
+    app.device.files.removePath(DOWNLOADS_PATH);
+
+    await app.services.threatActions.resolveStaleDetections([
+      `${DOWNLOADS_PATH}/a`,
+      `${DOWNLOADS_PATH}/b`,
+    ]);
+
+    expect(await listPendingPaths(app)).toEqual([
+      `${DOWNLOADS_PATH}/a.b/x`,
+      `${DOWNLOADS_PATH}/b0`,
+    ]);
   });
 
   it('keeps a threat whose file cannot be read', async () => {

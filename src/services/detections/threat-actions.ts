@@ -1,7 +1,7 @@
 import type { LimitFunction } from 'p-limit';
 
 import type { Exclusions } from '../exclusions/exclusions';
-import { compareContent } from '../files/file-checks';
+import { hasStoragePermission } from '../permissions/storage-access';
 import type { FileReader } from '../scanner/file-reader';
 import type { ServiceContext } from '../service-context';
 import type { Detection } from './detection';
@@ -16,8 +16,8 @@ export interface ThreatActions {
   undoIgnore(detectionId: string): Promise<void>;
   /** Opens the uninstall dialog, or App info for a system app, and reports what the user did there. */
   uninstallApp(detectionId: string): Promise<'uninstalled' | 'still_installed'>;
-  /** Resolves the pending detections whose file was removed or replaced outside Parapet. */
-  resolveStaleDetections(): Promise<void>;
+  /** Resolves the pending detections whose file was removed or replaced outside Parapet, at or below `paths` if set. */
+  resolveStaleDetections(paths?: readonly string[]): Promise<void>;
 }
 
 interface Dependencies {
@@ -32,14 +32,7 @@ export function createThreatActions(
   { platform, guard }: ServiceContext,
   { detections, exclusions, reader, enqueueAction }: Dependencies,
 ): ThreatActions {
-  const { apps, files, permissions } = platform;
-
-  async function resolveIfStale(detectionId: string): Promise<void> {
-    const { path, sha256, action } = await detections.getDetection(detectionId);
-    if (action === 'pending' && (await compareContent(files, path, sha256)) !== 'unchanged') {
-      await detections.setAction(detectionId, 'gone');
-    }
-  }
+  const { apps, files } = platform;
 
   /** Returns the `pending` detections that the cache cannot confirm. */
   async function listUnconfirmedDetections(pending: readonly Detection[]): Promise<Detection[]> {
@@ -54,25 +47,32 @@ export function createThreatActions(
     return pending.filter(({ path, sha256 }) => hashesByPath.get(path) !== sha256);
   }
 
-  async function resolveStaleDetections(): Promise<void> {
-    // Without the permission, Android reports an existing file in shared storage as missing.
-    const canReadStorage = (await permissions.getStatus('storage')) === 'granted';
-    const isCheckable = ({ subject }: Detection): boolean =>
-      subject.type === 'app' || (subject.type === 'file' && canReadStorage);
-    const checkable = (await detections.listPendingDetections()).filter(isCheckable);
-    if (checkable.length === 0) {
+  async function listStaleDetections(pending: readonly Detection[]): Promise<Detection[]> {
+    const hashes = await files.hashFiles(pending.map(({ path }) => path));
+    const canReadStorage = await hasStoragePermission(platform);
+    return pending.filter(({ subject, sha256 }, index) => {
+      const hash = hashes[index];
+      if (hash === undefined || (subject.type === 'file' && !canReadStorage)) {
+        return false;
+      }
+      return 'error' in hash ? hash.error === 'not_found' : hash.sha256 !== sha256;
+    });
+  }
+
+  async function resolveStaleDetections(paths?: readonly string[]): Promise<void> {
+    const pending = (await detections.listPendingDetections(paths)).filter(
+      ({ subject }) => subject.type !== 'document',
+    );
+    if (pending.length === 0) {
       return;
     }
-    const pending = await listUnconfirmedDetections(checkable);
-    const hashes = await files.hashFiles(pending.map(({ path }) => path));
-
-    for (const [index, hash] of hashes.entries()) {
-      const detection = pending[index];
-      const isStale =
-        'error' in hash ? hash.error === 'not_found' : hash.sha256 !== detection?.sha256;
-      if (isStale && detection !== undefined) {
-        await enqueueAction(() => resolveIfStale(detection.id));
-      }
+    const candidates = await listStaleDetections(await listUnconfirmedDetections(pending));
+    if (candidates.length > 0) {
+      // The first pass does not block the user's actions, so one of them may have changed a file since.
+      await enqueueAction(async () => {
+        const staleIds = (await listStaleDetections(candidates)).map(({ id }) => id);
+        await detections.dismissDetections(staleIds, 'gone');
+      });
     }
   }
 

@@ -1,17 +1,9 @@
-import { FileError } from '../../platform/file-system';
 import type { Platform } from '../../platform/platform';
-import { compareContent } from '../files/file-checks';
+import { compareSharedContent } from '../permissions/storage-access';
 import type { Detection } from './detection';
 import type { DetectionRepository } from './detection-repository';
 
 export type RefusalReason = 'already_resolved' | 'file_changed' | 'file_missing';
-
-/** Without the permission, Android reports an existing file in shared storage as missing. */
-export async function requireStoragePermission(platform: Platform, path: string): Promise<void> {
-  if ((await platform.permissions.getStatus('storage')) !== 'granted') {
-    throw new FileError('permission_denied', path);
-  }
-}
 
 /**
  * Returns null if the detected content is still at its path, and otherwise the reason not to touch that path.
@@ -28,8 +20,7 @@ export async function verifyDetectedFile(
   if (action !== 'pending') {
     return 'already_resolved';
   }
-  await requireStoragePermission(platform, path);
-  const contentState = await compareContent(platform.files, path, sha256);
+  const contentState = await compareSharedContent(platform, path, sha256);
   if (contentState === 'unchanged') {
     return null;
   }

@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import * as z from 'zod';
 
-import { requireStoragePermission } from '../detections/verify-detected-file';
-import { containsPath } from '../files/paths';
+import { requireStoragePermission } from '../permissions/storage-access';
 import type { ServiceContext } from '../service-context';
+import { createExclusionMatcher, type ExclusionMatcher } from './exclusion-matcher';
 import { findTypedPath, listPathSuggestions, type PathSuggestion } from './typed-path';
 
 const exclusionSchema = z.object({
@@ -29,10 +29,7 @@ export class ExclusionRefusedError extends Error {
   }
 }
 
-export interface ExclusionMatcher {
-  isPathExcluded(path: string): boolean;
-  isContentExcluded(path: string, sha256: string): boolean;
-}
+export type { ExclusionMatcher };
 
 export interface Exclusions {
   /** Newest first. */
@@ -63,6 +60,8 @@ export function createExclusions(context: ServiceContext): Exclusions {
     () => changes.publishChange('exclusions'),
   );
 
+  let cache: { exclusions: Exclusion[]; matcher: ExclusionMatcher } | null = null;
+
   async function addExclusion({ path, sha256 }: ExclusionTarget): Promise<void> {
     await guard.requireSettingsAccess();
     await document.update((exclusions) => [
@@ -73,13 +72,10 @@ export function createExclusions(context: ServiceContext): Exclusions {
 
   async function createMatcher(): Promise<ExclusionMatcher> {
     const exclusions = await document.read();
-    const pathExclusions = exclusions.filter(({ sha256 }) => sha256 === null);
-    return {
-      isPathExcluded: (path) =>
-        pathExclusions.some((exclusion) => containsPath(exclusion.path, path)),
-      isContentExcluded: (path, sha256) =>
-        exclusions.some((exclusion) => exclusion.path === path && exclusion.sha256 === sha256),
-    };
+    if (cache?.exclusions !== exclusions) {
+      cache = { exclusions, matcher: createExclusionMatcher(exclusions) };
+    }
+    return cache.matcher;
   }
 
   return {

@@ -11,7 +11,6 @@ import {
   listLikelyApps,
   showAlertNotification,
 } from './attack-alert';
-import { createExpiryClock } from './expiry-clock';
 import { getUsedBytes } from './file-records';
 import { deleteUnusedCopies } from './prune-copies';
 import { isInDirectories, listReadableVolumes, type RecoveryContext } from './recovery-context';
@@ -90,7 +89,6 @@ export function createFileRecovery(
   const settings = openRecoverySettings(serviceContext);
   const context: RecoveryContext = {
     ...serviceContext,
-    expiryClock: createExpiryClock(serviceContext),
     settings,
     runExclusively: pLimit(1),
   };

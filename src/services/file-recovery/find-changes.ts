@@ -1,4 +1,5 @@
 import type { FileEvent } from '../../platform/protection-service';
+import { listEventPaths } from '../realtime/event-paths';
 import { createDirectoryWalker } from '../scanner/directory-walker';
 import { listPathsBelow } from './file-records';
 import { inspectPaths, isIgnoredPath } from './inspect-files';
@@ -10,9 +11,9 @@ export async function inspectEvents(
   events: readonly FileEvent[],
 ): Promise<boolean> {
   const directories = await listActiveDirectories(context);
-  const paths = events
-    .flatMap((event) => (event.type === 'renamed' ? [event.previousPath, event.path] : event.path))
-    .filter((path) => isInDirectories(directories, path) && !isIgnoredPath(path));
+  const paths = listEventPaths(events).filter(
+    (path) => isInDirectories(directories, path) && !isIgnoredPath(path),
+  );
   if (paths.length === 0) {
     return false;
   }

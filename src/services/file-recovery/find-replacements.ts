@@ -137,7 +137,9 @@ export async function findReplacements(
     for (const candidate of listCandidates(index, path, copy.sizeBytes)) {
       const isNewPair = updatedPaths.has(path) || updatedPaths.has(candidate.path);
       const isTaken = pairedRecords.has(candidate.path) || judgedPaths.has(candidate.path);
-      if (!isNewPair || isTaken || candidate.createdAt <= copy.copiedAt) {
+      // A copy time in the future means that the date was set back, so the order is unknown.
+      const predatesCopy = candidate.createdAt <= copy.copiedAt && copy.copiedAt <= now;
+      if (!isNewPair || isTaken || predatesCopy) {
         continue;
       }
       judgedPaths.add(candidate.path);

@@ -15,6 +15,7 @@ import {
 
 /** How long a deleted file or an earlier version is kept. A full budget never shortens it. */
 export const RETENTION_DAY_COUNT = 30;
+const RETENTION_MS = RETENTION_DAY_COUNT * millisecondsInDay;
 
 /** An earlier version of a file that is intact, unless it is its last trusted one or waits to be restored. */
 const IS_PRUNABLE = `replaced_at IS NOT NULL
@@ -75,7 +76,7 @@ export async function pruneCopies(context: RecoveryContext): Promise<void> {
     return;
   }
   const activeDirectories = await listActiveDirectories(context);
-  const expiryTime = await expiryClock.getExpiryTime(RETENTION_DAY_COUNT * millisecondsInDay);
+  const expiryTime = await expiryClock.getExpiryTime(RETENTION_MS, RETENTION_MS);
   const rows = await database.query<{ path: string; isExpired: number }>(
     `SELECT path, status = 'missing' AND changed_at < ? AS isExpired FROM recovery_files
      WHERE status NOT IN ('damaged', 'unindexed') AND path NOT IN

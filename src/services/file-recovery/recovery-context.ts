@@ -4,13 +4,11 @@ import type { Platform } from '../../platform/platform';
 import type { StoredDocument } from '../../storage/document-store';
 import { containsPath, joinPath } from '../files/paths';
 import type { ServiceContext } from '../service-context';
-import type { ExpiryClock } from './expiry-clock';
 import type { RecoverySettings } from './recovery-settings';
 
 const CONCURRENT_FILE_COUNT = 8;
 
 export interface RecoveryContext extends ServiceContext {
-  expiryClock: ExpiryClock;
   settings: StoredDocument<RecoverySettings>;
   /** Serializes all changes to copies and their records. Held for one batch, so that detection never waits long. */
   runExclusively: LimitFunction;

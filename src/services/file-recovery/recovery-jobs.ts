@@ -2,6 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { DEVICE_STATE_TASK } from '../../platform/protection-service';
 import { createSerialJob, type SerialJob } from '../background/serial-job';
+import { addClockChangeHandler } from '../clock/clock-changes';
 import type { Realtime } from '../realtime/realtime';
 import { BURST_WINDOW_MS } from './attack-alert';
 import { copyPendingFiles } from './copy-files';
@@ -95,6 +96,8 @@ export function createRecoveryJobs(context: RecoveryContext, realtime: Realtime)
     await synchronize();
   });
   tasks.addHandler(DEVICE_STATE_TASK, synchronizeIfVolumesChanged);
+  // The next sweep is scheduled for a wall time, which may now be years ahead.
+  addClockChangeHandler(context, synchronize);
 
   return { synchronize, synchronizeIfVolumesChanged, restore: () => runAwake(restoreJob) };
 }

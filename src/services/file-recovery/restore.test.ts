@@ -111,69 +111,75 @@ async function completeRestore(app: TestApp, group: 'damaged' | 'earlier') {
   }
 }
 
-describe.each(['crash', 'error'] as const)('with a %s at each write', (fault) => {
-  it(
-    'restores a damaged file and keeps its ciphertext',
-    async () => {
-      const writeCount = await injectFaultAtEachWrite(fault, {
-        prepare: createAttackedApp,
-        runOperation: (app) => restoreGroup(app, 'damaged'),
-        async verify(app, ciphertext) {
-          await completeRestore(app, 'damaged');
-          expect(readDocuments(app)).toEqual({ [PATH]: ORIGINAL, [`${PATH}.damaged`]: ciphertext });
-        },
-      });
+describe.each(['crash', 'error', 'disk_full'] as const)(
+  'with the fault %s at each write',
+  (fault) => {
+    it(
+      'restores a damaged file and keeps its ciphertext',
+      async () => {
+        const writeCount = await injectFaultAtEachWrite(fault, {
+          prepare: createAttackedApp,
+          runOperation: (app) => restoreGroup(app, 'damaged'),
+          async verify(app, ciphertext) {
+            await completeRestore(app, 'damaged');
+            expect(readDocuments(app)).toEqual({
+              [PATH]: ORIGINAL,
+              [`${PATH}.damaged`]: ciphertext,
+            });
+          },
+        });
 
-      expect(writeCount).toBeGreaterThan(5);
-    },
-    FAULT_TIMEOUT_MS,
-  );
+        expect(writeCount).toBeGreaterThan(5);
+      },
+      FAULT_TIMEOUT_MS,
+    );
 
-  it(
-    'restores an earlier version once, beside the current file',
-    async () => {
-      const writeCount = await injectFaultAtEachWrite(fault, {
-        prepare: createEditedApp,
-        runOperation: (app) => restoreGroup(app, 'earlier'),
-        async verify(app) {
-          await completeRestore(app, 'earlier');
-          expect(readDocuments(app)).toEqual({
-            [PATH]: EDITED,
-            [`${DOCUMENTS_PATH}/photo (1).jpg`]: ORIGINAL,
-          });
-        },
-      });
+    it(
+      'restores an earlier version once, beside the current file',
+      async () => {
+        const writeCount = await injectFaultAtEachWrite(fault, {
+          prepare: createEditedApp,
+          runOperation: (app) => restoreGroup(app, 'earlier'),
+          async verify(app) {
+            await completeRestore(app, 'earlier');
+            expect(readDocuments(app)).toEqual({
+              [PATH]: EDITED,
+              [`${DOCUMENTS_PATH}/photo (1).jpg`]: ORIGINAL,
+            });
+          },
+        });
 
-      expect(writeCount).toBeGreaterThan(5);
-    },
-    FAULT_TIMEOUT_MS,
-  );
+        expect(writeCount).toBeGreaterThan(5);
+      },
+      FAULT_TIMEOUT_MS,
+    );
 
-  it(
-    'copies an edit, and loses no good copy to a damaged file',
-    async () => {
-      const editedPath = `${DOCUMENTS_PATH}/edited.jpg`;
-      const writeCount = await injectFaultAtEachWrite(fault, {
-        async prepare() {
-          const contents = new Map([[PATH, ORIGINAL]]).set(editedPath, createPhotoBytes('draft'));
-          return { app: await createCoveredApp(contents), subject: null };
-        },
-        runOperation({ device, services }) {
-          device.files.writeFile(editedPath, EDITED);
-          overwriteFile(device, PATH, 'in_place');
-          return services.fileRecovery.synchronize();
-        },
-        async verify(app) {
-          await app.services.fileRecovery.synchronize();
-          await attackFiles(app, [editedPath], 'in_place');
-          await restoreGroup(app, 'damaged');
-          expect(readDocuments(app)).toMatchObject({ [PATH]: ORIGINAL, [editedPath]: EDITED });
-          expect(listCopyPaths(app)).toHaveLength(3);
-        },
-      });
+    it(
+      'copies an edit, and loses no good copy to a damaged file',
+      async () => {
+        const editedPath = `${DOCUMENTS_PATH}/edited.jpg`;
+        const writeCount = await injectFaultAtEachWrite(fault, {
+          async prepare() {
+            const contents = new Map([[PATH, ORIGINAL]]).set(editedPath, createPhotoBytes('draft'));
+            return { app: await createCoveredApp(contents), subject: null };
+          },
+          runOperation({ device, services }) {
+            device.files.writeFile(editedPath, EDITED);
+            overwriteFile(device, PATH, 'in_place');
+            return services.fileRecovery.synchronize();
+          },
+          async verify(app) {
+            await app.services.fileRecovery.synchronize();
+            await attackFiles(app, [editedPath], 'in_place');
+            await restoreGroup(app, 'damaged');
+            expect(readDocuments(app)).toMatchObject({ [PATH]: ORIGINAL, [editedPath]: EDITED });
+            expect(listCopyPaths(app)).toHaveLength(3);
+          },
+        });
 
-      expect(writeCount).toBeGreaterThan(5);
-    },
-    FAULT_TIMEOUT_MS,
-  );
-});
+        expect(writeCount).toBeGreaterThan(5);
+      },
+      FAULT_TIMEOUT_MS,
+    );
+  },
+);

@@ -88,7 +88,7 @@ it('drops rows after 30 days, also without new traffic', async () => {
   app.device.firewall.openConnection(REQUEST);
   await app.services.firewall.drainJournal();
 
-  app.device.clock.setWallTime(app.device.clock.getWallTime() + 31 * millisecondsInDay);
+  app.device.clock.skipTime(31 * millisecondsInDay);
   await restartApp(app);
 
   expect(await readHistory(app)).toEqual([]);

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { JournalBatch } from '../../platform/firewall';
 import type { SqlExecutor } from '../../storage/database';
-import { MAX_LOG_AGE_MS, pruneLog } from '../logs/log-retention';
+import { getLogExpiryTime, pruneLog } from '../logs/log-retention';
 import type { ServiceContext } from '../service-context';
 import { getDayKey } from '../statistics/daily-counters';
 import { storeBatch } from './store-batch';
@@ -14,16 +14,19 @@ export interface Journal {
   clearHistory(): Promise<void>;
 }
 
-export function createJournal({ platform, database, changes }: ServiceContext): Journal {
-  const { firewall, clock } = platform;
+export function createJournal({
+  platform,
+  database,
+  changes,
+  expiryClock,
+}: ServiceContext): Journal {
+  const { firewall } = platform;
   const enqueue = pLimit(1);
 
   async function deleteExpiredRows(executor: SqlExecutor): Promise<void> {
-    const now = clock.getWallTime();
-    await pruneLog(executor, 'firewall_log', now);
-    await executor.query('DELETE FROM firewall_traffic WHERE day < ?', [
-      getDayKey(now - MAX_LOG_AGE_MS),
-    ]);
+    const expiryTime = await getLogExpiryTime(expiryClock);
+    await pruneLog(executor, 'firewall_log', expiryTime);
+    await executor.query('DELETE FROM firewall_traffic WHERE day < ?', [getDayKey(expiryTime)]);
   }
 
   async function consumeBatches(

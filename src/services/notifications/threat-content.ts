@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n/i18n';
 import type { Notification, NotificationButton } from '../../platform/notifier';
-import type { Detection } from '../detections/detection';
+import type { Detection, Finding } from '../detections/detection';
+import type { PendingSummary } from '../detections/detection-repository';
 import { getFileName } from '../files/paths';
 import { createOpenScreenAction } from './notifications';
 
@@ -9,6 +10,7 @@ export const QUARANTINE_MALWARE_ACTION = 'quarantine-malware';
 export const UNINSTALL_ACTION = 'uninstall';
 export const ID_PREFIX = 'threat:';
 export const SUMMARY_ID = 'threats';
+export const UNSAVED_ID = 'unsaved-threat';
 
 export const THREAT_DEFAULTS = {
   channel: 'threats',
@@ -20,7 +22,7 @@ export function getNotificationId({ id, subject }: Detection): string {
   return ID_PREFIX + (subject.type === 'app' ? subject.packageName : id);
 }
 
-function getSubjectName({ subject, path }: Detection): string {
+function getSubjectName({ subject, path }: Detection | Finding): string {
   if (subject.type === 'file') {
     return getFileName(path);
   }
@@ -58,16 +60,32 @@ export function isMalwareFile({ subject, verdict }: Detection): boolean {
   return subject.type === 'file' && verdict === 'malware';
 }
 
-export function createSummary(pending: readonly Detection[], isQuietUpdate: boolean): Notification {
+export function createSummary(
+  { count, hasMalwareFile }: PendingSummary,
+  isQuietUpdate: boolean,
+): Notification {
   const label = i18n.t('notifications.quarantineMalware');
   return {
     ...THREAT_DEFAULTS,
     id: SUMMARY_ID,
-    title: i18n.t('notifications.threatsFound', { count: pending.length }),
+    title: i18n.t('notifications.threatsFound', { count }),
     text: i18n.t('notifications.summaryText'),
-    buttons: pending.some(isMalwareFile)
+    buttons: hasMalwareFile
       ? [{ label, name: QUARANTINE_MALWARE_ACTION, payload: {}, opensApp: false }]
       : [],
     isQuietUpdate,
+  };
+}
+
+/** For a threat that has no detection, and so no button, because storage failed. */
+export function createUnsavedNotification(finding: Finding): Notification {
+  return {
+    ...THREAT_DEFAULTS,
+    id: UNSAVED_ID,
+    title: i18n.t('notifications.threatsFound', { count: 1 }),
+    text: i18n.t('notifications.unsavedText', { name: getSubjectName(finding) }),
+    pressAction: createOpenScreenAction('Home'),
+    buttons: [],
+    isQuietUpdate: true,
   };
 }

@@ -10,6 +10,7 @@ import type { ServiceContext } from '../service-context';
 import {
   createSummary,
   createThreatNotification,
+  createUnsavedNotification,
   getNotificationId,
   ID_PREFIX,
   isMalwareFile,
@@ -18,6 +19,7 @@ import {
   SUMMARY_ID,
   THREAT_DEFAULTS,
   UNINSTALL_ACTION,
+  UNSAVED_ID,
 } from './threat-content';
 
 const FAILURE_ID = 'quarantine-failure';
@@ -48,37 +50,58 @@ function waitForForeground(lifecycle: AppLifecycle): Promise<void> {
   });
 }
 
-/** Keeps the notification shade in step with the pending detections. */
+/** Keeps the notification shade consistent with the pending detections. */
 export function createThreatNotifications(
   { platform, changes, notifications, tasks }: ServiceContext,
   { detections, quarantine, threatActions }: Dependencies,
 ): ThreatNotifications {
   const newIds = new Set<string>();
+  let announcedUnsavedPath: string | undefined;
+
+  function updateUnsavedNotification(): void {
+    const [finding] = detections.listUnsavedFindings();
+    if (finding?.path === announcedUnsavedPath) {
+      return;
+    }
+    announcedUnsavedPath = finding?.path;
+    if (finding === undefined) {
+      notifications.cancel(UNSAVED_ID);
+    } else {
+      notifications.show(createUnsavedNotification(finding));
+    }
+  }
+
+  async function updateSummary(separateIds: string[], hasNewThreats: boolean): Promise<void> {
+    const summary = await detections.getPendingSummary();
+    separateIds.forEach(notifications.cancel);
+    if (summary.count === 0) {
+      notifications.cancel(SUMMARY_ID);
+    } else {
+      notifications.show(createSummary(summary, !hasNewThreats));
+    }
+  }
 
   async function updateShade(): Promise<void> {
+    updateUnsavedNotification();
     const announcedIds = new Set(newIds);
     newIds.clear();
     const shownIds = await notifications.listShownIds();
     const separateIds = shownIds.filter((id) => id.startsWith(ID_PREFIX));
-    const hasSummary = shownIds.includes(SUMMARY_ID);
-    if (announcedIds.size === 0 && separateIds.length === 0 && !hasSummary) {
+    // During a burst this runs after each write, so it must not list the detections then.
+    if (shownIds.includes(SUMMARY_ID) || announcedIds.size > MAX_SEPARATE_COUNT) {
+      return updateSummary(separateIds, announcedIds.size > 0);
+    }
+    const candidateIds = [...new Set([...separateIds, ...announcedIds])];
+    if (candidateIds.length === 0) {
       return;
     }
 
     const pending = await detections.listPendingDetections();
     const pendingById = new Map(pending.map((threat) => [getNotificationId(threat), threat]));
-    const activeIds = [...new Set([...separateIds, ...announcedIds])].filter((id) =>
-      pendingById.has(id),
-    );
-    const isGrouped = pending.length > 0 && (hasSummary || activeIds.length > MAX_SEPARATE_COUNT);
-    separateIds.filter((id) => isGrouped || !pendingById.has(id)).forEach(notifications.cancel);
-    if (isGrouped) {
-      notifications.show(createSummary(pending, announcedIds.size === 0));
-      return;
+    if (candidateIds.filter((id) => pendingById.has(id)).length > MAX_SEPARATE_COUNT) {
+      return updateSummary(separateIds, true);
     }
-    if (hasSummary) {
-      notifications.cancel(SUMMARY_ID);
-    }
+    separateIds.filter((id) => !pendingById.has(id)).forEach(notifications.cancel);
     for (const [id, detection] of pendingById) {
       if (announcedIds.has(id)) {
         notifications.show(createThreatNotification(detection));
@@ -93,7 +116,9 @@ export function createThreatNotifications(
   );
 
   function announceThreats(newDetections: readonly Detection[]): Promise<void> {
-    newDetections.forEach((detection) => newIds.add(getNotificationId(detection)));
+    newDetections
+      .filter(({ action }) => action === 'pending')
+      .forEach((detection) => newIds.add(getNotificationId(detection)));
     return job.run();
   }
 

@@ -1,10 +1,25 @@
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
-import { listPendingPaths } from '../../../dev/testing/background';
-import { createContents, createCoveredApp } from '../../../dev/testing/file-recovery';
+import {
+  createClosedApp,
+  deliverEvents,
+  downloadThreat,
+  listPendingPaths,
+  listShownTitles,
+  readWidgetTitle,
+} from '../../../dev/testing/background';
+import {
+  attackFiles,
+  createContents,
+  createCoveredApp,
+  isAlertRaised,
+  readContents,
+  restoreGroup,
+} from '../../../dev/testing/file-recovery';
 import {
   createProtectedApp,
   detectThreat,
   quarantineThreat,
+  restartApp,
   runScan,
   THREAT_PATH,
 } from '../../../dev/testing/test-app';
@@ -16,6 +31,14 @@ function revokeAfterCall({ device: { files, permissions } }, method) {
     const result = await original(...parameters);
     permissions.setStatus('storage', 'denied');
     return result;
+  });
+}
+
+/** Revokes the storage permission during a hash, which then reports its files as missing, as Android does. */
+function revokeDuringHash({ device: { files, permissions } }) {
+  jest.spyOn(files, 'hashFiles').mockImplementation(async (paths) => {
+    permissions.setStatus('storage', 'denied');
+    return paths.map((path) => ({ path, error: 'not_found' }));
   });
 }
 
@@ -57,6 +80,51 @@ describe('if the storage permission is revoked', () => {
     expect(app.device.files.readFile(THREAT_PATH)).toEqual(createEicarBytes());
   });
 
+  it.each([
+    ['quarantineFile', ({ quarantine }, id) => quarantine.quarantineFile(id)],
+    ['deleteFile', ({ threatActions }, id) => threatActions.deleteFile(id)],
+    ['resolveStaleDetections', ({ threatActions }) => threatActions.resolveStaleDetections()],
+  ])('during %s, the threat does not count as gone', async (_name, runOperation) => {
+    const app = await createProtectedApp();
+    const { id } = await detectThreat(app);
+    revokeDuringHash(app);
+
+    await Promise.allSettled([runOperation(app.services, id)]);
+
+    expect(await listPendingPaths(app)).toEqual([THREAT_PATH]);
+  });
+
+  it.each([
+    ['this process', async () => {}],
+    ['the next process', restartApp],
+  ])('during a real-time check, %s repeats it after a new grant', async (_name, continueApp) => {
+    const app = await createClosedApp();
+    revokeAfterCall(app, 'resolvePaths');
+    await downloadThreat(app);
+    await continueApp(app);
+    await deliverEvents(app);
+    expect(await listPendingPaths(app)).toEqual([]);
+
+    await app.services.permissions.requestPermission('storage');
+    await deliverEvents(app);
+
+    expect(await listPendingPaths(app)).toEqual([THREAT_PATH]);
+  });
+
+  it('during a restore of File recovery, the files can be restored later', async () => {
+    const contents = createContents(3);
+    const app = await createCoveredApp(contents);
+    await attackFiles(app, contents.keys(), 'in_place');
+    revokeAfterCall(app, 'copyFile');
+    await restoreGroup(app, 'damaged');
+    expect((await app.services.fileRecovery.getStatus()).restore.failedCount).toBe(3);
+
+    app.device.permissions.setStatus('storage', 'granted');
+    await restoreGroup(app, 'damaged');
+
+    expect(readContents(app, contents.keys())).toEqual(contents);
+  });
+
   it('during a sweep of File recovery, no file counts as deleted', async () => {
     const app = await createCoveredApp(createContents(3));
     revokeAfterCall(app, 'listDirectories');
@@ -64,5 +132,31 @@ describe('if the storage permission is revoked', () => {
     await app.services.fileRecovery.synchronize();
 
     expect((await app.services.fileRecovery.getStatus()).copiedCount).toBe(3);
+  });
+});
+
+describe('if the notification permission is revoked', () => {
+  it('while a threat is shown, its resolution still updates the status', async () => {
+    const app = await createClosedApp();
+    await downloadThreat(app);
+    app.device.permissions.setStatus('notifications', 'denied');
+
+    app.device.files.removePath(THREAT_PATH);
+    await deliverEvents(app);
+
+    expect(readWidgetTitle(app)).toBe('Protected');
+  });
+
+  it('during an attack, the alert is raised, and shown at the first start after a new grant', async () => {
+    const contents = createContents(10);
+    const app = await createCoveredApp(contents);
+    app.device.permissions.setStatus('notifications', 'denied');
+    await attackFiles(app, contents.keys(), 'in_place');
+    expect(await isAlertRaised(app)).toBe(true);
+
+    app.device.permissions.setStatus('notifications', 'granted');
+    await restartApp(app);
+
+    expect(listShownTitles(app)).toHaveLength(1);
   });
 });

@@ -1,4 +1,5 @@
 import type { Session } from '../account/session';
+import type { DetectionRepository } from '../detections/detection-repository';
 import { createOutdatedNotification } from '../notifications/outdated-notification';
 import { connectScanNotifications } from '../notifications/scan-notifications';
 import { createThreatNotifications } from '../notifications/threat-notifications';
@@ -12,10 +13,11 @@ import { createSettings, type Settings } from '../settings/settings';
 import type { StartupSteps } from '../startup/startup';
 import { createUpdateScheduler } from '../threat-db/update-scheduler';
 import type { Updater } from '../threat-db/updater';
+import { type CheckMonitor, createCheckMonitor } from './check-monitor';
 import { createServiceController, type ServiceController } from './service-controller';
 
 /** Everything that protects the device while no screen is open. */
-export interface Protection extends ServiceController {
+export interface Protection extends CheckMonitor, ServiceController {
   realtime: Realtime;
   settings: Settings;
   /** Run them after the session and the threat database have loaded. */
@@ -23,6 +25,7 @@ export interface Protection extends ServiceController {
 }
 
 interface Dependencies extends RealtimeDependencies {
+  detections: DetectionRepository;
   recheck: Recheck;
   scanner: Scanner;
   session: Session;
@@ -34,7 +37,8 @@ export function createProtection(context: ServiceContext, services: Dependencies
   const threatNotifications = createThreatNotifications(context, services);
   const dependencies = { ...services, settings, threatNotifications };
   const realtime = createRealtime(context, dependencies);
-  const controller = createServiceController(context, dependencies);
+  const checkMonitor = createCheckMonitor(context, { ...services, realtime });
+  const controller = createServiceController(context, { ...dependencies, checkMonitor });
   const updateScheduler = createUpdateScheduler(context, dependencies);
   const scanScheduler = createScanScheduler(context, dependencies);
   const outdatedNotification = createOutdatedNotification(context, services.updater);
@@ -42,6 +46,7 @@ export function createProtection(context: ServiceContext, services: Dependencies
   pauseScansOnLowBattery(context, services.scanner);
 
   return {
+    ...checkMonitor,
     ...controller,
     realtime,
     settings,

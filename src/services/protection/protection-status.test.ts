@@ -2,6 +2,7 @@ import { getProtectionStatus, MAX_DATABASE_AGE_MS } from './protection-status';
 
 const FACTS = {
   pendingThreatCount: 0,
+  checkState: 'complete',
   hasDatabase: true,
   lastCheckedAt: 0,
   currentTime: 0,
@@ -14,6 +15,8 @@ it.each([
   ['database_outdated', 'without a database', { hasDatabase: false }],
   ['database_outdated', 'after the clock was set back', { currentTime: -MAX_DATABASE_AGE_MS }],
   ['at_risk', 'with a threat and no database', { pendingThreatCount: 1, hasDatabase: false }],
+  ['at_risk', 'until lost detections are found again', { checkState: 'rechecking' }],
+  ['at_risk', 'after a check has failed', { checkState: 'failed' }],
   ['at_risk', 'while the service is stopped', { realtimeState: 'stopped' }],
   [
     'database_outdated',

@@ -15,8 +15,18 @@ export const STATUS_TONES = {
 /** `stopped`: it is switched on, but the foreground service is not running. */
 export type RealtimeState = 'running' | 'off' | 'permission_needed' | 'stopped';
 
-export interface ProtectionFacts {
+export interface ThreatSummary {
   pendingThreatCount: number;
+  /**
+   * Unless it is `complete`, `pendingThreatCount` can be too low.
+   *
+   * - `rechecking`: the pending detections were lost with the database, and a re-check is finding them again.
+   * - `failed`: a check could not be run or recorded, usually because the disk is full.
+   */
+  checkState: 'complete' | 'rechecking' | 'failed';
+}
+
+export interface ProtectionFacts extends ThreatSummary {
   /** File recovery's ransomware alert. Home omits it, because the alert replaces its status card. */
   hasAttackAlert?: boolean;
   hasDatabase: boolean;
@@ -46,5 +56,7 @@ export function getProtectionStatus(facts: ProtectionFacts): ProtectionStatus {
   if (!isDatabaseCurrent(facts)) {
     return 'database_outdated';
   }
-  return facts.realtimeState === 'running' ? 'protected' : 'at_risk';
+  return facts.realtimeState === 'running' && facts.checkState === 'complete'
+    ? 'protected'
+    : 'at_risk';
 }

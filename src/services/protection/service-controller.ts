@@ -1,10 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PermissionStatus } from '../../platform/permissions';
 import { DEVICE_STATE_TASK } from '../../platform/protection-service';
 import { createSerialJob } from '../background/serial-job';
 import type { ChangeTopic } from '../change-feed';
-import type { DetectionRepository } from '../detections/detection-repository';
 import { findAlertTime } from '../file-recovery/attack-alert';
 import { DATABASE_EXPIRY_TASK } from '../notifications/outdated-notification';
 import { createProgressContent } from '../notifications/scan-notifications';
@@ -12,6 +12,7 @@ import type { Scanner } from '../scanner/scanner';
 import type { ServiceContext } from '../service-context';
 import type { Settings } from '../settings/settings';
 import type { Updater } from '../threat-db/updater';
+import { type CheckMonitor, RETRY_CHECKS_TASK } from './check-monitor';
 import type { ProtectionFacts, RealtimeState } from './protection-status';
 import { createStatusContent, createWidgetContent } from './status-content';
 
@@ -24,6 +25,7 @@ const STATUS_TOPICS: readonly ChangeTopic[] = [
 ];
 /** Android drops an app's notification updates beyond five a second. */
 const PROGRESS_INTERVAL_MS = 1000;
+export const CHECK_RETRY_DELAY_MS = 15 * millisecondsInMinute;
 
 export interface ServiceController {
   realtimeState: StoreApi<RealtimeState>;
@@ -32,7 +34,7 @@ export interface ServiceController {
 }
 
 interface Dependencies {
-  detections: DetectionRepository;
+  checkMonitor: CheckMonitor;
   scanner: Scanner;
   settings: Settings;
   updater: Updater;
@@ -41,9 +43,10 @@ interface Dependencies {
 /** Keeps the foreground service, its notification and the widget in step with the app's state. */
 export function createServiceController(
   { platform, changes, database, tasks }: ServiceContext,
-  { detections, scanner, settings, updater }: Dependencies,
+  { checkMonitor, scanner, settings, updater }: Dependencies,
 ): ServiceController & { start(): Promise<void> } {
-  const { clock, logger, permissions, protectionService, sharedStorage, widget } = platform;
+  const { backgroundTasks, clock, logger, permissions, protectionService, sharedStorage, widget } =
+    platform;
   const realtimeState = createStore<RealtimeState>(() => 'stopped');
   let widgetJson: string | null = null;
   let progressShownAt = 0;
@@ -85,17 +88,22 @@ export function createServiceController(
   }
 
   const job = createSerialJob(logger, 'Cannot update the protection service', async () => {
-    const [storageStatus, pendingThreatCount, alertTime, { info, lastCheckedAt }] =
-      await Promise.all([
-        permissions.getStatus('storage'),
-        detections.countPendingDetections(),
-        findAlertTime(database),
-        updater.getStatus(),
-      ]);
+    const [storageStatus, summary, { info, lastCheckedAt }] = await Promise.all([
+      permissions.getStatus('storage'),
+      checkMonitor.getThreatSummary(),
+      updater.getStatus(),
+    ]);
+    if (summary.checkState === 'failed') {
+      const startAt = clock.getWallTime() + CHECK_RETRY_DELAY_MS;
+      backgroundTasks.scheduleTask(RETRY_CHECKS_TASK, { startAt });
+    }
+    // The database may be unreadable after a failure, and the service must start without it.
+    const hasAttackAlert =
+      summary.checkState !== 'failed' && (await findAlertTime(database)) !== null;
     const volumes = storageStatus === 'granted' ? await sharedStorage.listVolumes() : [];
     const facts: ProtectionFacts = {
-      pendingThreatCount,
-      hasAttackAlert: alertTime !== null,
+      ...summary,
+      hasAttackAlert,
       hasDatabase: info !== null,
       lastCheckedAt,
       currentTime: clock.getWallTime(),

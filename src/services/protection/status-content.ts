@@ -17,6 +17,9 @@ export function describeProtection(facts: ProtectionFacts): string {
   if (getProtectionStatus(facts) === 'database_outdated') {
     return i18n.t(facts.hasDatabase ? 'home.outdatedMessage' : 'home.noDatabaseMessage');
   }
+  if (facts.realtimeState === 'running' && facts.checkState !== 'complete') {
+    return i18n.t(`home.checkMessages.${facts.checkState}`);
+  }
   return i18n.t(`home.realtimeMessages.${facts.realtimeState}`);
 }
 

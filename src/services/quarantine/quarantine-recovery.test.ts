@@ -35,7 +35,7 @@ const QUARANTINED = {
   contents,
 };
 
-describe.each(['crash', 'error'])('after a %s at any write', (fault) => {
+describe.each(['crash', 'error', 'disk_full'])('after the fault %s at any write', (fault) => {
   it('a file being quarantined is whole, and either pending or quarantined', async () => {
     const writeCount = await injectFaultAtEachWrite(fault, {
       async prepare() {

@@ -71,7 +71,8 @@ export function createQuarantineRepository(context: ServiceContext): QuarantineR
   return {
     findItem,
     listItems: () => selectItems(`state NOT IN ('copying', 'discarding')`, []),
-    listUnfinishedItems: () => selectItems(`state != 'stored'`, []),
+    listUnfinishedItems: () =>
+      selectItems(`state IN ('copying', 'removing_original', 'restoring', 'discarding')`, []),
 
     async createItem(detectionId, originalPath) {
       const itemId = createUuid();

@@ -21,6 +21,8 @@ export type RestoreResult =
 /** A method rejects if storage fails; `getStorageFailure` names the cause. No failure loses a file. */
 export interface Quarantine {
   listItems(): Promise<QuarantineItem[]>;
+  /** The items that an operation is changing, or that an interrupted one left. */
+  listUnfinishedItems(): Promise<QuarantineItem[]>;
   quarantineFile(detectionId: string): Promise<QuarantineResult>;
   /** Puts the file back as a pending threat, without an exclusion. */
   undoQuarantine(itemId: string): Promise<RestoreResult>;
@@ -114,7 +116,8 @@ export function createQuarantine(
   }
 
   return {
-    listItems: () => items.listItems(),
+    listItems: items.listItems,
+    listUnfinishedItems: items.listUnfinishedItems,
     recoverItems: () => enqueueAction(recoverItems),
     quarantineFile: (detectionId) => runAfterRecovery(() => quarantineFile(detectionId)),
     restoreItem: (itemId) => runGuarded(() => restoreItem(itemId)),

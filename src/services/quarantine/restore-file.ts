@@ -1,7 +1,7 @@
 import { FileError } from '../../platform/file-system';
-import { requireStoragePermission } from '../detections/verify-detected-file';
-import { compareContent, copyAndVerify, findFile, findUnusedPath } from '../files/file-checks';
+import { copyAndVerify, findFile, findUnusedPath } from '../files/file-checks';
 import { getFileName, getParentDirectory, joinPath } from '../files/paths';
+import { compareSharedContent, requireStoragePermission } from '../permissions/storage-access';
 import type { QuarantineDependencies } from './quarantine-dependencies';
 import type { QuarantineItem } from './quarantine-repository';
 import { discardItem } from './store-file';
@@ -87,8 +87,7 @@ export async function recoverRestore(
 ): Promise<void> {
   const { platform } = dependencies;
   const restorePath = item.restorePath ?? item.originalPath;
-  await requireStoragePermission(platform, restorePath);
-  if ((await compareContent(platform.files, restorePath, item.sha256)) === 'unchanged') {
+  if ((await compareSharedContent(platform, restorePath, item.sha256)) === 'unchanged') {
     await platform.files.deleteFile(getTemporaryPath(item, restorePath));
     await finishRestore(dependencies, item);
   } else {

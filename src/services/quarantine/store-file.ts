@@ -1,6 +1,6 @@
 import type { Detection } from '../detections/detection';
-import { requireStoragePermission } from '../detections/verify-detected-file';
-import { compareContent, copyAndVerify } from '../files/file-checks';
+import { copyAndVerify } from '../files/file-checks';
+import { compareSharedContent } from '../permissions/storage-access';
 import type { QuarantineDependencies } from './quarantine-dependencies';
 import type { QuarantineItem } from './quarantine-repository';
 
@@ -19,9 +19,8 @@ async function removeOriginal(
 ): Promise<void> {
   const { platform } = dependencies;
   const isOriginalPresent = async (): Promise<boolean> =>
-    (await compareContent(platform.files, item.originalPath, item.sha256)) === 'unchanged';
+    (await compareSharedContent(platform, item.originalPath, item.sha256)) === 'unchanged';
 
-  await requireStoragePermission(platform, item.originalPath);
   if (!(await isOriginalPresent())) {
     return;
   }

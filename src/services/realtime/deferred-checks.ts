@@ -13,7 +13,7 @@ const deferredSchema = z.object({
 
 const NOTHING_DEFERRED = { since: null, packageNames: [] };
 
-/** Remembers what could not be checked when it arrived, usually for want of a threat database. */
+/** Records the files and apps that arrived while there was no threat database. */
 export interface DeferredChecks {
   deferFiles(since: number): Promise<void>;
   deferApp(packageName: string): Promise<void>;

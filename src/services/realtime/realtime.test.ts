@@ -6,6 +6,7 @@ import {
   downloadThreat,
   listPendingPaths,
   listShownTitles,
+  writeThreats,
 } from '../../../dev/testing/background';
 import {
   createFreshApp,
@@ -129,6 +130,19 @@ it('reports an APK within 5 s behind a burst of 5,000 slow files', async () => {
   await app.device.clock.advance(4000);
 
   expect(listShownTitles(app)).toEqual(['Malware found']);
+});
+
+it('reports a burst of threats without listing the pending detections after each write', async () => {
+  const app = await createClosedApp();
+  const listPending = jest.spyOn(app.services.detections, 'listPendingDetections');
+  writeThreats(app, 1000);
+  await deliverEvents(app);
+
+  await downloadThreat(app);
+
+  const lists = await Promise.all(listPending.mock.results.map(({ value }) => value));
+  expect(listShownTitles(app)).toEqual(['1,001 threats found']);
+  expect(lists.flat().length).toBeLessThan(1000);
 });
 
 it('reports a threat within 5 s during a full scan', async () => {

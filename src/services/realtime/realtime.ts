@@ -5,14 +5,15 @@ import {
   type FileEvent,
   type PackageEvent,
 } from '../../platform/protection-service';
-import type { DetectionRepository } from '../detections/detection-repository';
 import type { ThreatActions } from '../detections/threat-actions';
 import type { Quarantine } from '../quarantine/quarantine';
 import type { InstantCheck } from '../scanner/instant-check';
 import type { ServiceContext } from '../service-context';
 import { NoThreatDatabaseError, type ThreatDatabase } from '../threat-db/threat-database';
+import { type BatchQueue, createBatchQueue } from './batch-queue';
 import { createCheckLanes } from './check-lanes';
 import { createDeferredChecks } from './deferred-checks';
+import { listEventPaths } from './event-paths';
 
 export type EventListener<Event> = (events: readonly Event[]) => Promise<void>;
 
@@ -20,17 +21,22 @@ export type EventListener<Event> = (events: readonly Event[]) => Promise<void>;
  * Checks files and apps as they change. Listeners run in the same headless task, beside the check. They also get the
  * events of excluded paths and of Parapet's own writes, and get a batch again if the process ends while handling it.
  */
-export interface Realtime {
+export interface Realtime extends Pick<BatchQueue, 'hasFailedBatches' | 'retryBatches'> {
   addFileListener(listener: EventListener<FileEvent>): void;
   addPackageListener(listener: EventListener<PackageEvent>): void;
 }
 
 export interface RealtimeDependencies {
-  detections: DetectionRepository;
   instantCheck: InstantCheck;
   quarantine: Quarantine;
   threatActions: ThreatActions;
   threatDb: ThreatDatabase;
+}
+
+function rethrowUnlessNoDatabase(error: unknown): void {
+  if (!(error instanceof NoThreatDatabaseError)) {
+    throw error;
+  }
 }
 
 export function createRealtime(
@@ -38,26 +44,16 @@ export function createRealtime(
   dependencies: RealtimeDependencies,
 ): Realtime & { start(): void } {
   const { platform, changes, tasks } = context;
-  const { files, logger, protectionService } = platform;
-  const { detections, instantCheck, quarantine, threatActions } = dependencies;
+  const { files } = platform;
+  const { instantCheck, quarantine, threatActions } = dependencies;
   const deferredChecks = createDeferredChecks(context, dependencies);
-  const liveLanes = createCheckLanes();
-  const sweepLanes = createCheckLanes();
+  const liveLanes = createCheckLanes(files);
+  const sweepLanes = createCheckLanes(files);
   const fileListeners = [resolveChangedThreats];
   const packageListeners = [resolveReplacedApps];
 
-  async function resolveChangedThreats(events: readonly FileEvent[]): Promise<void> {
-    const pendingPaths = new Set(
-      (await detections.listPendingDetections()).map(({ path }) => path),
-    );
-    const isThreatAffected = events.some(
-      (event) =>
-        pendingPaths.has(event.path) ||
-        (event.type === 'renamed' && pendingPaths.has(event.previousPath)),
-    );
-    if (isThreatAffected) {
-      await threatActions.resolveStaleDetections();
-    }
+  function resolveChangedThreats(events: readonly FileEvent[]): Promise<void> {
+    return threatActions.resolveStaleDetections(listEventPaths(events));
   }
 
   async function resolveReplacedApps(events: readonly PackageEvent[]): Promise<void> {
@@ -71,14 +67,8 @@ export function createRealtime(
     if (!paths.some((path) => path.endsWith('.tmp'))) {
       return paths;
     }
-    const items = (await quarantine.listItems()).filter(({ state }) => state === 'restoring');
+    const items = await quarantine.listUnfinishedItems();
     return paths.filter((path) => !items.some(({ id }) => path.includes(id)));
-  }
-
-  function logCheckError(error: unknown): void {
-    if (!(error instanceof NoThreatDatabaseError)) {
-      logger.logError('A real-time check failed and is deferred', error);
-    }
   }
 
   async function checkFiles(events: FileEvent[], isSweep: boolean): Promise<void> {
@@ -94,7 +84,7 @@ export function createRealtime(
         instantCheck.checkPaths(batchPaths, undefined, { useCache: isSweep }),
       );
     } catch (error) {
-      logCheckError(error);
+      rethrowUnlessNoDatabase(error);
       await deferredChecks.deferFiles(
         changedFiles.reduce((since, { changedAt }) => Math.min(since, changedAt), Infinity),
       );
@@ -105,7 +95,7 @@ export function createRealtime(
     try {
       await instantCheck.checkApp(packageName);
     } catch (error) {
-      logCheckError(error);
+      rethrowUnlessNoDatabase(error);
       await deferredChecks.deferApp(packageName);
     }
   }
@@ -119,7 +109,7 @@ export function createRealtime(
       : listeners.map((listener) => tasks.runHandler(DEVICE_EVENTS_TASK, () => listener(events)));
   }
 
-  async function handleBatch({ id, events }: EventBatch): Promise<void> {
+  async function handleEvents(events: EventBatch['events']): Promise<void> {
     const fileEvents = events.filter((event) => 'path' in event);
     const packageEvents = events.filter((event) => 'packageName' in event);
     const liveEvents = fileEvents.filter(({ type }) => type === 'written' || type === 'renamed');
@@ -131,14 +121,17 @@ export function createRealtime(
       ...notifyListeners(fileListeners, fileEvents),
       ...notifyListeners(packageListeners, packageEvents),
     ]);
-    await protectionService.acknowledgeBatch(id);
   }
 
-  tasks.addHandler(DEVICE_EVENTS_TASK, async () => {
-    await Promise.all((await protectionService.takeBatches()).map(handleBatch));
-  });
+  const { handleNewBatches, hasFailedBatches, retryBatches } = createBatchQueue(
+    context,
+    handleEvents,
+  );
+  tasks.addHandler(DEVICE_EVENTS_TASK, handleNewBatches);
 
   return {
+    hasFailedBatches,
+    retryBatches,
     addFileListener: (listener) => void fileListeners.push(listener),
     addPackageListener: (listener) => void packageListeners.push(listener),
     start() {

@@ -2,8 +2,9 @@ import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import type { Analyzer } from '../analysis/analyzer';
-import { type DetectionSubject, getFileContext } from '../detections/detection';
+import { type Detection, type DetectionSubject, getFileContext } from '../detections/detection';
 import type { DetectionRepository } from '../detections/detection-repository';
+import { hasStoragePermission } from '../permissions/storage-access';
 import type { ServiceContext } from '../service-context';
 import type { ThreatDatabase } from '../threat-db/threat-database';
 import { checkRoots } from './check-roots';
@@ -11,6 +12,8 @@ import type { CheckDependencies } from './check-scope';
 import type { CacheEntry } from './file-cache';
 import { pruneEntries } from './prune-cache';
 import { createAppRoots } from './scan-roots';
+
+const DETECTION_PAGE_SIZE = 256;
 
 /** Applies a new database version to the files and apps that were checked before, and to the pending detections. */
 export interface Recheck {
@@ -27,8 +30,8 @@ interface Dependencies extends CheckDependencies {
 }
 
 export function createRecheck(context: ServiceContext, dependencies: Dependencies): Recheck {
-  const { changes, documents, platform } = context;
-  const { apps, files, logger, permissions } = platform;
+  const { changes, database, documents, platform } = context;
+  const { apps, files, logger } = platform;
   const { analyzer, detections, fileCache, threatDb } = dependencies;
   const enqueue = pLimit(1);
   const appliedRevision = documents.openDocument({
@@ -37,17 +40,21 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
     schema: z.string().nullable(),
     createDefault: () => null,
   });
-  /** Also set by a run without the storage permission, which the next process repeats. */
-  let attemptedRevision: string | null = null;
+  /** Keeps a run without the storage permission, which is incomplete, from being repeated until that is granted. */
+  let revisionCheckedWithoutStorage: string | null = null;
   let rebuildCount = 0;
   let isStarted = false;
 
   // The pending detections are lost with the database, and a re-check finds them again from the cache.
-  context.database.addRebuildHandler(async () => {
+  database.addRebuildHandler(async ({ transaction }) => {
     rebuildCount += 1;
-    attemptedRevision = null;
-    if ((await appliedRevision.read()) !== null) {
-      await appliedRevision.update(() => null);
+    revisionCheckedWithoutStorage = null;
+    const entryCount = await fileCache.countEntries('/').catch((error: unknown) => {
+      logger.logError('Cannot count the entries of the file cache', error);
+      return null;
+    });
+    if (entryCount !== 0) {
+      await transaction.execute('INSERT INTO pending_recheck VALUES (1)');
     }
     if (isStarted) {
       void runIfNeeded();
@@ -84,26 +91,24 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
       .catch((error: unknown) => logger.logError('Cannot mark clean files in the cache', error));
   }
 
-  async function revisePendingDetections(): Promise<void> {
-    for (const { id, path, subject } of await detections.listPendingDetections()) {
-      const facts = await detections.findFacts(id);
-      const [judgement] = await analyzer.judgeFiles(
-        facts ? [{ facts, context: getFileContext(path, subject) }] : [],
-      );
-      if (judgement) {
-        await detections.reviseThreat(id, judgement.threat);
-      }
-    }
+  async function reviseDetections(pending: readonly Detection[]): Promise<void> {
+    const factsById = await detections.findFacts(pending.map(({ id }) => id));
+    const knownFiles = pending.flatMap(({ id, path, subject }) => {
+      const facts = factsById.get(id);
+      return facts ? [{ id, facts, context: getFileContext(path, subject) }] : [];
+    });
+    const judgements = await analyzer.judgeFiles(knownFiles);
+    const verdicts = knownFiles.map(({ id }, index) => ({ id, threat: judgements[index]?.threat }));
+    await detections.reviseThreats(
+      verdicts.flatMap(({ id, threat }) => (threat ? [{ ...threat, id }] : [])),
+    );
+    await detections.dismissDetections(
+      verdicts.filter(({ threat }) => threat === null).map(({ id }) => id),
+      'withdrawn',
+    );
   }
 
-  async function runRecheck(): Promise<void> {
-    const revision = threatDb.getRevision();
-    if (revision === null || [attemptedRevision, await appliedRevision.read()].includes(revision)) {
-      return;
-    }
-    const initialRebuildCount = rebuildCount;
-    // Without the permission, Android reports an existing file in shared storage as missing.
-    const canReadStorage = (await permissions.getStatus('storage')) === 'granted';
+  async function recheckAll(canReadStorage: boolean): Promise<void> {
     const appSubjects = await listAppSubjects();
     await fileCache.forEachPage('/', async (page) => {
       const entries = page.filter(({ isApp }) => isApp || canReadStorage);
@@ -111,14 +116,38 @@ export function createRecheck(context: ServiceContext, dependencies: Dependencie
       await pruneEntries(files, fileCache, entries);
     });
     // Last, so that a detection which now needs other facts has received them above.
-    await revisePendingDetections();
+    const pending = await detections.listPendingDetections();
+    for (let start = 0; start < pending.length; start += DETECTION_PAGE_SIZE) {
+      await reviseDetections(pending.slice(start, start + DETECTION_PAGE_SIZE));
+    }
+  }
+
+  async function runRecheck(): Promise<void> {
+    const revision = threatDb.getRevision();
+    if (revision === null) {
+      return;
+    }
+    const { isRecheckPending } = await detections.getPendingSummary();
+    const initialRebuildCount = rebuildCount;
+    const canReadStorage = await hasStoragePermission(platform);
+    const isApplied = !isRecheckPending && revision === (await appliedRevision.read());
+    if (isApplied || (!canReadStorage && revision === revisionCheckedWithoutStorage)) {
+      return;
+    }
+    await recheckAll(canReadStorage);
+    const isComplete = canReadStorage && (await hasStoragePermission(platform));
     if (rebuildCount !== initialRebuildCount) {
       return;
     }
-    if (canReadStorage) {
-      await appliedRevision.update(() => revision);
+    if (!isComplete) {
+      revisionCheckedWithoutStorage = revision;
+      return;
     }
-    attemptedRevision = revision;
+    if (isRecheckPending) {
+      await database.execute('DELETE FROM pending_recheck');
+      changes.publishChange('detections');
+    }
+    await appliedRevision.update(() => revision);
   }
 
   function runIfNeeded(): Promise<void> {

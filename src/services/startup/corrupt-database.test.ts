@@ -2,7 +2,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
 import { DOWNLOADS_PATH } from '../../../dev/stand-ins/paths';
-import { createClosedApp, downloadThreat, listPendingPaths } from '../../../dev/testing/background';
+import {
+  createClosedApp,
+  deliverEvents,
+  downloadThreat,
+  listPendingPaths,
+} from '../../../dev/testing/background';
 import {
   attackFiles,
   createContents,
@@ -66,6 +71,51 @@ it.each([
   await app.services.recheck.runIfNeeded();
 
   expect(await listPendingPaths(app)).toEqual([THREAT_PATH]);
+});
+
+describe('the status after the loss of a pending threat', () => {
+  let app, setContent;
+  beforeEach(async () => {
+    app = await createClosedApp();
+    await downloadThreat(app);
+    await app.services.recheck.runIfNeeded();
+    setContent = jest.spyOn(app.device.widget, 'setContent');
+    // The re-check has to read the file, whose fingerprint was too recent for the cache.
+    app.device.files.setHashDelay(1000);
+  });
+
+  const listTitles = () => [...new Set(setContent.mock.calls.map(([{ title }]) => title))];
+
+  it('is never "Protected", also if the process ends during the re-check', async () => {
+    await corruptAndRestart(app);
+    await deliverEvents(app);
+    await restartApp(app);
+    await app.device.clock.advance(5000);
+
+    expect(await listPendingPaths(app)).toEqual([THREAT_PATH]);
+    expect(listTitles()).toEqual(['At risk']);
+  });
+
+  it('is never "Protected" if the storage permission is granted only later', async () => {
+    app.device.permissions.setStatus('storage', 'denied');
+    await corruptAndRestart(app);
+    await deliverEvents(app);
+
+    await app.services.permissions.requestPermission('storage');
+    await app.device.clock.advance(5000);
+
+    expect(await listPendingPaths(app)).toEqual([THREAT_PATH]);
+    expect(listTitles()).toEqual(['At risk']);
+  });
+
+  it('is "Protected" once the re-check has found that the file is gone', async () => {
+    app.device.files.removePath(THREAT_PATH);
+    await corruptAndRestart(app);
+
+    await app.device.clock.advance(5000);
+
+    expect(listTitles().at(-1)).toBe('Protected');
+  });
 });
 
 describe('a quarantined file', () => {

@@ -2,6 +2,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Session } from '../account/session';
 import { keepAwakeWhile } from '../background/keep-awake-while';
+import { addClockChangeHandler } from '../clock/clock-changes';
 import type { Recheck } from '../scanner/recheck';
 import type { ServiceContext } from '../service-context';
 import type { Settings } from '../settings/settings';
@@ -34,9 +35,10 @@ function isUpdating({ phase }: UpdateState): boolean {
 
 /** Checks after sign-in, whenever the app is opened, every 6 h, and with backoff after a failure. */
 export function createUpdateScheduler(
-  { platform, changes, tasks }: ServiceContext,
+  context: ServiceContext,
   { recheck, session, settings, threatDb, updater }: Dependencies,
 ): { start(): Promise<void> } {
+  const { platform, changes, tasks } = context;
   const { backgroundTasks, clock, conditions, lifecycle, logger } = platform;
   let failureCount = 0;
   let nextCheckAt = 0;
@@ -79,6 +81,8 @@ export function createUpdateScheduler(
       await recheck.runIfNeeded();
     }
   });
+  // `nextCheckAt` and the age of the database are wall times, which only a new check makes right again.
+  addClockChangeHandler(context, () => scheduleCheck(clock.getWallTime()));
   keepAwakeWhile(tasks, updater.state, isUpdating, () => recheck.runIfNeeded());
 
   return {

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { MAX_LOG_AGE_MS, pruneLog } from '../logs/log-retention';
+import { getLogExpiryTime, MAX_LOG_AGE_MS, pruneLog } from '../logs/log-retention';
 import type { ServiceContext } from '../service-context';
 import { incrementCounters } from '../statistics/daily-counters';
 import type { BlockDecision, BlockReason } from './decide-access';
@@ -18,11 +18,10 @@ export interface BlockHistory {
   recordBlock(decision: BlockDecision): Promise<void>;
   /** The newest `rowCount` events whose host contains `search`, newest first. */
   listEvents(search: string, rowCount: number): Promise<BlockEvent[]>;
-  countEventsSince(time: number): Promise<number>;
 }
 
 export function createBlockHistory(context: ServiceContext): BlockHistory {
-  const { platform, database, changes, logs } = context;
+  const { platform, database, changes, expiryClock, logs } = context;
 
   logs.addClearHandler(async () => {
     await database.execute('DELETE FROM url_block_events');
@@ -46,7 +45,7 @@ export function createBlockHistory(context: ServiceContext): BlockHistory {
           blocked_sites: 1,
           blocked_malware_sites: reason === 'malware' ? 1 : 0,
         });
-        await pruneLog(transaction, 'url_block_events', now);
+        await pruneLog(transaction, 'url_block_events', await getLogExpiryTime(expiryClock));
       });
       changes.publishChange('blocked-sites');
     },
@@ -58,13 +57,5 @@ export function createBlockHistory(context: ServiceContext): BlockHistory {
          WHERE instr(host, ?) > 0 AND at >= ? ORDER BY at DESC, rowid DESC LIMIT ?`,
         [search, platform.clock.getWallTime() - MAX_LOG_AGE_MS, rowCount],
       ),
-
-    async countEventsSince(time) {
-      const [row] = await database.query<{ count: number }>(
-        'SELECT count(*) AS count FROM url_block_events WHERE at >= ?',
-        [time],
-      );
-      return row?.count ?? 0;
-    },
   };
 }

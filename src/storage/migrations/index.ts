@@ -4,6 +4,7 @@ import { URL_BLOCK_EVENTS_MIGRATION } from './003-url-block-events';
 import { FIREWALL_MIGRATION } from './004-firewall';
 import { FILE_RECOVERY_MIGRATION } from './005-file-recovery';
 import { REBUILD_MIGRATION } from './006-rebuild';
+import { DETECTION_INDEXES_MIGRATION } from './007-detection-indexes';
 
 /** Append only: a database's `user_version` is the number of migrations that it has run. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   FIREWALL_MIGRATION,
   FILE_RECOVERY_MIGRATION,
   REBUILD_MIGRATION,
+  DETECTION_INDEXES_MIGRATION,
 ];
