@@ -49,7 +49,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     let email: string;
     let token: string;
 
-    async function call(route: string, body?: object, bearerToken = token) {
+    async function callRoute(route: string, body?: object, bearerToken = token) {
       const [method = '', path] = route.split(' ');
       const response = await backend.transport.fetch(API_URL + path, {
         method,
@@ -63,18 +63,18 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     }
 
     async function requestCode(address = email) {
-      await call('POST /auth/code', { email: address });
+      await callRoute('POST /auth/code', { email: address });
       return backend.readCode(address);
     }
 
     async function signIn(address = email): Promise<string> {
       const code = await requestCode(address);
-      return (await call('POST /auth/verify', { email: address, code })).body.token;
+      return (await callRoute('POST /auth/verify', { email: address, code })).body.token;
     }
 
     function activateDevice(installationId: string, bearerToken = token) {
       const body = { installationId, name: installationId, platform: 'tv' };
-      return call('POST /devices/activate', body, bearerToken);
+      return callRoute('POST /devices/activate', body, bearerToken);
     }
 
     test.beforeEach(async () => {
@@ -86,39 +86,39 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     test('ignores the case and outer spaces of an address', async () => {
       const body = { email: ` ${email.toUpperCase()} `, code: await requestCode() };
 
-      expect((await call('POST /auth/verify', body)).body.account.email).toBe(email);
+      expect((await callRoute('POST /auth/verify', body)).body.account.email).toBe(email);
     });
 
     test('refuses a malformed address', async () => {
-      expect(await call('POST /auth/code', { email: 'owner' })).toEqual(
+      expect(await callRoute('POST /auth/code', { email: 'owner' })).toEqual(
         expectError(422, 'invalid_request'),
       );
     });
 
     test('accepts a code once', async () => {
       const body = { email, code: await requestCode() };
-      await call('POST /auth/verify', body);
+      await callRoute('POST /auth/verify', body);
 
-      expect(await call('POST /auth/verify', body)).toEqual(INVALID_CODE);
+      expect(await callRoute('POST /auth/verify', body)).toEqual(INVALID_CODE);
     });
 
     test('limits wrong codes, also after a new one', async () => {
       for (let attempt = 0; attempt < 5; attempt += 1) {
-        await call('POST /auth/verify', { email, code: 'wrong' });
+        await callRoute('POST /auth/verify', { email, code: 'wrong' });
       }
 
-      const response = await call('POST /auth/verify', { email, code: await requestCode() });
+      const response = await callRoute('POST /auth/verify', { email, code: await requestCode() });
 
       expect(response).toEqual(expectError(429, 'rate_limited'));
       expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
     });
 
     test('keeps PIN reset codes apart from sign-in codes', async () => {
-      await call('POST /auth/pin-reset/code');
+      await callRoute('POST /auth/pin-reset/code');
       const code = await backend.readCode(email);
 
-      expect(await call('POST /auth/verify', { email, code })).toEqual(INVALID_CODE);
-      expect((await call('POST /auth/pin-reset/verify', { code })).body).toEqual({
+      expect(await callRoute('POST /auth/verify', { email, code })).toEqual(INVALID_CODE);
+      expect((await callRoute('POST /auth/pin-reset/verify', { code })).body).toEqual({
         accountId: expect.any(String),
         serverTime: expect.any(String),
       });
@@ -128,7 +128,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
       await activateDevice('first');
       const { body: device } = await activateDevice('first');
 
-      expect((await call('GET /devices')).body).toEqual([device]);
+      expect((await callRoute('GET /devices')).body).toEqual([device]);
     });
 
     test('refuses a sixth device until one is removed', async () => {
@@ -137,7 +137,7 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
       }
 
       const refusal = await activateDevice('sixth');
-      await call(`DELETE /devices/${refusal.body.devices[4].id}`);
+      await callRoute(`DELETE /devices/${refusal.body.devices[4].id}`);
 
       expect(refusal).toEqual(expectError(409, 'device_limit_reached'));
       expect((await activateDevice('sixth')).status).toBe(200);
@@ -146,22 +146,26 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     test("hides another account's device", async () => {
       const { body: device } = await activateDevice('other', await signIn(createEmail()));
 
-      expect(await call(`DELETE /devices/${device.id}`)).toEqual(expectError(404, 'not_found'));
+      expect(await callRoute(`DELETE /devices/${device.id}`)).toEqual(
+        expectError(404, 'not_found'),
+      );
     });
 
     test('serves updates only while the session has an active device', async () => {
-      expect(await call('GET /threatdb')).toEqual(UNAUTHORIZED);
+      expect(await callRoute('GET /threatdb')).toEqual(UNAUTHORIZED);
 
       const { body: device } = await activateDevice('first');
-      expect((await call('GET /threatdb')).status).toBe(200);
-      expect((await call('GET /threatdb?from=1')).status).toBe(304);
+      const snapshot = await callRoute('GET /threatdb');
+      expect(snapshot.status).toBe(200);
+      const version = /"version":(\d+)/.exec(new TextDecoder().decode(snapshot.body))?.[1];
+      expect((await callRoute(`GET /threatdb?from=${version}`)).status).toBe(304);
 
-      await call(`DELETE /devices/${device.id}`, undefined, await signIn());
-      expect(await call('GET /threatdb?from=1')).toEqual(UNAUTHORIZED);
+      await callRoute(`DELETE /devices/${device.id}`, undefined, await signIn());
+      expect(await callRoute('GET /threatdb?from=1')).toEqual(UNAUTHORIZED);
     });
 
     test('gives a new account a trial', async () => {
-      expect((await call('GET /license')).body).toEqual({
+      expect((await callRoute('GET /license')).body).toEqual({
         status: 'none',
         source: null,
         maxDevices: 5,
@@ -173,29 +177,29 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     test('binds a desktop key to one account', async () => {
       const key = (await backend.createDesktopKey()).toLowerCase().replaceAll('-', ' ');
 
-      const { body } = await call('POST /license/desktop-key', { key });
+      const { body } = await callRoute('POST /license/desktop-key', { key });
 
       expect(body).toMatchObject({ status: 'active', source: 'desktop_key' });
-      expect(await call('POST /license/desktop-key', { key }, await signIn(createEmail()))).toEqual(
-        expectError(409, 'entitlement_in_use'),
-      );
+      expect(
+        await callRoute('POST /license/desktop-key', { key }, await signIn(createEmail())),
+      ).toEqual(expectError(409, 'entitlement_in_use'));
     });
 
     test('refuses an unknown key and an unconfirmed receipt', async () => {
-      expect(await call('POST /license/desktop-key', { key: 'A'.repeat(20) })).toEqual(
+      expect(await callRoute('POST /license/desktop-key', { key: 'A'.repeat(20) })).toEqual(
         expectError(400, 'invalid_key'),
       );
-      expect(await call('POST /license/purchase', { receipt: 'paid' })).toEqual(
+      expect(await callRoute('POST /license/purchase', { receipt: 'paid' })).toEqual(
         expectError(400, 'invalid_receipt'),
       );
     });
 
     test('leaves a key unused after a purchase', async () => {
-      await call('POST /license/purchase', { receipt: RECEIPT_PREFIX + randomUUID() });
+      await callRoute('POST /license/purchase', { receipt: RECEIPT_PREFIX + randomUUID() });
 
       const key = await backend.createDesktopKey();
 
-      expect(await call('POST /license/desktop-key', { key })).toEqual(
+      expect(await callRoute('POST /license/desktop-key', { key })).toEqual(
         expectError(409, 'already_licensed'),
       );
     });
@@ -204,10 +208,10 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
       test(`${route} revokes the token and removes the device`, async () => {
         await activateDevice('first');
 
-        expect((await call(route)).status).toBe(204);
+        expect((await callRoute(route)).status).toBe(204);
 
-        expect(await call('GET /devices')).toEqual(UNAUTHORIZED);
-        expect((await call('GET /devices', undefined, await signIn())).body).toEqual([]);
+        expect(await callRoute('GET /devices')).toEqual(UNAUTHORIZED);
+        expect((await callRoute('GET /devices', undefined, await signIn())).body).toEqual([]);
       });
     }
   });

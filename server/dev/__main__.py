@@ -2,7 +2,6 @@
 
 import asyncio
 import contextlib
-import os
 import signal
 from typing import Annotated
 
@@ -13,16 +12,15 @@ from sqlalchemy import URL
 
 from dev.app import RELAXED_RATE_LIMITS, create_dev_app
 from dev.database import (
-    DEFAULT_DATABASE_URL,
     create_database_if_missing,
     drop_database,
+    get_database_url,
     migrate_database,
 )
-from dev.mail_sink import MailSink, serve_mail_sink
+from dev.mail_sink import MailSink, create_sink_mailer, serve_mail_sink
 from dev.seed import seed_database
 from dev.worker import run_worker_process
 from parapet.accounts.rate_limits import DEFAULT_RATE_LIMITS, RateLimits
-from parapet.database import parse_database_url
 
 SHUTDOWN_TIMEOUT_SECONDS = 3
 
@@ -44,7 +42,7 @@ def run_server(
 ) -> None:
     """Prepare the development database, then run the API, an SMTP sink and the worker."""
     try:
-        database_url = parse_database_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+        database_url = get_database_url()
     except ValueError as error:
         raise SystemExit(f"Invalid DATABASE_URL: {error}") from None
     if database_name:
@@ -77,9 +75,9 @@ def _prepare_database(database_url: URL, *, reset: bool) -> None:
 
 async def _serve(database_url: URL, host: str, port: int, rate_limits: RateLimits) -> None:
     sink = MailSink()
-    async with serve_mail_sink(sink) as mailer:
+    async with serve_mail_sink(sink) as smtp_port:
         config = uvicorn.Config(
-            create_dev_app(database_url, mailer, sink, rate_limits),
+            create_dev_app(database_url, create_sink_mailer(smtp_port), sink, rate_limits),
             host=host,
             port=port,
             # The preview polls /dev/mail, which would fill the console.

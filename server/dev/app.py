@@ -24,6 +24,9 @@ RELAXED_RATE_LIMITS = RateLimits(
         replace(limit, max_count=100_000) for limit in DEFAULT_RATE_LIMITS.code_requests
     ],
     code_failures=[DEFAULT_RATE_LIMITS.code_failures[0]],
+    short_code_failures=[
+        replace(limit, max_count=100_000) for limit in DEFAULT_RATE_LIMITS.short_code_failures
+    ],
     license_failures=[
         limit for limit in DEFAULT_RATE_LIMITS.license_failures if limit.scope is not Scope.CLIENT
     ],

@@ -1,6 +1,10 @@
 """Creates, migrates and drops the databases of development and tests."""
 
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 import psycopg
 from alembic import command
@@ -8,10 +12,24 @@ from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import URL
 
-from parapet.database import CONNECT_OPTIONS, format_conninfo
+from parapet.database import CONNECT_OPTIONS, format_conninfo, parse_database_url
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/parapet_dev"
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+
+
+def get_database_url() -> URL:
+    return parse_database_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+
+
+@contextmanager
+def reserve_database_url(name_prefix: str) -> Iterator[URL]:
+    """Yields a unique URL on the server of DATABASE_URL, and drops that database afterwards."""
+    url = get_database_url().set(database=f"{name_prefix}_{uuid4().hex}")
+    try:
+        yield url
+    finally:
+        drop_database(url)
 
 
 def create_database_if_missing(database_url: URL) -> None:

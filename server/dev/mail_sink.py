@@ -27,7 +27,7 @@ class ReceivedMail(Schema):
     received_at: datetime
 
     def find_code(self) -> str | None:
-        match = re.search(r"\b\d{6}\b", self.text)
+        match = re.search(r"\b\d{6,}\b", self.text)
         return match[0] if match else None
 
 
@@ -35,6 +35,11 @@ class MailSink:
     def __init__(self) -> None:
         self.messages: deque[ReceivedMail] = deque(maxlen=MAX_MESSAGE_COUNT)
         """Newest first."""
+
+    def find_code(self, recipient: str) -> str | None:
+        """Returns the code in the newest mail to `recipient`."""
+        # The copy allows a call from another thread than the server's.
+        return next(mail for mail in self.messages.copy() if mail.to == recipient).find_code()
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = email.message_from_bytes(
@@ -54,11 +59,15 @@ class MailSink:
 
 
 @asynccontextmanager
-async def serve_mail_sink(sink: MailSink) -> AsyncIterator[SmtpMailer]:
-    """Listens on a free port and yields the production mailer, configured for that port."""
-    # email-validator's process-wide switch that accepts addresses under `.test`.
-    email_validator.TEST_ENVIRONMENT = True
+async def serve_mail_sink(sink: MailSink) -> AsyncIterator[int]:
+    """Listens on a free port, and yields its number."""
     loop = asyncio.get_running_loop()
     async with await loop.create_server(lambda: SMTP(sink, hostname=HOST), HOST, 0) as server:
-        port = server.sockets[0].getsockname()[1]
-        yield SmtpMailer(host=HOST, port=port, security="none", sender="no-reply@parapet.test")
+        yield server.sockets[0].getsockname()[1]
+
+
+def create_sink_mailer(port: int) -> SmtpMailer:
+    """Returns the production mailer, configured for the sink on `port`."""
+    # email-validator's process-wide switch that accepts addresses under `.test`.
+    email_validator.TEST_ENVIRONMENT = True
+    return SmtpMailer(host=HOST, port=port, security="none", sender="no-reply@parapet.test")

@@ -5,8 +5,6 @@ import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
-from pathlib import Path
-from tempfile import TemporaryDirectory
 
 from sqlalchemy import URL
 
@@ -23,14 +21,9 @@ from parapet.settings import DatabaseSettings, load_settings
 def run_worker_process(database_url: URL) -> Iterator[None]:
     """Runs this module as a child process, and waits for its warm shutdown on exit."""
     environment = os.environ | {"DATABASE_URL": database_url.render_as_string(hide_password=False)}
-    with (
-        TemporaryDirectory(prefix="parapet-beat-") as schedule_directory,
-        subprocess.Popen(  # noqa: S603
-            [sys.executable, "-m", "dev.worker", str(Path(schedule_directory, "schedule"))],
-            cwd=PYPROJECT_PATH.parent,
-            env=environment,
-        ) as process,
-    ):
+    with subprocess.Popen(
+        [sys.executable, "-m", "dev.worker"], cwd=PYPROJECT_PATH.parent, env=environment
+    ) as process:
         try:
             yield
         finally:
@@ -38,11 +31,11 @@ def run_worker_process(database_url: URL) -> Iterator[None]:
             process.wait()
 
 
-def run_worker(schedule_path: str) -> None:
+def run_worker() -> None:
     engine = create_sync_engine(load_settings(DatabaseSettings).database_url)
     app = create_celery_app(JobContext(engine, get_system_time, load_signing_key()), JOBS)
-    app.worker_main(["--quiet", "worker", "--pool=solo", "--beat", f"--schedule={schedule_path}"])
+    app.worker_main(["--quiet", "worker", "--pool=solo", "--beat"])
 
 
 if __name__ == "__main__":
-    run_worker(sys.argv[1])
+    run_worker()

@@ -5,10 +5,12 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from celery import Celery
+from celery.schedules import schedule
 from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
 from sqlalchemy import Engine, inspect, text
 
 from parapet.clock import Clock
+from parapet.database import CONNECT_OPTIONS, ENGINE_OPTIONS
 
 
 @dataclass(frozen=True)
@@ -32,9 +34,17 @@ def create_celery_app(
     context: JobContext, jobs: Iterable[PeriodicJob], *, broker_url: str | None = None
 ) -> Celery:
     """Returns an application for worker and beat. The default broker is the context's database."""
-    database_url = context.engine.url.render_as_string(hide_password=False)
-    app = Celery("parapet", broker=broker_url or f"sqla+{database_url}")
-    app.conf.update(task_ignore_result=True, worker_prefetch_multiplier=1)
+    app = Celery("parapet", broker=broker_url or None)
+    if not broker_url:
+        app.conf.update(
+            broker_url=f"sqla+{context.engine.url.render_as_string(hide_password=False)}",
+            broker_transport_options={"connect_args": CONNECT_OPTIONS, **ENGINE_OPTIONS},
+        )
+    app.conf.update(
+        beat_scheduler="parapet.beat:JobScheduler",
+        task_ignore_result=True,
+        worker_prefetch_multiplier=1,
+    )
     for job in (*jobs, PeriodicJob(prune_broker_messages, timedelta(hours=1))):
         _schedule_job(app, context, job)
     return app
@@ -54,7 +64,7 @@ def _schedule_job(app: Celery, context: JobContext, job: PeriodicJob) -> None:
 
     app.conf.beat_schedule[run_job.name] = {
         "task": run_job.name,
-        "schedule": job.interval,
+        "schedule": schedule(job.interval, nowfun=context.clock),
         # Tasks that were queued while no worker was free do not run one after another.
         "options": {"expires": job.interval.total_seconds()},
     }

@@ -1,8 +1,6 @@
-import os
 import socket
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
 
 import pytest
 from anyio.from_thread import start_blocking_portal
@@ -12,22 +10,22 @@ from typer.testing import CliRunner
 
 from dev.app import RELAXED_RATE_LIMITS
 from dev.database import (
-    DEFAULT_DATABASE_URL,
     create_database_if_missing,
-    drop_database,
     migrate_database,
+    reserve_database_url,
 )
-from dev.mail_sink import MailSink, serve_mail_sink
+from dev.mail_sink import MailSink, create_sink_mailer, serve_mail_sink
 from dev.receipts import DevReceiptVerifier
 from dev.seed import load_signing_key
 from parapet import cli
 from parapet.api.app import create_app
-from parapet.database import create_sync_engine, parse_database_url
+from parapet.database import create_sync_engine
 from parapet.jobs import JobContext
-from parapet.metadata import metadata
 from parapet.threatdb.entries import select_literal_entries
 from parapet.threatdb.publishing import publish_version
 from tests.support.api import Api
+from tests.support.database import delete_rows
+from tests.support.feeds import Operator
 
 
 class FakeClock:
@@ -41,26 +39,15 @@ class FakeClock:
         self.now += timedelta(**duration)
 
 
-@contextmanager
-def reserve_database_url():
-    """Yields a unique URL on the server of DATABASE_URL, and drops that database afterwards."""
-    server_url = parse_database_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
-    url = server_url.set(database=f"parapet_test_{uuid4().hex}")
-    try:
-        yield url
-    finally:
-        drop_database(url)
-
-
 @pytest.fixture
 def unused_database_url():
-    with reserve_database_url() as url:
+    with reserve_database_url("parapet_test") as url:
         yield url
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    with reserve_database_url() as url:
+    with reserve_database_url("parapet_test") as url:
         create_database_if_missing(url)
         migrate_database(url)
         yield url
@@ -70,9 +57,7 @@ def database_url():
 def engine(database_url):
     """An engine on the test database, whose tables are empty."""
     engine = create_sync_engine(database_url)
-    with engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            connection.execute(table.delete())
+    delete_rows(engine)
     yield engine
     engine.dispose()
 
@@ -99,9 +84,9 @@ def mail_sink():
 def mailer(mail_sink):
     with (
         start_blocking_portal() as portal,
-        portal.wrap_async_context_manager(serve_mail_sink(mail_sink)) as mailer,
+        portal.wrap_async_context_manager(serve_mail_sink(mail_sink)) as port,
     ):
-        yield mailer
+        yield create_sink_mailer(port)
 
 
 @pytest.fixture
@@ -139,6 +124,11 @@ def run_command(engine, monkeypatch):
     """Runs a `parapet` command on the test database."""
     monkeypatch.setenv("DATABASE_URL", engine.url.render_as_string(hide_password=False))
     return lambda *arguments: CliRunner().invoke(cli.app, arguments)
+
+
+@pytest.fixture
+def operator(engine):
+    return Operator(engine)
 
 
 @pytest.fixture

@@ -14,6 +14,7 @@ from dev.database import PYPROJECT_PATH
 from dev.seed import SEED_PATH, seed_database
 from parapet.feeds.merging import load_heuristic_rules
 from tests.support.api import get_error
+from tests.support.database import count_rows
 
 
 @pytest.fixture
@@ -39,13 +40,13 @@ def read_base_url(process):
     pytest.fail("The development server exited before it listened")
 
 
-def test_seeding_twice_publishes_one_version(api, device_headers, database_url):
+def test_seeding_twice_publishes_one_version(api, device_headers, engine, database_url):
     seed_database(database_url)
     seed_database(database_url)
 
     snapshot = api.download_update(device_headers)
     seed = json.loads(SEED_PATH.read_bytes()) | {"heuristic_rules": load_heuristic_rules()}
-    assert snapshot.manifest["version"] == 1
+    assert count_rows(engine, "threat_db") == [1]
     assert snapshot.apply_to({}) == {name: table for name, table in seed.items() if table}
 
 

@@ -2,6 +2,7 @@
 
 import hmac
 import secrets
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -11,12 +12,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from parapet.accounts.keys import compute_keyed_hash
 from parapet.accounts.models import CodePurpose, OneTimeCode
-from parapet.accounts.rate_limits import Quota, RateLimits, Requester
+from parapet.accounts.rate_limits import Limit, Quota, RateLimitError, RateLimits, Requester
 from parapet.errors import ErrorCode, ServiceError
 from parapet.mail import Mailer
 
-CODE_DIGIT_COUNT = 6
+SHORT_CODE_DIGIT_COUNT = 6
+# Safe without a limit on the failures of an address, which strangers could exhaust.
+LONG_CODE_DIGIT_COUNT = 12
 CODE_LIFETIME_MINUTES = 10
+CODE_LIFETIME = timedelta(minutes=CODE_LIFETIME_MINUTES)
 
 SUBJECTS = {
     CodePurpose.SIGN_IN: "Your Parapet sign-in code",
@@ -36,6 +40,15 @@ TEXT_TEMPLATES = {
         "Don't share the code.\n"
     ),
 }
+LONG_CODE_NOTICE = (
+    "\nThis code is longer than usual because many wrong codes were entered for your address.\n"
+    f"Enter all {LONG_CODE_DIGIT_COUNT} digits.\n"
+)
+
+
+class InvalidCodeError(ServiceError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.INVALID_CODE, "The code is wrong, expired or already used")
 
 
 @dataclass(frozen=True)
@@ -49,29 +62,18 @@ class CodeService:
 
     async def send_code(self, database: AsyncSession, requester: Requester, now: datetime) -> None:
         """Mails a new code. It replaces the same client's previous code, and no other client's."""
-        quota = Quota(
-            f"{self.purpose}-request", self.rate_limits.code_requests, requester, self.secret_key
-        )
-        await quota.charge_event(database, now)
-        # Returns the connection to the pool before the slow SMTP exchange.
-        await database.commit()
-        code = f"{secrets.randbelow(10**CODE_DIGIT_COUNT):0{CODE_DIGIT_COUNT}}"
-        try:
+        needs_long_code = await self._create_short_code_quota(requester).is_exhausted(database, now)
+        digit_count = LONG_CODE_DIGIT_COUNT if needs_long_code else SHORT_CODE_DIGIT_COUNT
+        code = f"{secrets.randbelow(10**digit_count):0{digit_count}}"
+        text = TEXT_TEMPLATES[self.purpose].format(code=code, minutes=CODE_LIFETIME_MINUTES)
+        quota = self._create_quota("request", self.rate_limits.code_requests, requester)
+        async with quota.charge_attempt(database, now):
             await self.mailer.send_mail(
                 recipient=requester.email,
                 subject=SUBJECTS[self.purpose],
-                text=TEXT_TEMPLATES[self.purpose].format(code=code, minutes=CODE_LIFETIME_MINUTES),
+                text=text + LONG_CODE_NOTICE if needs_long_code else text,
             )
-        except ServiceError as error:
-            # Retries during an outage must not block the user after it.
-            if error.code is ErrorCode.SERVICE_UNAVAILABLE:
-                await quota.refund_event(database)
-                await database.commit()
-            raise
-        values = {
-            "code_hash": self._hash_code(requester, code),
-            "expires_at": now + timedelta(minutes=CODE_LIFETIME_MINUTES),
-        }
+        values = {"code_hash": self._hash_code(requester, code), "expires_at": now + CODE_LIFETIME}
         await database.exec(
             insert(OneTimeCode)
             .values(
@@ -88,10 +90,15 @@ class CodeService:
         self, database: AsyncSession, requester: Requester, code: str, now: datetime
     ) -> None:
         """Consumes `code`, or commits the failure and raises. The caller commits a success."""
-        quota = Quota(
-            f"{self.purpose}-failure", self.rate_limits.code_failures, requester, self.secret_key
-        )
-        await quota.charge_event(database, now)
+        quotas = [self._create_quota("failure", self.rate_limits.code_failures, requester)]
+        await quotas[0].charge_event(database, now)
+        if len(code) != LONG_CODE_DIGIT_COUNT:
+            quotas.append(self._create_short_code_quota(requester))
+            try:
+                await quotas[1].charge_event(database, now)
+            except RateLimitError:
+                # The user's remedy is that of an expired code: request a new one, which is long.
+                raise InvalidCodeError from None
         is_for_address = (
             col(OneTimeCode.email) == requester.email,
             col(OneTimeCode.purpose) == self.purpose,
@@ -101,6 +108,8 @@ class CodeService:
         candidates = await database.exec(
             select(OneTimeCode.code_hash)
             .where(*is_for_address, OneTimeCode.expires_at > now)
+            # Setting the clock back must not extend a code. The margin allows for clock skew.
+            .where(OneTimeCode.expires_at <= now + 2 * CODE_LIFETIME)
             .order_by(
                 col(OneTimeCode.client_hash) != self._hash_client(requester),
                 col(OneTimeCode.expires_at).desc(),
@@ -111,9 +120,16 @@ class CodeService:
         code_hash = self._hash_code(requester, code)
         if not any(hmac.compare_digest(candidate, code_hash) for candidate in candidates):
             await database.commit()
-            raise ServiceError(ErrorCode.INVALID_CODE, "The code is wrong, expired or already used")
+            raise InvalidCodeError
         await database.exec(delete(OneTimeCode).where(*is_for_address))
-        await quota.refund_event(database)
+        for quota in quotas:
+            await quota.refund_event(database)
+
+    def _create_quota(self, action: str, limits: Sequence[Limit], requester: Requester) -> Quota:
+        return Quota(f"{self.purpose}-{action}", limits, requester, self.secret_key)
+
+    def _create_short_code_quota(self, requester: Requester) -> Quota:
+        return self._create_quota("short-failure", self.rate_limits.short_code_failures, requester)
 
     def _hash_code(self, requester: Requester, code: str) -> bytes:
         return compute_keyed_hash(self.secret_key, f"{self.purpose}-code", requester.email, code)

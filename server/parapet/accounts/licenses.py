@@ -17,9 +17,10 @@ STATUSES_WITH_UPDATES = (LicenseStatus.NONE, LicenseStatus.ACTIVE)
 def get_current_status(
     stored_status: LicenseStatus, trial_ends_at: datetime, now: datetime
 ) -> LicenseStatus:
-    """A trial ends on time even if the job that stores the expiry is late."""
-    has_trial_ended = stored_status is LicenseStatus.NONE and trial_ends_at <= now
-    return LicenseStatus.EXPIRED if has_trial_ended else stored_status
+    """`now` decides a trial: the job that stores its expiry can be late or have a wrong clock."""
+    if stored_status in (LicenseStatus.NONE, LicenseStatus.EXPIRED):
+        return LicenseStatus.EXPIRED if trial_ends_at <= now else LicenseStatus.NONE
+    return stored_status
 
 
 async def get_license(database: AsyncSession, account_id: UUID) -> License:

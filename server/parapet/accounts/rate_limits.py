@@ -1,6 +1,7 @@
 """Fixed-window rate limits. The counters are in PostgreSQL, so all processes share them."""
 
-from collections.abc import Sequence
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import Enum, auto
@@ -12,18 +13,22 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from parapet.accounts.keys import compute_keyed_hash
 from parapet.errors import ErrorCode, ServiceError
 
-# Both statements lock counters in key order, which prevents a deadlock.
+# Both statements lock counters in key order, which prevents a deadlock. A window also restarts if
+# it ends more than two windows from now: the clock was set back by more than hosts can differ.
 CHARGE_COUNTERS = text("""
     INSERT INTO rate_limit_counter AS counter (key_hash, event_count, expires_at)
     SELECT key_hash, 1, expires_at
     FROM unnest(CAST(:keys AS bytea[]), CAST(:window_ends AS timestamptz[]))
         AS new_counter (key_hash, expires_at)
     ORDER BY key_hash
-    ON CONFLICT (key_hash) DO UPDATE SET
-        event_count = CASE WHEN counter.expires_at > :now THEN counter.event_count + 1 ELSE 1 END,
-        expires_at = CASE
-            WHEN counter.expires_at > :now THEN counter.expires_at ELSE excluded.expires_at
-        END
+    ON CONFLICT (key_hash) DO UPDATE SET (event_count, expires_at) = (
+        SELECT CASE WHEN is_open THEN counter.event_count + 1 ELSE 1 END,
+            CASE WHEN is_open THEN counter.expires_at ELSE excluded.expires_at END
+        FROM (
+            SELECT counter.expires_at > :now
+                AND counter.expires_at - excluded.expires_at <= excluded.expires_at - :now
+        ) AS counter_window (is_open)
+    )
     RETURNING key_hash, event_count, expires_at
 """)
 REFUND_COUNTERS = text("""
@@ -52,22 +57,23 @@ class Limit:
 class RateLimits:
     """The default limits.
 
-    Two windows of a pair can overlap one window of its address. So a daily address limit exceeds
-    twice the daily pair limit, and one client cannot exhaust it.
+    Strangers can exhaust the limit of an address, so none blocks a sign-in for long. Two windows of
+    a pair can overlap one window of its address: two clients can request 40 codes in 15 minutes.
     """
 
     code_requests: Sequence[Limit] = (
         Limit(Scope.ADDRESS_AND_CLIENT, 10, timedelta(minutes=15)),
         Limit(Scope.ADDRESS_AND_CLIENT, 20, timedelta(days=1)),
-        Limit(Scope.ADDRESS, 60, timedelta(days=1)),
+        Limit(Scope.ADDRESS, 45, timedelta(minutes=15)),
         Limit(Scope.CLIENT, 100, timedelta(hours=1)),
     )
     code_failures: Sequence[Limit] = (
         Limit(Scope.ADDRESS_AND_CLIENT, 5, timedelta(minutes=15)),
         Limit(Scope.ADDRESS_AND_CLIENT, 10, timedelta(days=1)),
-        Limit(Scope.ADDRESS, 30, timedelta(days=1)),
         Limit(Scope.CLIENT, 100, timedelta(hours=1)),
     )
+    short_code_failures: Sequence[Limit] = (Limit(Scope.ADDRESS, 30, timedelta(days=1)),)
+    """Past this limit, an address is not blocked: only long codes are mailed and accepted."""
     license_failures: Sequence[Limit] = (
         Limit(Scope.ADDRESS, 10, timedelta(hours=1)),
         Limit(Scope.CLIENT, 50, timedelta(hours=1)),
@@ -131,7 +137,33 @@ class Quota:
             await database.rollback()
             raise RateLimitError(ceil((max(window_ends) - now).total_seconds()))
 
+    @asynccontextmanager
+    async def charge_attempt(self, database: AsyncSession, now: datetime) -> AsyncIterator[None]:
+        """Commits one event before the block, which frees the connection during a slow exchange.
+
+        Refunds it if a service is unavailable, so that retries do not block the user afterwards.
+        """
+        await self.charge_event(database, now)
+        await database.commit()
+        try:
+            yield
+        except ServiceError as error:
+            if error.code is ErrorCode.SERVICE_UNAVAILABLE:
+                await database.rollback()
+                await self.refund_event(database)
+                await database.commit()
+            raise
+
+    async def is_exhausted(self, database: AsyncSession, now: datetime) -> bool:
+        """Returns whether `charge_event` would raise. Rolls the transaction back."""
+        try:
+            await self.charge_event(database, now)
+        except RateLimitError:
+            return True
+        await database.rollback()
+        return False
+
     async def refund_event(self, database: AsyncSession) -> None:
-        """Takes back the event of `charge_event`. The caller commits."""
+        """Reverts the event of `charge_event`. The caller commits."""
         connection = await database.connection()
         await connection.execute(REFUND_COUNTERS, {"keys": list(self._limits_by_key)})

@@ -37,7 +37,10 @@ LOAD_PRINCIPALS = """
     ), seen_device AS (
         UPDATE device SET last_seen = %(now)s WHERE id = ANY(ARRAY(
             SELECT id FROM device
-            WHERE id = ANY(ARRAY(SELECT device_id FROM principal WHERE last_seen <= %(seen_by)s))
+            WHERE id = ANY(ARRAY(
+                SELECT device_id FROM principal
+                WHERE last_seen NOT BETWEEN %(min_last_seen)s AND %(max_last_seen)s
+            ))
             FOR NO KEY UPDATE SKIP LOCKED
         ))
     ), renewed_session AS (
@@ -124,7 +127,8 @@ class SessionManager:
         parameters = {
             "session_ids": session_ids,
             "now": now,
-            "seen_by": now - LAST_SEEN_RESOLUTION,
+            "min_last_seen": now - LAST_SEEN_RESOLUTION,
+            "max_last_seen": now + LAST_SEEN_RESOLUTION,
             "new_expiry": now + SESSION_LIFETIME,
             "renew_by": now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL,
         }

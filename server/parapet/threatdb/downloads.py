@@ -1,6 +1,7 @@
 """Reads stored payloads for the API."""
 
 from collections.abc import AsyncIterator
+from datetime import datetime
 from typing import cast
 
 import psycopg
@@ -13,14 +14,17 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from parapet.errors import ErrorCode, ServiceError
 from parapet.threatdb.models import Payload, ThreatDb
+from parapet.threatdb.versions import is_version_current
 
 
-async def find_update(database: AsyncSession, from_version: int | None) -> Payload | None:
-    """Returns the payload that updates `from_version`, or None if that version is the newest."""
+async def find_update(
+    database: AsyncSession, from_version: int | None, now: datetime
+) -> Payload | None:
+    """Returns the payload that updates `from_version`, or None if that version is current."""
     version: int | None = (await database.exec(select(func.max(ThreatDb.version)))).one()
     if version is None:
         raise ServiceError(ErrorCode.SERVICE_UNAVAILABLE, "No threat database is published")
-    if from_version == version:
+    if from_version is not None and is_version_current(from_version, version, now):
         return None
     payloads = await database.exec(select(Payload).where(Payload.version == version))
     payloads_by_from_version = {payload.from_version: payload for payload in payloads}

@@ -21,11 +21,13 @@ class TableName(StrEnum):
 
 
 class ThreatDb(Table, table=True):
-    """A published version. `size_bytes` is the size of its snapshot."""
+    """A published version. `size_bytes` is the size of its snapshot. Version numbers have gaps."""
 
     __tablename__ = "threat_db"
 
-    version: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})
+    version: int = Field(
+        primary_key=True, sa_type=BigInteger, sa_column_kwargs={"autoincrement": False}
+    )
     released_at: datetime
     signature_count: int
     size_bytes: int = Field(sa_type=BigInteger)
@@ -45,8 +47,8 @@ class PublishedEntry(Table, table=True):
     table_name: TableName = Field(primary_key=True, sa_type=create_enum_type(TableName))
     # The "C" collation is byte order, which is also the order of the app's SQLite indexes.
     key: str = Field(primary_key=True, sa_type=Text(collation="C"))
-    added_version: int = Field(primary_key=True, index=True)
-    removed_version: int | None = None
+    added_version: int = Field(primary_key=True, index=True, sa_type=BigInteger)
+    removed_version: int | None = Field(default=None, sa_type=BigInteger)
     value: JsonValue = Field(sa_type=JSONB, nullable=False)
 
 
@@ -56,8 +58,8 @@ class Payload(Table, table=True):
     __table_args__ = (UniqueConstraint("version", "from_version"),)
 
     id: int | None = Field(default=None, primary_key=True)
-    version: int = Field(foreign_key="threat_db.version", ondelete="CASCADE")
-    from_version: int | None
+    version: int = Field(foreign_key="threat_db.version", ondelete="CASCADE", sa_type=BigInteger)
+    from_version: int | None = Field(sa_type=BigInteger)
     part_count: int
     size_bytes: int = Field(sa_type=BigInteger)
 

@@ -1,6 +1,6 @@
 """Creates a version and stores every payload that the API serves for it."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 
 from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
@@ -23,6 +23,7 @@ from parapet.threatdb.entries import (
     stream_rows,
 )
 from parapet.threatdb.models import Payload, PayloadPart, TableName, ThreatDb
+from parapet.threatdb.versions import compute_next_version
 
 # At one version every 6 hours, a client that was offline for a week still receives a delta.
 MAX_DELTA_VERSIONS = 30
@@ -44,9 +45,9 @@ def publish_version(
     lock_publication(database)
     connection = database.connection()
     configure_bulk_queries(connection)
-    previous_version = get_newest_version(database)
-    version = (previous_version or 0) + 1
-    if replace_entries(connection, entries, version) == 0 and previous_version is not None:
+    recent_versions = _list_recent_versions(database)
+    version = compute_next_version(max(recent_versions, default=None), now)
+    if replace_entries(connection, entries, version) == 0 and recent_versions:
         return None
 
     entry_counts = count_entries(connection)
@@ -59,14 +60,13 @@ def publish_version(
     snapshot = _store_payload(database, release, None, entry_counts, signing_key)
     release.size_bytes = snapshot.size_bytes
 
-    oldest_version = max(1, version - MAX_DELTA_VERSIONS)
     # A larger delta saves little over the snapshot, and each later version would rebuild it.
     max_change_count = max(MAX_CHUNK_ROWS, signature_count // 2)
-    for from_version in range(oldest_version, version):
+    for from_version in recent_versions:
         if count_changes(connection, from_version) <= max_change_count:
             _store_payload(database, release, from_version, entry_counts, signing_key)
 
-    prune_entries(connection, oldest_version)
+    prune_entries(connection, min(recent_versions, default=version))
     _prune_payloads(database, now)
     database.exec(select(func.pg_notify(PUBLISHED_CHANNEL, str(version))))
     return release
@@ -77,8 +77,11 @@ def lock_publication(database: Session) -> None:
     database.exec(select(func.pg_advisory_xact_lock(PUBLISH_LOCK_ID)))
 
 
-def get_newest_version(database: Session) -> int | None:
-    return database.exec(select(func.max(ThreatDb.version))).one()
+def _list_recent_versions(database: Session) -> Sequence[int]:
+    """Returns the versions from which the next one can have a delta, newest first."""
+    return database.exec(
+        select(ThreatDb.version).order_by(col(ThreatDb.version).desc()).limit(MAX_DELTA_VERSIONS)
+    ).all()
 
 
 def _store_payload(

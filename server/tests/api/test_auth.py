@@ -1,6 +1,6 @@
 import pytest
 
-from parapet.mail import SmtpMailer
+from dev.mail_sink import create_sink_mailer
 from tests.support.api import EMAIL, WRONG_CODE, get_error, run_concurrently
 
 INVALID_CODE = (400, "invalid_code")
@@ -149,7 +149,7 @@ def test_the_stored_hash_depends_on_the_secret_key(api, create_api):
 
 
 def test_answers_503_when_smtp_is_down(create_api, closed_port):
-    mailer = SmtpMailer(host="127.0.0.1", port=closed_port, security="none", sender=EMAIL)
+    mailer = create_sink_mailer(closed_port)
 
     response = create_api(mailer=mailer).client.post("/auth/code", json={"email": EMAIL})
 

@@ -38,9 +38,9 @@ def receive_close_code(socket):
 
 
 def test_announces_a_published_version(socket, publish_tables):
-    publish_tables({"domains": {"bad.test": 1}})
+    version = publish_tables({"domains": {"bad.test": 1}}).version
 
-    assert socket.receive_json() == {"type": "threat_db_published", "threatDbVersion": 1}
+    assert socket.receive_json() == {"type": "threat_db_published", "threatDbVersion": version}
 
 
 def test_announces_an_activation(api, socket):

@@ -3,7 +3,7 @@ from pydantic import SecretStr
 
 from parapet.api.routes import feeds
 from tests.support.api import get_error
-from tests.support.feeds import FILE_HASH, Operator
+from tests.support.feeds import FILE_HASH
 
 OPERATOR_TOKEN = "o" * 32
 OPERATOR_HEADERS = {"Authorization": f"Bearer {OPERATOR_TOKEN}"}
@@ -20,10 +20,10 @@ def upload_feed(api, *contents, headers=OPERATOR_HEADERS, **fields):
     return api.client.post("/operator/feeds", data=FIELDS | fields, files=files, headers=headers)
 
 
-def test_imports_the_files_and_reports_the_result(operator_api, engine):
+def test_imports_the_files_and_reports_the_result(operator_api, operator):
     response = upload_feed(operator_api, "a.test\ncom", FILE_HASH, threatName="Spy", title="")
 
-    tables = Operator(engine).publish_tables()
+    tables = operator.publish_tables()
     assert tables["domains"] == {"a.test": 4}
     assert tables["file_hashes"][FILE_HASH] == ["malware", "Spy"]
     assert response.json() == {

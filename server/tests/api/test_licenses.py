@@ -6,9 +6,9 @@ from tests.support.api import EMAIL, OTHER_EMAIL, get_error, run_concurrently
 LICENSE_REQUIRED = (403, "license_required")
 
 
-@pytest.fixture(autouse=True)
-def _publish_first_version(publish_tables):
-    publish_tables({"domains": {"bad.test": 1}})
+@pytest.fixture
+def version(publish_tables):
+    return publish_tables({"domains": {"bad.test": 1}}).version
 
 
 def test_a_new_account_has_a_trial(api, device_headers):
@@ -21,24 +21,24 @@ def test_a_new_account_has_a_trial(api, device_headers):
     }
 
 
-def test_updates_stop_when_the_trial_ends(api, device_headers, clock):
+def test_updates_stop_when_the_trial_ends(api, device_headers, version, clock):
     clock.advance(days=30, seconds=-1)
-    assert api.request_update(device_headers, 1).status_code == 304
+    assert api.request_update(device_headers, version).status_code == 304
 
     clock.advance(seconds=1)
 
-    assert get_error(api.request_update(device_headers, 1)) == LICENSE_REQUIRED
+    assert get_error(api.request_update(device_headers, version)) == LICENSE_REQUIRED
     assert get_error(api.request_update(device_headers)) == LICENSE_REQUIRED
     assert api.get_license(device_headers)["status"] == "expired"
 
 
-def test_a_desktop_key_resumes_updates(api, device_headers, desktop_key, clock):
+def test_a_desktop_key_resumes_updates(api, device_headers, desktop_key, version, clock):
     clock.advance(days=31)
 
     account_license = api.redeem_key(device_headers, desktop_key).json()
 
     assert (account_license["status"], account_license["source"]) == ("active", "desktop_key")
-    assert api.request_update(device_headers, 1).status_code == 304
+    assert api.request_update(device_headers, version).status_code == 304
 
 
 @pytest.mark.parametrize(
@@ -53,7 +53,7 @@ def test_a_desktop_key_resumes_updates(api, device_headers, desktop_key, clock):
     ],
     ids=["lower case", "no dashes", "spaces", "en dashes", "similar letters", "full width"],
 )
-def test_accepts_a_key_as_people_type_it(api, device_headers, desktop_key, retype_key):
+def test_ignores_the_case_and_separators_of_a_key(api, device_headers, desktop_key, retype_key):
     assert api.redeem_key(device_headers, retype_key(desktop_key)).status_code == 200
 
 
@@ -115,12 +115,19 @@ def test_a_purchase_licenses_one_account(api, device_headers):
     assert get_error(api.record_purchase(api.sign_in(OTHER_EMAIL))) == (409, "entitlement_in_use")
 
 
-def test_revocation_stops_updates_and_invalidates_the_purchase(api, device_headers, run_command):
+def test_revocation_stops_updates(api, device_headers, run_command, version):
     api.record_purchase(device_headers)
 
     run_command("revoke-license", f" {EMAIL.upper()}")
 
-    assert get_error(api.request_update(device_headers, 1)) == LICENSE_REQUIRED
+    assert get_error(api.request_update(device_headers, version)) == LICENSE_REQUIRED
+
+
+def test_revocation_invalidates_the_purchase(api, device_headers, run_command):
+    api.record_purchase(device_headers)
+
+    run_command("revoke-license", EMAIL)
+
     assert get_error(api.record_purchase(device_headers)) == (409, "entitlement_revoked")
 
 

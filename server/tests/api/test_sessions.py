@@ -1,5 +1,6 @@
 from uuid import UUID
 
+import jwt
 import pytest
 
 from parapet.accounts.sessions import SESSION_LIFETIME
@@ -40,6 +41,17 @@ def test_rejects_a_malformed_token(api, authorization):
 
 def test_rejects_a_token_issued_with_another_secret_key(api, create_api):
     headers = create_api(secret_key="other").sign_in()
+
+    assert get_error(api.client.get("/devices", headers=headers)) == UNAUTHORIZED
+
+
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret(b"k" * 32, "HS256"), "HS256"), (None, "none")]
+)
+def test_rejects_the_claims_of_a_session_with_another_signature(api, key, algorithm):
+    token = api.verify_code(api.request_code()).json()["token"]
+    claims = jwt.decode(token, options={"verify_signature": False})
+    headers = {"Authorization": f"Bearer {jwt.encode(claims, key, algorithm)}"}
 
     assert get_error(api.client.get("/devices", headers=headers)) == UNAUTHORIZED
 

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.support.api import get_error
@@ -7,8 +9,13 @@ SECOND_TABLES = {"domains": {"kept.test": 1, "changed.test": 34, "added.test": 8
 
 
 @pytest.fixture
-def newest_release(publish_tables):
-    publish_tables(FIRST_TABLES)
+def first_release(publish_tables):
+    return publish_tables(FIRST_TABLES)
+
+
+@pytest.fixture
+def newest_release(publish_tables, first_release, clock):
+    clock.now = first_release.released_at + timedelta(hours=6)
     return publish_tables(SECOND_TABLES)
 
 
@@ -20,23 +27,24 @@ def test_declares_the_type_and_size_of_a_payload(api, device_headers, newest_rel
     assert len(response.content) == newest_release.size_bytes
 
 
-@pytest.mark.usefixtures("newest_release")
 @pytest.mark.parametrize("from_version", [None, 0, -1, 3, 10**30])
-def test_sends_a_snapshot_for_an_absent_or_unknown_version(api, device_headers, from_version):
+def test_sends_a_snapshot_for_an_absent_or_unknown_version(
+    api, device_headers, newest_release, from_version
+):
     payload = api.download_update(device_headers, from_version)
 
     assert payload.manifest["fromVersion"] is None
-    assert payload.manifest["version"] == 2
+    assert payload.manifest["version"] == newest_release.version
     assert payload.apply_to({}) == SECOND_TABLES
 
 
 @pytest.mark.usefixtures("newest_release")
-def test_sends_only_the_changes_for_an_earlier_version(api, device_headers):
-    payload = api.download_update(device_headers, 1)
+def test_sends_only_the_changes_for_an_earlier_version(api, device_headers, first_release):
+    payload = api.download_update(device_headers, first_release.version)
 
     assert payload.manifest["format"] == 1
-    assert payload.manifest["fromVersion"] == 1
-    assert payload.manifest["releasedAt"] == "2027-01-10T06:00:00Z"
+    assert payload.manifest["fromVersion"] == first_release.version
+    assert payload.manifest["releasedAt"] == "2027-01-10T12:00:00Z"
     assert payload.chunks == [["removed.test"], {"added.test": 8, "changed.test": 34}]
 
 

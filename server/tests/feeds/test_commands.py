@@ -88,4 +88,4 @@ def test_the_development_command_signs_with_the_development_key(operator):
 
     subprocess.run(command, cwd=PYPROJECT_PATH.parent, check=True)  # noqa: S603
 
-    assert operator.read_payload().manifest["version"] == 1
+    assert operator.read_payload().manifest["fromVersion"] is None

@@ -145,9 +145,10 @@ def test_a_publication_notifies_listeners(operator, database_url):
     with psycopg.connect(url, autocommit=True) as listener:
         listener.execute("LISTEN threat_db_published")
 
-        operator.publish_changes()
+        release = operator.publish_changes()
 
-        assert [item.payload for item in listener.notifies(timeout=30, stop_after=1)] == ["1"]
+        [notification] = listener.notifies(timeout=30, stop_after=1)
+    assert notification.payload == str(release.version)
 
 
 @settings(

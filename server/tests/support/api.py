@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from dev.receipts import RECEIPT_PREFIX
+from parapet.api.schemas import normalize_email
 from tests.support.payloads import decode_payload
 
 EMAIL = "owner@example.test"
@@ -19,7 +20,7 @@ class Api:
 
     def request_code(self, email=EMAIL):
         self.client.post("/auth/code", json={"email": email}).raise_for_status()
-        return self.mail_sink.messages[0].find_code()
+        return self.mail_sink.find_code(normalize_email(email))
 
     def verify_code(self, code, email=EMAIL):
         return self.client.post("/auth/verify", json={"email": email, "code": code})

@@ -21,3 +21,25 @@ def count_rows(engine, *table_names):
             connection.scalar(select(func.count()).select_from(metadata.tables[name]))
             for name in table_names
         ]
+
+
+def delete_rows(engine):
+    with engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            connection.execute(table.delete())
+
+
+def create_backup(engine):
+    with engine.connect() as connection:
+        return {
+            table: connection.execute(table.select()).mappings().all()
+            for table in metadata.sorted_tables
+        }
+
+
+def restore_backup(engine, backup):
+    delete_rows(engine)
+    with engine.begin() as connection:
+        for table, rows in backup.items():
+            if rows:
+                connection.execute(table.insert(), rows)

@@ -64,11 +64,11 @@ def test_the_signature_count_excludes_sources(publish_tables):
 
 
 def test_a_delta_omits_changes_that_were_reverted(api, device_headers, publish_tables):
-    publish_tables({"domains": {"a.test": 1}})
+    version = publish_tables({"domains": {"a.test": 1}}).version
     publish_tables({"domains": {"b.test": 1}})
     publish_tables({"domains": {"a.test": 1}})
 
-    assert api.download_update(device_headers, 1).chunks == []
+    assert api.download_update(device_headers, version).chunks == []
 
 
 def test_keys_ascend_in_byte_order_across_chunks(api, device_headers, publish_tables):
@@ -85,18 +85,17 @@ def test_a_client_behind_the_delta_window_gets_a_snapshot(
     api, device_headers, publish_tables, monkeypatch
 ):
     monkeypatch.setattr(publishing, "MAX_DELTA_VERSIONS", 2)
-    for domain_count in range(1, 5):
-        publish_tables(create_domains(domain_count))
+    first, second, *_ = [publish_tables(create_domains(count)).version for count in range(1, 5)]
 
-    assert api.download_update(device_headers, 1).manifest["fromVersion"] is None
-    assert api.download_update(device_headers, 2).manifest["fromVersion"] == 2
+    assert api.download_update(device_headers, first).manifest["fromVersion"] is None
+    assert api.download_update(device_headers, second).manifest["fromVersion"] == second
 
 
 def test_a_client_that_lacks_most_entries_gets_a_snapshot(api, device_headers, publish_tables):
-    publish_tables(create_domains(1))
+    version = publish_tables(create_domains(1)).version
     publish_tables(create_domains(20_002))
 
-    assert api.download_update(device_headers, 1).manifest["fromVersion"] is None
+    assert api.download_update(device_headers, version).manifest["fromVersion"] is None
 
 
 def test_prunes_entries_behind_the_delta_window(engine, publish_tables, monkeypatch):
@@ -109,20 +108,20 @@ def test_prunes_entries_behind_the_delta_window(engine, publish_tables, monkeypa
 
 
 def test_keeps_payloads_for_a_day_after_they_are_superseded(engine, publish_tables, clock):
-    publish_tables(create_domains(1))
+    first = publish_tables(create_domains(1)).version
     clock.advance(days=7)
-    publish_tables(create_domains(2))
-    assert list_payload_versions(engine) == {1, 2}
+    second = publish_tables(create_domains(2)).version
+    assert list_payload_versions(engine) == {first, second}
 
     clock.advance(hours=24)
-    publish_tables(create_domains(3))
-    assert list_payload_versions(engine) == {2, 3}
+    third = publish_tables(create_domains(3)).version
+    assert list_payload_versions(engine) == {second, third}
 
 
-def test_concurrent_publications_get_consecutive_versions(publish_tables):
+def test_concurrent_publications_get_distinct_versions(publish_tables):
     releases = run_concurrently(publish_tables, [create_domains(count) for count in (1, 2, 3)])
 
-    assert sorted(release.version for release in releases) == [1, 2, 3]
+    assert len({release.version for release in releases}) == 3
 
 
 def test_a_failed_publication_keeps_the_previous_version(api, device_headers, publish_tables):

@@ -18,6 +18,10 @@ it.each(['012345', ' 012 345 ', '012-345', '０１２３４５'])('parses the co
   expect(parseCode(input)).toBe('012345');
 });
 
+it('parses a long code', () => {
+  expect(parseCode('012345 678901')).toBe('012345678901');
+});
+
 it.each(['', '12345', '1234567', '12345a'])('refuses the code %j', (input) => {
   expect(parseCode(input)).toBeNull();
 });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-export const CODE_LENGTH = 6;
+/** The server mails the long form while others are guessing an address's codes. */
+const CODE_PATTERN = /^(\d{6}|\d{12})$/;
 
 /** Pasted text often carries zero-width characters and direction marks. */
 function normalizeInput(input: string): string {
@@ -19,5 +20,5 @@ export function parseEmail(input: string): string | null {
 /** Returns the digits of a code typed with or without spaces and dashes, or null if `input` is not a code. */
 export function parseCode(input: string): string | null {
   const code = normalizeInput(input).replace(/[\s-]/g, '');
-  return code.length === CODE_LENGTH && /^\d+$/.test(code) ? code : null;
+  return CODE_PATTERN.test(code) ? code : null;
 }

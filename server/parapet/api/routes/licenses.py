@@ -86,9 +86,8 @@ async def _limit_failures(
     """Counts the block as a failure unless it completes, and then commits its changes."""
     limits = context.rate_limits.license_failures
     quota = Quota("license-failure", limits, requester, context.secret_key)
-    await quota.charge_event(database, now)
-    await database.commit()
-    yield
+    async with quota.charge_attempt(database, now):
+        yield
     await quota.refund_event(database)
     await database.commit()
 

@@ -55,12 +55,12 @@ async def download_threat_db(request: Request) -> Response:
     from_version = _parse_version(request.query_params.get("from"))
     # A current client needs no second query.
     if from_version is None or from_version != principal.newest_threat_db_version:
-        engine = (await get_context(request)).engine
-        async with AsyncSession(engine) as database:
-            payload = await find_update(database, from_version)
+        context = await get_context(request)
+        async with AsyncSession(context.engine) as database:
+            payload = await find_update(database, from_version, context.clock())
         if payload is not None:
             return StreamingResponse(
-                stream_payload(engine, payload),
+                stream_payload(context.engine, payload),
                 media_type=PAYLOAD_MEDIA_TYPE,
                 headers={**CACHE_HEADERS, "Content-Length": str(payload.size_bytes)},
             )
