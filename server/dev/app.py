@@ -3,8 +3,7 @@ from dataclasses import replace
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
-from sqlalchemy import URL, NullPool, create_engine
-from sqlmodel import Session
+from sqlalchemy import URL
 
 from dev.mail_sink import MailSink, ReceivedMail
 from dev.receipts import DevReceiptVerifier
@@ -12,6 +11,7 @@ from parapet.accounts.desktop_keys import create_desktop_keys
 from parapet.accounts.rate_limits import DEFAULT_RATE_LIMITS, RateLimits, Scope
 from parapet.api.app import create_app
 from parapet.clock import get_system_time
+from parapet.database import run_transaction
 from parapet.mail import Mailer
 
 SECRET_KEY = "parapet-development"  # noqa: S105
@@ -54,15 +54,13 @@ def create_dev_app(
         expose_headers=["Retry-After"],
     )
 
-    engine = create_engine(database_url, poolclass=NullPool)
-
     @app.get("/dev/mail", include_in_schema=False)
     async def list_mail() -> list[ReceivedMail]:
         return list(sink.messages)
 
     @app.post("/dev/desktop-keys", include_in_schema=False)
     def create_desktop_key() -> str:
-        with Session(engine) as database, database.begin():
+        with run_transaction(database_url) as database:
             return create_desktop_keys(database, 1, get_system_time())[0]
 
     return app

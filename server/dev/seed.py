@@ -7,7 +7,7 @@ from sqlalchemy import URL
 from sqlmodel import Session
 
 from parapet.clock import get_system_time
-from parapet.database import create_sync_engine
+from parapet.database import run_transaction
 from parapet.feeds.merging import publish_changes
 from parapet.feeds.models import FeedEntry, FeedSource, PendingChange
 from parapet.threatdb.models import TableName
@@ -24,13 +24,11 @@ def load_signing_key() -> Ed25519PrivateKey:
 
 def seed_database(database_url: URL) -> None:
     """Adds seed.json as a source if it is missing, and publishes any pending change."""
-    engine = create_sync_engine(database_url)
     now = get_system_time()
-    with Session(engine) as database, database.begin():
+    with run_transaction(database_url) as database:
         if database.get(FeedSource, SOURCE_ID) is None:
             _add_source(database, now)
         publish_changes(database, signing_key=load_signing_key(), now=now)
-    engine.dispose()
 
 
 def _add_source(database: Session, now: datetime) -> None:

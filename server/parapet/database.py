@@ -1,3 +1,5 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
 from enum import StrEnum
 from typing import Any
 
@@ -5,7 +7,7 @@ from psycopg.conninfo import make_conninfo
 from sqlalchemy import URL, Engine, Enum, create_engine, make_url
 from sqlalchemy.exc import ArgumentError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
-from sqlmodel import SQLModel
+from sqlmodel import Session, SQLModel
 
 DRIVER_NAME = "postgresql+psycopg"
 CONNECT_TIMEOUT_SECONDS = 5
@@ -63,6 +65,17 @@ def parse_database_url(text: str) -> URL:
 def create_sync_engine(database_url: URL) -> Engine:
     """Returns an engine for commands, migrations and background jobs."""
     return create_engine(database_url, connect_args=CONNECT_OPTIONS, **ENGINE_OPTIONS)
+
+
+@contextmanager
+def run_transaction(database_url: URL) -> Iterator[Session]:
+    """Opens a connection for one transaction, which commits unless the block raises."""
+    engine = create_sync_engine(database_url)
+    try:
+        with Session(engine, expire_on_commit=False) as database, database.begin():
+            yield database
+    finally:
+        engine.dispose()
 
 
 def create_api_engine(database_url: URL) -> AsyncEngine:

@@ -1,5 +1,5 @@
 import logging
-from typing import Literal, Protocol
+from typing import Protocol
 
 from aiosmtplib import SMTPException, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
@@ -7,6 +7,7 @@ from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail, SecretStr
 
 from parapet.errors import ErrorCode, ServiceError
+from parapet.settings import SmtpSecurity
 
 logger = logging.getLogger(__name__)
 
@@ -14,8 +15,6 @@ SENDER_NAME = "Parapet"
 # Shorter than the app's 10 s request timeout, so that the app receives the 503.
 SMTP_TIMEOUT_SECONDS = 8
 MIN_PERMANENT_FAILURE_REPLY_CODE = 500
-
-SmtpSecurity = Literal["starttls", "tls", "none"]
 
 
 class Mailer(Protocol):

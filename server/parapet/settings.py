@@ -3,7 +3,7 @@
 Each process loads only the groups that it needs. No secret has a default.
 """
 
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
 from pydantic import EmailStr, Field, PlainValidator, SecretStr, ValidationError
@@ -11,8 +11,9 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL
 
 from parapet.database import parse_database_url
-from parapet.mail import SmtpSecurity
 from parapet.threatdb.signing import is_development_key, parse_signing_key
+
+SmtpSecurity = Literal["starttls", "tls", "none"]
 
 
 def _parse_production_signing_key(seed_hex: str) -> Ed25519PrivateKey:

@@ -21,10 +21,9 @@ from parapet import cli
 from parapet.api.app import create_app
 from parapet.database import create_sync_engine
 from parapet.jobs import JobContext
-from parapet.threatdb.entries import select_literal_entries
 from parapet.threatdb.publishing import publish_version
 from tests.support.api import Api
-from tests.support.database import delete_rows
+from tests.support.database import delete_rows, select_literal_entries
 from tests.support.feeds import Operator
 
 
@@ -117,6 +116,11 @@ def api(create_api):
 @pytest.fixture
 def unlimited_api(create_api):
     return create_api(rate_limits=RELAXED_RATE_LIMITS)
+
+
+@pytest.fixture
+def api_without_smtp(create_api, closed_port):
+    return create_api(mailer=create_sink_mailer(closed_port))
 
 
 @pytest.fixture

@@ -17,7 +17,7 @@ from parapet.errors import ErrorCode, ServiceError
 from parapet.mail import Mailer
 
 SHORT_CODE_DIGIT_COUNT = 6
-# Safe without a limit on the failures of an address, which strangers could exhaust.
+# Safe without a limit on the failures of an address, which other clients could exhaust.
 LONG_CODE_DIGIT_COUNT = 12
 CODE_LIFETIME_MINUTES = 10
 CODE_LIFETIME = timedelta(minutes=CODE_LIFETIME_MINUTES)
@@ -103,7 +103,7 @@ class CodeService:
             col(OneTimeCode.email) == requester.email,
             col(OneTimeCode.purpose) == self.purpose,
         )
-        # Two candidates: the client's own code, which a stranger's request cannot displace, and the
+        # Two candidates: the client's own code, which no other client can replace, and the
         # newest other code, for a client whose network changed after its request.
         candidates = await database.exec(
             select(OneTimeCode.code_hash)

@@ -5,7 +5,8 @@ import secrets
 import unicodedata
 from datetime import datetime
 
-from sqlmodel import Session, insert
+from sqlalchemy import ARRAY, LargeBinary, literal
+from sqlmodel import Session, func, insert, select
 
 from parapet.accounts.models import Entitlement, LicenseSource
 
@@ -21,9 +22,12 @@ DIGITS_BY_LETTER = str.maketrans("OIL", "011")
 def create_desktop_keys(database: Session, key_count: int, now: datetime) -> list[str]:
     """Stores the hashes of `key_count` new keys and returns the keys. The caller commits."""
     keys = [_generate_key() for _ in range(key_count)]
+    key_hashes = literal(list(map(hash_desktop_key, keys)), ARRAY(LargeBinary))
     database.exec(
-        insert(Entitlement).values(source=LicenseSource.DESKTOP_KEY, created_at=now),
-        params=[{"identifier_hash": hash_desktop_key(key)} for key in keys],
+        insert(Entitlement).from_select(
+            ["source", "identifier_hash", "created_at"],
+            select(literal(LicenseSource.DESKTOP_KEY.value), func.unnest(key_hashes), literal(now)),
+        )
     )
     return keys
 
@@ -35,6 +39,7 @@ def hash_desktop_key(key: str) -> bytes:
 
 
 def _generate_key() -> str:
-    return "-".join(
-        "".join(secrets.choice(ALPHABET) for _ in range(GROUP_LENGTH)) for _ in range(GROUP_COUNT)
-    )
+    # The alphabet's length divides 256, so every character is equally likely.
+    random_bytes = secrets.token_bytes(GROUP_COUNT * GROUP_LENGTH)
+    key = "".join(ALPHABET[byte % len(ALPHABET)] for byte in random_bytes)
+    return "-".join(key[start : start + GROUP_LENGTH] for start in range(0, len(key), GROUP_LENGTH))

@@ -57,8 +57,8 @@ class Limit:
 class RateLimits:
     """The default limits.
 
-    Strangers can exhaust the limit of an address, so none blocks a sign-in for long. Two windows of
-    a pair can overlap one window of its address: two clients can request 40 codes in 15 minutes.
+    Other clients can exhaust the limit of an address, so its window is short. Two windows of a pair
+    can overlap one window of its address: two clients can request at most 40 codes in 15 minutes.
     """
 
     code_requests: Sequence[Limit] = (

@@ -23,6 +23,7 @@ from parapet.errors import ErrorCode
 from parapet.mail import Mailer
 
 MAX_BODY_SIZE_BYTES = 16 * 1024
+MAX_UPLOAD_SIZE_BYTES = 256 * 1024 * 1024
 
 
 def create_app(
@@ -71,8 +72,7 @@ def create_api() -> FastAPI:
     threatdb.add_route(app)
     for module in (auth, account, devices, licenses, events, health):
         app.include_router(module.router, max_body_size=MAX_BODY_SIZE_BYTES)
-    # An upload has its own, higher limit.
-    app.include_router(feeds.router)
+    app.include_router(feeds.router, max_body_size=MAX_UPLOAD_SIZE_BYTES)
     return app
 
 

@@ -8,7 +8,7 @@ from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
 from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
-from parapet.database import create_sync_engine
+from parapet.database import run_transaction
 from parapet.errors import ServiceError
 from parapet.settings import DatabaseSettings, PublisherSettings, load_settings
 
@@ -16,16 +16,13 @@ from parapet.settings import DatabaseSettings, PublisherSettings, load_settings
 @contextmanager
 def open_transaction() -> Iterator[Session]:
     """Commits at the end of the block. An expected failure rolls back and exits with status 1."""
-    engine = create_sync_engine(load_settings(DatabaseSettings).database_url)
     try:
-        with Session(engine, expire_on_commit=False) as database, database.begin():
+        with run_transaction(load_settings(DatabaseSettings).database_url) as database:
             yield database
     except ServiceError as error:
         raise SystemExit(f"Refused: {error.message}") from None
     except OperationalError as error:
         raise SystemExit(f"PostgreSQL failed: {str(error.orig).splitlines()[0]}") from None
-    finally:
-        engine.dispose()
 
 
 def get_signing_key(context: typer.Context) -> Ed25519PrivateKey:

@@ -12,8 +12,8 @@ SHUTDOWN_TIMEOUT_SECONDS = 30
 app = typer.Typer()
 
 
-@app.command()
-def serve(
+@app.command("serve")
+def serve_api(
     host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
     port: Annotated[int, typer.Option(help="Port to listen on.")] = 8000,
     workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,

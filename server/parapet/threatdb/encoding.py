@@ -27,6 +27,16 @@ class Operation(StrEnum):
 
 
 @dataclass(frozen=True)
+class Section:
+    """The rows of one table and operation, by key."""
+
+    table_name: TableName
+    operation: Operation
+    rows: Iterable[bytes]
+    """UTF-8 JSON: `"key":value` to upsert, `"key"` to delete."""
+
+
+@dataclass(frozen=True)
 class ChunkDescriptor:
     table_name: TableName
     operation: Operation
@@ -35,12 +45,11 @@ class ChunkDescriptor:
     sha256: str
 
 
-def encode_chunks(
-    table_name: TableName, operation: Operation, rows: Iterable[bytes]
-) -> Iterator[tuple[ChunkDescriptor, bytes]]:
-    """Yields compressed chunks. A row is UTF-8 JSON: `"key":value` to upsert, `"key"` to delete."""
+def encode_chunks(section: Section) -> Iterator[tuple[ChunkDescriptor, bytes]]:
+    """Yields compressed chunks."""
+    table_name, operation = section.table_name, section.operation
     template = b"{%b}" if operation is Operation.UPSERT else b"[%b]"
-    for batch in _batch_rows(rows):
+    for batch in _batch_rows(section.rows):
         content = gzip.compress(template % b",".join(batch), COMPRESSION_LEVEL, mtime=0)
         sha256 = hashlib.sha256(content).hexdigest()
         yield ChunkDescriptor(table_name, operation, len(batch), len(content), sha256), content

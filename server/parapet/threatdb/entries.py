@@ -1,8 +1,7 @@
 """The versioned entries. PostgreSQL computes every difference; Python only streams the rows."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator
 
-from pydantic import JsonValue
 from sqlalchemy import (
     Column,
     Connection,
@@ -10,7 +9,7 @@ from sqlalchemy import (
     SelectBase,
     Table,
     Text,
-    bindparam,
+    TextClause,
     func,
     insert,
     select,
@@ -19,7 +18,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import col
 
-from parapet.threatdb.encoding import MAX_CHUNK_ROWS, Operation
+from parapet.threatdb.encoding import MAX_CHUNK_ROWS, Operation, Section
 from parapet.threatdb.models import PublishedEntry, TableName
 
 # A null value stands for a removed key.
@@ -52,53 +51,11 @@ _SELECT_SNAPSHOT_ROWS = text("""
     ORDER BY key
 """)
 
-_SELECT_DELTA_ROWS = {
-    # Current entries that `from_version` lacks, or has with another value.
-    Operation.UPSERT: text("""
-        SELECT to_json(key)::text || ':' || value::text FROM published_entry AS entry
-        WHERE table_name = :table_name AND removed_version IS NULL
-            AND added_version > :from_version
-            AND NOT EXISTS (
-                SELECT FROM published_entry AS previous
-                WHERE (previous.table_name, previous.key, previous.value)
-                        = (entry.table_name, entry.key, entry.value)
-                    AND previous.added_version <= :from_version
-                    AND previous.removed_version > :from_version
-            )
-        ORDER BY key
-    """),
-    # Keys of `from_version` that have no current entry.
-    Operation.DELETE: text("""
-        SELECT to_json(key)::text FROM published_entry AS previous
-        WHERE table_name = :table_name
-            AND added_version <= :from_version AND removed_version > :from_version
-            AND NOT EXISTS (
-                SELECT FROM published_entry AS entry
-                WHERE (entry.table_name, entry.key) = (previous.table_name, previous.key)
-                    AND entry.removed_version IS NULL
-            )
-        ORDER BY key
-    """),
-}
-
 
 def configure_bulk_queries(connection: Connection) -> None:
     """Tunes the current transaction for joins and sorts of millions of rows."""
     # The default of 4 MB spills them to disk. JIT compilation costs more than it saves.
     connection.execute(text("SET LOCAL work_mem = '128MB'; SET LOCAL jit = off"))
-
-
-def select_literal_entries(tables: Mapping[str, Mapping[str, JsonValue]]) -> SelectBase:
-    """Returns an entries query for a small in-memory `{table name: {key: value}}`."""
-    document = {TableName(name).value: entries for name, entries in tables.items()}
-    return (
-        text("""
-            SELECT tables.key AS table_name, entries.key, entries.value
-            FROM jsonb_each(:document) AS tables, jsonb_each(tables.value) AS entries
-        """)
-        .bindparams(bindparam("document", document, type_=JSONB))
-        .columns(*(Column(column.name, column.type) for column in _CHANGED_ENTRY.columns))
-    )
 
 
 def replace_entries(connection: Connection, entries: SelectBase, version: int) -> int:
@@ -145,30 +102,15 @@ def count_entries(connection: Connection) -> dict[TableName, int]:
     return {TableName(table_name): entry_count for table_name, entry_count in rows}
 
 
-def count_changes(connection: Connection, from_version: int) -> int:
-    """Returns an upper bound of the row count of the delta since `from_version`."""
-    change_count: int = connection.execute(
-        text("""
-            SELECT count(*) FROM published_entry
-            WHERE (added_version > :from_version AND removed_version IS NULL)
-                OR (added_version <= :from_version AND removed_version > :from_version)
-        """),
-        {"from_version": from_version},
-    ).scalar_one()
-    return change_count
+def read_snapshot_sections(connection: Connection) -> Iterator[Section]:
+    for table_name in TableName:
+        query = _SELECT_SNAPSHOT_ROWS.bindparams(table_name=table_name.value)
+        yield Section(table_name, Operation.UPSERT, stream_rows(connection, query))
 
 
-def stream_rows(
-    connection: Connection, table_name: TableName, operation: Operation, from_version: int | None
-) -> Iterator[bytes]:
-    """Yields the JSON rows of a delta, or of the snapshot if `from_version` is None, by key."""
-    if from_version is None and operation is Operation.DELETE:
-        return
-    with connection.execute(
-        _SELECT_SNAPSHOT_ROWS if from_version is None else _SELECT_DELTA_ROWS[operation],
-        {"table_name": table_name.value, "from_version": from_version},
-        execution_options={"stream_results": True},
-    ) as result:
+def stream_rows(connection: Connection, query: TextClause) -> Iterator[bytes]:
+    """Yields the text column of `query` as UTF-8, through a server-side cursor."""
+    with connection.execute(query, execution_options={"stream_results": True}) as result:
         # Without a size, the partition of a textual query is the whole result.
         for rows in result.scalars().partitions(MAX_CHUNK_ROWS):
             yield from map(str.encode, rows)

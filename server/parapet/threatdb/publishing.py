@@ -1,26 +1,26 @@
 """Creates a version and stores every payload that the API serves for it."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime, timedelta
 
 from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
 from sqlalchemy import SelectBase
 from sqlmodel import Session, col, delete, func, insert, select
 
+from parapet.threatdb.deltas import count_changes, open_deltas
 from parapet.threatdb.encoding import (
     MAX_CHUNK_ROWS,
     ChunkDescriptor,
-    Operation,
+    Section,
     encode_chunks,
     encode_header,
 )
 from parapet.threatdb.entries import (
     configure_bulk_queries,
-    count_changes,
     count_entries,
     prune_entries,
+    read_snapshot_sections,
     replace_entries,
-    stream_rows,
 )
 from parapet.threatdb.models import Payload, PayloadPart, TableName, ThreatDb
 from parapet.threatdb.versions import compute_next_version
@@ -57,14 +57,21 @@ def publish_version(
     )
     database.add(release)
     database.flush()
-    snapshot = _store_payload(database, release, None, entry_counts, signing_key)
+    sections = read_snapshot_sections(connection)
+    snapshot = _store_payload(database, release, None, sections, entry_counts, signing_key)
     release.size_bytes = snapshot.size_bytes
 
     # A larger delta saves little over the snapshot, and each later version would rebuild it.
     max_change_count = max(MAX_CHUNK_ROWS, signature_count // 2)
-    for from_version in recent_versions:
-        if count_changes(connection, from_version) <= max_change_count:
-            _store_payload(database, release, from_version, entry_counts, signing_key)
+    from_versions = [
+        from_version
+        for from_version in recent_versions
+        if count_changes(connection, from_version) <= max_change_count
+    ]
+    with open_deltas(connection, min(from_versions, default=version)) as deltas:
+        for from_version in from_versions:
+            sections = deltas.read_sections(from_version)
+            _store_payload(database, release, from_version, sections, entry_counts, signing_key)
 
     prune_entries(connection, min(recent_versions, default=version))
     _prune_payloads(database, now)
@@ -88,6 +95,7 @@ def _store_payload(
     database: Session,
     release: ThreatDb,
     from_version: int | None,
+    sections: Iterable[Section],
     entry_counts: Mapping[TableName, int],
     signing_key: Ed25519PrivateKey,
 ) -> Payload:
@@ -105,12 +113,10 @@ def _store_payload(
         )
 
     chunks: list[ChunkDescriptor] = []
-    for table_name in TableName:
-        for operation in Operation:
-            rows = stream_rows(database.connection(), table_name, operation, from_version)
-            for chunk, content in encode_chunks(table_name, operation, rows):
-                chunks.append(chunk)
-                store_part(len(chunks), content)
+    for section in sections:
+        for chunk, content in encode_chunks(section):
+            chunks.append(chunk)
+            store_part(len(chunks), content)
     header = encode_header(
         from_version=from_version,
         version=release.version,

@@ -1,6 +1,5 @@
 import pytest
 
-from dev.mail_sink import create_sink_mailer
 from tests.support.api import EMAIL, WRONG_CODE, get_error, run_concurrently
 
 INVALID_CODE = (400, "invalid_code")
@@ -148,12 +147,18 @@ def test_the_stored_hash_depends_on_the_secret_key(api, create_api):
     assert get_error(create_api(secret_key="other").verify_code(code)) == INVALID_CODE
 
 
-def test_answers_503_when_smtp_is_down(create_api, closed_port):
-    mailer = create_sink_mailer(closed_port)
-
-    response = create_api(mailer=mailer).client.post("/auth/code", json={"email": EMAIL})
+def test_answers_503_when_smtp_is_down(api_without_smtp):
+    response = api_without_smtp.client.post("/auth/code", json={"email": EMAIL})
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+def test_a_request_during_an_smtp_outage_keeps_the_previous_code(api, api_without_smtp):
+    code = api.request_code()
+
+    api_without_smtp.client.post("/auth/code", json={"email": EMAIL})
+
+    assert api.verify_code(code).status_code == 200
 
 
 @pytest.mark.parametrize(

@@ -1,7 +1,6 @@
 import pytest
 from pydantic import SecretStr
 
-from parapet.api.routes import feeds
 from tests.support.api import get_error
 from tests.support.feeds import FILE_HASH
 
@@ -20,12 +19,17 @@ def upload_feed(api, *contents, headers=OPERATOR_HEADERS, **fields):
     return api.client.post("/operator/feeds", data=FIELDS | fields, files=files, headers=headers)
 
 
-def test_imports_the_files_and_reports_the_result(operator_api, operator):
-    response = upload_feed(operator_api, "a.test\ncom", FILE_HASH, threatName="Spy", title="")
+def test_imports_the_files(operator_api, operator):
+    upload_feed(operator_api, "a.test", FILE_HASH, threatName="Spy", title="")
 
     tables = operator.publish_tables()
     assert tables["domains"] == {"a.test": 4}
     assert tables["file_hashes"][FILE_HASH] == ["malware", "Spy"]
+
+
+def test_reports_the_result_of_an_import(operator_api):
+    response = upload_feed(operator_api, "a.test\ncom", FILE_HASH)
+
     assert response.json() == {
         "source": "feed",
         "entryCount": 2,
@@ -70,7 +74,11 @@ def test_names_the_cause_of_a_refused_file(operator_api):
     assert "list.txt: the file is empty" in response.json()["message"]
 
 
-def test_limits_the_upload_size(operator_api, monkeypatch):
-    monkeypatch.setattr(feeds, "MAX_UPLOAD_BYTES", 1_000)
+@pytest.mark.parametrize("headers", [{}, {"Content-Length": "1"}], ids=["declared", "undeclared"])
+def test_limits_the_upload_size(create_api, monkeypatch, headers):
+    monkeypatch.setattr("parapet.api.app.MAX_UPLOAD_SIZE_BYTES", 1_000)
+    api = create_api(operator_token=SecretStr(OPERATOR_TOKEN))
 
-    assert get_error(upload_feed(operator_api, "a.test\n" * 200)) == (422, "invalid_request")
+    response = upload_feed(api, "a.test\n" * 200, headers=OPERATOR_HEADERS | headers)
+
+    assert response.status_code == 413

@@ -4,14 +4,14 @@ from tests.support.database import count_rows
 INVALID_CODE = (400, "invalid_code")
 
 
-def test_the_mail_says_what_the_code_does(api, device_headers, mail_sink):
+def test_the_mail_states_the_purpose_of_the_code(api, device_headers, mail_sink):
     api.request_pin_reset_code(device_headers)
 
     assert mail_sink.messages[0].to == EMAIL
     assert "resets the parental PIN on that device after 24 hours" in mail_sink.messages[0].text
 
 
-def test_returns_the_account_and_the_server_time_without_a_new_session(api, engine):
+def test_returns_the_account_and_the_server_time(api):
     session = api.verify_code(api.request_code()).json()
     headers = {"Authorization": f"Bearer {session['token']}"}
 
@@ -21,6 +21,11 @@ def test_returns_the_account_and_the_server_time_without_a_new_session(api, engi
         "accountId": session["account"]["id"],
         "serverTime": "2027-01-10T06:00:00Z",
     }
+
+
+def test_a_reset_creates_no_session(api, device_headers, engine):
+    api.verify_pin_reset_code(device_headers, api.request_pin_reset_code(device_headers))
+
     assert count_rows(engine, "auth_session") == [1]
 
 

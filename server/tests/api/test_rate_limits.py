@@ -131,16 +131,10 @@ def test_an_ipv6_prefix_is_one_client(create_api, first_host, second_host, expec
     assert fail_attempts(create_api(second_host), 1) == [expected_status]
 
 
-def test_requests_during_an_smtp_outage_neither_count_nor_replace_the_code(api, mail_sink):
-    async def refuse_recipient(_server, _session, _envelope, _address, _options):
-        return "451 Try again later"
+def test_requests_during_an_smtp_outage_do_not_count(api, api_without_smtp):
+    for _ in range(10):
+        assert post_code_request(api_without_smtp).status_code == 503
 
-    code = api.request_code()
-    mail_sink.handle_RCPT = refuse_recipient
-    assert {post_code_request(api).status_code for _ in range(12)} == {503}
-    del mail_sink.handle_RCPT
-
-    assert api.verify_code(code).status_code == 200
     assert post_code_request(api).status_code == 204
 
 

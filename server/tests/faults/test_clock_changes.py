@@ -1,4 +1,4 @@
-"""The server's clock is a year ahead for a while, and is then set back."""
+"""The server's clock is set forward and back."""
 
 import pytest
 
@@ -53,14 +53,19 @@ def test_a_request_corrects_a_last_seen_time_in_the_future(api, device_headers, 
     assert api.list_devices(device_headers)[0]["lastSeen"] == "2026-01-10T06:00:00Z"
 
 
-@pytest.mark.parametrize("offset_days", [OFFSET_DAYS, -OFFSET_DAYS])
-def test_a_device_gets_a_newer_delta_after_a_clock_change(api, publish_tables, clock, offset_days):
+def test_serves_a_delta_between_versions_above_32_bits(api, publish_tables, clock):
+    clock.advance(days=100 * OFFSET_DAYS)
     version = publish_tables({"domains": {"a.test": 1}}).version
-    clock.advance(days=offset_days)
     publish_tables({"domains": {"b.test": 1}})
     headers = api.sign_in()
     api.activate_device(headers)
 
-    manifest = api.download_update(headers, version).manifest
+    assert api.download_update(headers, version).chunks == [["a.test"], {"b.test": 1}]
 
-    assert manifest["fromVersion"] == version < manifest["version"]
+
+def test_versions_ascend_after_the_clock_was_set_back(publish_tables, clock):
+    version = publish_tables({"domains": {"a.test": 1}}).version
+
+    clock.advance(days=-OFFSET_DAYS)
+
+    assert publish_tables({"domains": {"b.test": 1}}).version > version

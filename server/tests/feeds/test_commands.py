@@ -24,13 +24,16 @@ def run_command(command):
 
 
 def test_imports_publishes_and_exports_a_signed_snapshot(tmp_path):
-    output = run_command(IMPORT_COMMAND).output
+    run_command(IMPORT_COMMAND)
     run_command("publish-threatdb")
     run_command("export-threatdb out.ptdb")
 
     tables = decode_payload((tmp_path / "out.ptdb").read_bytes()).apply_to({})
     assert tables["domains"] == {"casino.test": 8}
-    assert output.splitlines() == [
+
+
+def test_an_import_prints_its_report():
+    assert run_command(IMPORT_COMMAND).output.splitlines() == [
         "bets: 1 entries, 1 added, 0 changed, 0 removed, 1 skipped",
         "  1 public_suffix",
         "    list.txt:2: 'co.uk'",

@@ -1,13 +1,12 @@
 import pytest
 from sqlalchemy import text
 
-from dev.seed import load_signing_key
 from parapet.feeds.jobs import JOBS
-from parapet.jobs import JobContext, create_celery_app, prune_broker_messages
+from parapet.jobs import create_celery_app, prune_broker_messages
 
 
-def test_the_scheduled_task_publishes_pending_changes(engine, clock, operator):
-    app = create_celery_app(JobContext(engine, clock, load_signing_key()), JOBS)
+def test_the_scheduled_task_publishes_pending_changes(job_context, operator):
+    app = create_celery_app(job_context, JOBS)
     operator.import_files("feed", "a.test")
 
     app.tasks[app.conf.beat_schedule["publish_threat_db"]["task"]].apply(throw=True)
@@ -17,15 +16,14 @@ def test_the_scheduled_task_publishes_pending_changes(engine, clock, operator):
 
 # Kombu's table models use a loader strategy that SQLAlchemy 2.1 deprecates.
 @pytest.mark.filterwarnings("ignore:The ``noload`` loader strategy")
-def test_pruning_keeps_only_unconsumed_broker_messages(engine, clock):
-    context = JobContext(engine, clock, load_signing_key())
-    app = create_celery_app(context, JOBS)
+def test_pruning_keeps_only_unconsumed_broker_messages(engine, job_context):
+    app = create_celery_app(job_context, JOBS)
     with app.connection() as connection, connection.SimpleQueue("test") as queue:
         queue.put("consumed")
         queue.put("waiting")
         queue.get_nowait().ack()
 
-    prune_broker_messages(context)
+    prune_broker_messages(job_context)
 
     with engine.begin() as database:
         visibilities = database.scalars(text("SELECT visible FROM kombu_message")).all()

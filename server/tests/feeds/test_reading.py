@@ -69,7 +69,7 @@ ENCODERS = {
 
 @pytest.mark.parametrize("encoding", ENCODERS)
 @pytest.mark.parametrize("sample", SAMPLES)
-def test_detects_and_reads_each_format_however_it_was_saved(sample, encoding):
+def test_detects_and_reads_each_format_in_each_encoding(sample, encoding):
     text, expected_keys = SAMPLES[sample]
 
     assert read_keys(ENCODERS[encoding](text)) == expected_keys

@@ -1,4 +1,5 @@
-from sqlalchemy import func, select, text
+from sqlalchemy import bindparam, column, func, select, text
+from sqlalchemy.dialects.postgresql import JSONB
 
 from parapet.metadata import metadata
 
@@ -43,3 +44,15 @@ def restore_backup(engine, backup):
         for table, rows in backup.items():
             if rows:
                 connection.execute(table.insert(), rows)
+
+
+def select_literal_entries(tables):
+    """Returns the entries query of `publish_version` for `{table name: {key: value}}`."""
+    return (
+        text("""
+            SELECT tables.key AS table_name, entries.key, entries.value
+            FROM jsonb_each(:document) AS tables, jsonb_each(tables.value) AS entries
+        """)
+        .bindparams(bindparam("document", tables, type_=JSONB))
+        .columns(column("table_name"), column("key"), column("value"))
+    )

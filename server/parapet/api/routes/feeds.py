@@ -10,21 +10,18 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from pydantic import ConfigDict, InstanceOf, ValidationError, WithJsonSchema
 from sqlalchemy import URL
-from sqlmodel import Session
 from starlette.datastructures import FormData, UploadFile
 
 from parapet.api.dependencies import ContextDep, NowDep
 from parapet.api.errors import describe_errors
 from parapet.api.schemas import Schema
-from parapet.database import create_sync_engine
+from parapet.database import run_transaction
 from parapet.errors import ErrorCode, ServiceError
 from parapet.feeds.formats.detection import FeedFormat
 from parapet.feeds.importing import CreditText, ImportReport, SourceDetails, import_feed
-from parapet.feeds.indicators import FeedError, SkipReason
+from parapet.feeds.indicators import SkipReason
 from parapet.feeds.models import Verdict
 from parapet.feeds.reading import Category, FeedFile, ReadOptions
-
-MAX_UPLOAD_BYTES = 256 * 1024 * 1024
 
 BinaryFile = Annotated[
     InstanceOf[UploadFile], WithJsonSchema({"type": "string", "format": "binary"})
@@ -92,10 +89,6 @@ router = APIRouter(
 @router.post("", openapi_extra={"requestBody": _describe_request_body()})
 async def upload_feed(request: Request, context: ContextDep, now: NowDep) -> ImportReportResponse:
     """Replaces the entries of a source with those of the files. The worker publishes the change."""
-    content_length = request.headers.get("Content-Length", "")
-    is_chunked = "Transfer-Encoding" in request.headers
-    if is_chunked or not content_length.isdecimal() or int(content_length) > MAX_UPLOAD_BYTES:
-        raise FeedError(f"Content-Length is required and must be at most {MAX_UPLOAD_BYTES}")
     async with request.form() as form:
         upload = _validate_form(form)
         report = await to_thread.run_sync(_import_upload, context.engine.url, upload, now)
@@ -116,11 +109,7 @@ def _import_upload(database_url: URL, upload: FeedUpload, now: datetime) -> Impo
     files = [FeedFile(file.filename or "file", file.file) for file in upload.file]
     options = ReadOptions(upload.format, upload.category, upload.threat_name, upload.max_verdict)
     # An import holds its connection for seconds, so it does not take one from the API's pool.
-    engine = create_sync_engine(database_url)
-    try:
-        with Session(engine) as database, database.begin():
-            return import_feed(
-                database, upload, files, options, allow_shrink=upload.allow_shrink, now=now
-            )
-    finally:
-        engine.dispose()
+    with run_transaction(database_url) as database:
+        return import_feed(
+            database, upload, files, options, allow_shrink=upload.allow_shrink, now=now
+        )
