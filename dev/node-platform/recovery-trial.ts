@@ -10,6 +10,7 @@ import { createBackgroundStandIns } from '../stand-ins/background';
 import { createManualClock } from '../stand-ins/clock';
 import type { AttackMode } from '../stand-ins/file-attack';
 import { createPermissions } from '../stand-ins/permissions';
+import { measureMilliseconds } from './measure-milliseconds';
 import { createNodePlatform } from './node-platform';
 
 export interface TrialResult {
@@ -18,6 +19,8 @@ export interface TrialResult {
   /** How many files equal their original after the restore. */
   recoveredCount: number;
   copyMs: number;
+  /** The handling of the events that follow the alert. */
+  inspectMs: number;
   restoreMs: number;
 }
 
@@ -52,12 +55,6 @@ function overwriteFile(path: string, sizeBytes: number, mode: AttackMode): FileE
   return [{ type: 'renamed', path: `${path}.locked`, previousPath: path }];
 }
 
-async function measureDuration(operation: () => Promise<void>): Promise<number> {
-  const startedAt = performance.now();
-  await operation();
-  return Math.round(performance.now() - startedAt);
-}
-
 async function runTrialIn(root: string, fileCount: number, mode: AttackMode): Promise<TrialResult> {
   const storage = join(root, 'storage');
   const originals = writeOriginals(join(storage, 'Documents'), fileCount);
@@ -82,7 +79,7 @@ async function runTrialIn(root: string, fileCount: number, mode: AttackMode): Pr
   });
   const { fileRecovery } = services;
   await services.start();
-  const copyMs = await measureDuration(async () => {
+  const copyMs = await measureMilliseconds(async () => {
     await fileRecovery.setEnabled(true);
     await fileRecovery.synchronize();
   });
@@ -99,9 +96,11 @@ async function runTrialIn(root: string, fileCount: number, mode: AttackMode): Pr
       alertFileCount = isAlertShown ? index + 1 : Infinity;
     }
   }
-  await background.backgroundTasks.runTask(DEVICE_EVENTS_TASK);
+  const inspectMs = await measureMilliseconds(() =>
+    background.backgroundTasks.runTask(DEVICE_EVENTS_TASK),
+  );
 
-  const restoreMs = await measureDuration(async () => {
+  const restoreMs = await measureMilliseconds(async () => {
     const versions = await fileRecovery.listVersions('damaged');
     await fileRecovery.startRestore(versions.map(({ id }) => id));
     await fileRecovery.finishRestore();
@@ -109,7 +108,7 @@ async function runTrialIn(root: string, fileCount: number, mode: AttackMode): Pr
   const recoveredCount = [...originals].filter(
     ([path, bytes]) => fs.existsSync(path) && fs.readFileSync(path).equals(bytes),
   ).length;
-  return { alertFileCount, recoveredCount, copyMs, restoreMs };
+  return { alertFileCount, recoveredCount, copyMs, inspectMs, restoreMs };
 }
 
 /**

@@ -6,7 +6,9 @@ import { type FileRecord, getUsedBytes, saveRecords, selectRecords } from './fil
 import { type ChangeVerdict, judgeChange } from './judge-change';
 import { deleteCopyIfUnused, thinVersions } from './prune-copies';
 import {
+  BATCH_FILE_COUNT,
   getCopyPath,
+  limitBatchSize,
   listActiveDirectories,
   mapConcurrently,
   type RecoveryContext,
@@ -14,8 +16,6 @@ import {
 
 /** Twice the level at which Android reports that storage is running out. */
 export const RESERVED_FREE_BYTES = 1e9;
-const BATCH_FILE_COUNT = 64;
-const BATCH_SIZE_BYTES = 32e6;
 
 interface Capacity {
   remainingBytes: number;
@@ -114,26 +114,31 @@ async function copyFile(
   return { record: copiedRecord, newVersion: { sha256, sizeBytes, isTrusted } };
 }
 
-/** Returns the hashes of the versions that it displaces. */
-async function addVersion(
+/** Returns the hashes of the versions that the new ones displace. */
+async function addVersions(
   transaction: SqlExecutor,
-  { record, newVersion }: CopyResult,
+  results: readonly CopyResult[],
   now: number,
 ): Promise<string[]> {
-  if (newVersion === undefined) {
-    return [];
-  }
-  if (record.copy !== null) {
-    await transaction.query(
-      'UPDATE recovery_versions SET replaced_at = ? WHERE path = ? AND replaced_at IS NULL',
-      [now, record.path],
-    );
-  }
-  await transaction.query(
-    'INSERT INTO recovery_versions (path, sha256, size_bytes, is_trusted, copied_at) VALUES (?, ?, ?, ?, ?)',
-    [record.path, newVersion.sha256, newVersion.sizeBytes, Number(newVersion.isTrusted), now],
+  const versions = results.flatMap(({ record, newVersion }) =>
+    newVersion ? { ...newVersion, path: record.path, isFirst: record.copy === null } : [],
   );
-  return record.copy === null ? [] : thinVersions(transaction, record.path);
+  const parameters = [now, JSON.stringify(versions)];
+  await transaction.query(
+    `UPDATE recovery_versions SET replaced_at = ?
+     WHERE path IN (SELECT value ->> 'path' FROM json_each(?)) AND replaced_at IS NULL`,
+    parameters,
+  );
+  await transaction.query(
+    `INSERT INTO recovery_versions (path, sha256, size_bytes, is_trusted, copied_at)
+     SELECT value ->> 'path', value ->> 'sha256', value ->> 'sizeBytes', value ->> 'isTrusted', ? FROM json_each(?)`,
+    parameters,
+  );
+  const displacedHashes: string[] = [];
+  for (const { path } of versions.filter(({ isFirst }) => !isFirst)) {
+    displacedHashes.push(...(await thinVersions(transaction, path)));
+  }
+  return displacedHashes;
 }
 
 /** Smallest first, so that a budget covers the most files. A suspicious change waits until no burst can follow. */
@@ -154,11 +159,7 @@ async function selectBatch(context: RecoveryContext, capacity: Capacity): Promis
     `${isReady} ORDER BY file.size_bytes LIMIT ${BATCH_FILE_COUNT}`,
     parameters,
   );
-  let batchSizeBytes = 0;
-  return records.filter(({ sizeBytes }, index) => {
-    batchSizeBytes += sizeBytes;
-    return index === 0 || batchSizeBytes <= BATCH_SIZE_BYTES;
-  });
+  return limitBatchSize(records);
 }
 
 /** Returns false if nothing is left to copy. A copy is on disk and verified before its version is recorded. */
@@ -178,17 +179,12 @@ async function copyBatch(context: RecoveryContext): Promise<boolean> {
       return { record: { ...record, status } };
     }),
   );
-  const displacedHashes: string[] = [];
-  await database.runTransaction(async (transaction) => {
+  const displacedHashes = await database.runTransaction(async (transaction) => {
     await saveRecords(
       transaction,
       results.map(({ record }) => record),
     );
-    for (const result of results) {
-      displacedHashes.push(
-        ...(await addVersion(transaction, result, platform.clock.getWallTime())),
-      );
-    }
+    return addVersions(transaction, results, platform.clock.getWallTime());
   });
   for (const sha256 of displacedHashes) {
     await deleteCopyIfUnused(context, sha256);

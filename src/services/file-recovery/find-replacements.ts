@@ -101,32 +101,18 @@ async function isReplacement(
   }
 }
 
-/**
- * Pairs files that have disappeared with new files in the same directory that are their ciphertext, and returns both
- * with their new status. One file of each pair is among `updates`, which are not saved yet.
- */
-export async function findReplacements(
+function canBeCiphertext({ fingerprint, status }: FileRecord): boolean {
+  return fingerprint !== null && status !== 'ciphertext' && status !== 'damaged';
+}
+
+/** Returns the records that it pairs, with their new status. One path of each pair is in `changedPaths`. */
+async function pairRecords(
   context: RecoveryContext,
-  updates: readonly FileRecord[],
+  records: readonly FileRecord[],
+  changedPaths: ReadonlySet<string>,
   now: number,
 ): Promise<FileRecord[]> {
-  const updatedPaths = new Set(updates.map(({ path }) => path));
-  const directories = new Set(updates.map(({ path }) => getParentDirectory(path)));
-  const hasDeletion = updates.some(({ fingerprint }) => fingerprint === null);
-  const storedRecords = await selectRecords(
-    context.database,
-    `directory IN (SELECT value FROM json_each(?1)) AND changed_at >= ?2
-     AND (fingerprint IS NULL OR (?3 AND created_at >= ?2 AND status != 'ciphertext'))`,
-    [JSON.stringify([...directories]), now - PAIRING_WINDOW_MS, Number(hasDeletion)],
-  );
-  const records = [...updates, ...storedRecords.filter(({ path }) => !updatedPaths.has(path))];
-  const index = indexFiles(
-    records.filter(
-      ({ fingerprint, status }) =>
-        fingerprint !== null && status !== 'ciphertext' && status !== 'damaged',
-    ),
-  );
-
+  const index = indexFiles(records.filter(canBeCiphertext));
   const pairedRecords = new Map<string, FileRecord>();
   for (const original of records) {
     const { path, copy, fingerprint } = original;
@@ -135,7 +121,7 @@ export async function findReplacements(
     }
     const judgedPaths = new Set<string>();
     for (const candidate of listCandidates(index, path, copy.sizeBytes)) {
-      const isNewPair = updatedPaths.has(path) || updatedPaths.has(candidate.path);
+      const isNewPair = changedPaths.has(path) || changedPaths.has(candidate.path);
       const isTaken = pairedRecords.has(candidate.path) || judgedPaths.has(candidate.path);
       // A copy time in the future means that the date was set back, so the order is unknown.
       const predatesCopy = candidate.createdAt <= copy.copiedAt && copy.copiedAt <= now;
@@ -153,4 +139,40 @@ export async function findReplacements(
     }
   }
   return [...pairedRecords.values()];
+}
+
+/**
+ * Pairs files that have disappeared with new files in the same directory that are their ciphertext, and returns both
+ * with their new status. One file of each pair is among `updates`, which are not saved yet.
+ */
+export async function findReplacements(
+  context: RecoveryContext,
+  updates: readonly FileRecord[],
+  now: number,
+): Promise<FileRecord[]> {
+  const deletedFiles = updates.filter(({ fingerprint }) => fingerprint === null);
+  const newFiles = updates.filter((file) => canBeCiphertext(file) && file.status !== 'copied');
+  const changedFiles = [...deletedFiles, ...newFiles];
+  const changedPaths = new Set(changedFiles.map(({ path }) => path));
+  // A batch of renames holds both files of each pair. Reading its whole directory would make an attack quadratic.
+  const batchPairs = await pairRecords(context, changedFiles, changedPaths, now);
+  if (batchPairs.length === changedFiles.length) {
+    return batchPairs;
+  }
+
+  const directories = new Set(changedFiles.map(({ path }) => getParentDirectory(path)));
+  const storedRecords = await selectRecords(
+    context.database,
+    `directory IN (SELECT value FROM json_each(?1)) AND changed_at >= ?2
+     AND iif(fingerprint IS NULL, ?3, ?4 AND created_at >= ?2 AND status != 'ciphertext')`,
+    [
+      JSON.stringify([...directories]),
+      now - PAIRING_WINDOW_MS,
+      newFiles.length,
+      deletedFiles.length,
+    ],
+  );
+  const updatedPaths = new Set(updates.map(({ path }) => path));
+  const records = [...updates, ...storedRecords.filter(({ path }) => !updatedPaths.has(path))];
+  return pairRecords(context, records, changedPaths, now);
 }

@@ -12,13 +12,14 @@ import {
 import { findReplacements } from './find-replacements';
 import { judgeChange, readIsOpaque } from './judge-change';
 import {
+  BATCH_FILE_COUNT,
   getCopyPath,
   isInDirectories,
   listActiveDirectories,
+  mapConcurrently,
   type RecoveryContext,
 } from './recovery-context';
 
-const BATCH_FILE_COUNT = 64;
 /** Android's thumbnail cache, unfinished and trashed media, and Parapet's temporary files. */
 const IGNORED_PATH = /\/\.(thumbnails(\/|$)|(pending|trashed)-\d+-|parapet-[^/]*\.tmp$)/;
 
@@ -92,7 +93,8 @@ export async function inspectBatch(
   const now = platform.clock.getWallTime();
   const records = new Map((await findRecords(database, paths)).map((row) => [row.path, row]));
   const entries = await platform.files.resolvePaths(paths);
-  const updates: FileRecord[] = [];
+  const presentFiles: FileInfo[] = [];
+  const missingRecords: FileRecord[] = [];
   const obsoletePaths: string[] = [];
 
   for (const [index, path] of paths.entries()) {
@@ -102,16 +104,24 @@ export async function inspectBatch(
       continue;
     }
     if ('type' in entry && entry.type === 'file' && entry.path === path) {
-      const knownRecord = record ?? createRecord(path, 'pending', now);
-      updates.push(await inspectFile(context, entry, knownRecord, now));
+      presentFiles.push(entry);
     } else if (record?.copy === null) {
       obsoletePaths.push(path);
     } else if (record !== undefined && record.fingerprint !== null) {
       const status = record.status === 'damaged' ? 'damaged' : 'missing';
-      updates.push({ ...record, status, fingerprint: null, changedAt: now });
+      missingRecords.push({ ...record, status, fingerprint: null, changedAt: now });
     }
   }
 
+  const presentRecords = await mapConcurrently(presentFiles, (file) =>
+    inspectFile(
+      context,
+      file,
+      records.get(file.path) ?? createRecord(file.path, 'pending', now),
+      now,
+    ),
+  );
+  const updates = [...missingRecords, ...presentRecords];
   const replacements = await findReplacements(context, updates, now);
   const isNewAlert = await database.runTransaction(async (transaction) => {
     await saveRecords(transaction, [...updates, ...replacements]);

@@ -1,8 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { FileError, type DirectoryListing } from '../../platform/file-system';
 import type { SqlExecutor } from '../../storage/database';
-import { unwrapResult } from '../files/file-checks';
+import { listFiles } from '../files/file-checks';
 import { getFileName } from '../files/paths';
 import { findAlertTime } from './attack-alert';
 import { deleteRecords } from './file-records';
@@ -56,12 +55,7 @@ export async function deleteUnusedCopies({ database, platform }: RecoveryContext
   const { copyDirectory } = platform.recoveryStorage;
   const rows = await database.query<{ sha256: string }>('SELECT sha256 FROM recovery_versions');
   const usedHashes = new Set(rows.map(({ sha256 }) => sha256));
-  const listings = await platform.files.listDirectories([copyDirectory]);
-  const listing = unwrapResult<DirectoryListing>(copyDirectory, listings);
-  if (listing === null) {
-    throw new FileError('not_found', copyDirectory);
-  }
-  for (const { path } of listing.entries) {
+  for (const { path } of await listFiles(platform.files, copyDirectory)) {
     if (!usedHashes.has(getFileName(path))) {
       await platform.files.deleteFile(path);
     }

@@ -3,9 +3,12 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { Platform } from '../../platform/platform';
 import type { StoredDocument } from '../../storage/document-store';
 import { containsPath, joinPath } from '../files/paths';
+import { hasStoragePermission } from '../permissions/storage-access';
 import type { ServiceContext } from '../service-context';
 import type { RecoverySettings } from './recovery-settings';
 
+export const BATCH_FILE_COUNT = 64;
+const BATCH_SIZE_BYTES = 32e6;
 const CONCURRENT_FILE_COUNT = 8;
 
 export interface RecoveryContext extends ServiceContext {
@@ -22,9 +25,9 @@ export function isInDirectories(directories: readonly string[], path: string): b
   return directories.some((directory) => containsPath(directory, path));
 }
 
-/** Empty without the storage permission, when Android reports existing files as missing. */
+/** Empty without the storage permission. */
 export async function listReadableVolumes(platform: Platform): Promise<string[]> {
-  if ((await platform.permissions.getStatus('storage')) !== 'granted') {
+  if (!(await hasStoragePermission(platform))) {
     return [];
   }
   return (await platform.sharedStorage.listVolumes()).map(({ path }) => path);
@@ -40,7 +43,16 @@ export async function listActiveDirectories(context: RecoveryContext): Promise<s
   return (directories ?? []).filter((directory) => isInDirectories(volumes, directory));
 }
 
-/** Overlaps the disk syncs of several files. `operation` must not reject, or others would outlive the caller's lock. */
+/** Returns the leading `files` that fit in one batch, and at least the first. */
+export function limitBatchSize<File extends { sizeBytes: number }>(files: readonly File[]): File[] {
+  let batchSizeBytes = 0;
+  return files.filter(({ sizeBytes }, index) => {
+    batchSizeBytes += sizeBytes;
+    return index === 0 || batchSizeBytes <= BATCH_SIZE_BYTES;
+  });
+}
+
+/** Overlaps the I/O of several files. If `operation` writes, it must not reject: others would outlive the caller's lock. */
 export function mapConcurrently<Item, Result>(
   items: readonly Item[],
   operation: (item: Item) => Promise<Result>,

@@ -1,135 +1,115 @@
-import { FileError, type FileInfo } from '../../platform/file-system';
-import { compareContent, copyAndVerify, findFile, findUnusedPath } from '../files/file-checks';
-import { getFileName, getParentDirectory, joinPath } from '../files/paths';
+import { FileError } from '../../platform/file-system';
 import { getStorageFailure, type StorageFailure } from '../files/storage-failure';
 import { createRecord, saveRecords } from './file-records';
 import { inspectBatch } from './inspect-files';
 import {
-  getCopyPath,
+  BATCH_FILE_COUNT,
   isInDirectories,
+  limitBatchSize,
   listReadableVolumes,
   mapConcurrently,
   type RecoveryContext,
 } from './recovery-context';
-
-const BATCH_FILE_COUNT = 16;
-/** A name has at most 255 bytes, and a character at most 4. */
-const MAX_KEPT_NAME_LENGTH = 60;
+import { planRestore, type QueuedRestore, type RestorePlan, writeVersion } from './restore-version';
 
 export type RestoreFailure = StorageFailure | 'copy_damaged' | 'volume_unavailable';
-export type RestoreState = 'queued' | 'restored' | RestoreFailure;
 
-interface QueuedRestore {
-  versionId: number;
-  path: string;
-  sha256: string;
-  isDamaged: number;
-  /** The other name that an earlier attempt chose. */
-  targetPath: string | null;
+interface RestoreResult {
+  item: QueuedRestore;
+  state: 'restored' | RestoreFailure;
 }
 
-/** Renames a damaged file to NAME.damaged, and keeps that from being copied. */
-async function renameDamagedFile(context: RecoveryContext, file: FileInfo): Promise<void> {
-  const { files, clock } = context.platform;
-  const name = Array.from(getFileName(file.path)).slice(-MAX_KEPT_NAME_LENGTH).join('');
-  const path = await findUnusedPath(files, getParentDirectory(file.path), `${name}.damaged`);
-  const record = createRecord(path, 'ciphertext', clock.getWallTime());
-  await saveRecords(context.database, [{ ...record, sizeBytes: file.sizeBytes }]);
-  await files.renameFile(file.path, path);
+function reportFailure(
+  { platform }: RecoveryContext,
+  item: QueuedRestore,
+  error: unknown,
+): RestoreResult {
+  if (!(error instanceof FileError) || error.code === 'io_error') {
+    platform.logger.logError(`Cannot restore version ${item.versionId}`, error);
+  }
+  return { item, state: getStorageFailure(error) };
 }
 
-/** Returns a path that no file has: the original one, unless an intact file is there. */
-async function prepareTargetPath(context: RecoveryContext, item: QueuedRestore): Promise<string> {
-  const { files } = context.platform;
-  const currentFile = await findFile(files, item.path);
-  if (currentFile === null) {
-    return item.path;
+/** Returns a result if there is nothing to write. */
+async function prepareItem(
+  context: RecoveryContext,
+  item: QueuedRestore,
+  volumes: readonly string[],
+): Promise<RestorePlan | RestoreResult> {
+  if (!isInDirectories(volumes, item.path)) {
+    return { item, state: 'volume_unavailable' };
   }
-  if (item.isDamaged && currentFile.type === 'file' && currentFile.path === item.path) {
-    await renameDamagedFile(context, currentFile);
-    return item.path;
+  try {
+    return (await planRestore(context, item)) ?? { item, state: 'restored' };
+  } catch (error) {
+    return reportFailure(context, item, error);
   }
-  const path = await findUnusedPath(files, getParentDirectory(item.path), getFileName(item.path));
-  await context.database.query(
-    'UPDATE recovery_restores SET target_path = ? WHERE version_id = ?',
-    [path, item.versionId],
+}
+
+/** Omits each plan that uses a path of an earlier one, as two versions of one file do. The next batch plans it again. */
+function omitConflicts(plans: readonly RestorePlan[]): RestorePlan[] {
+  const usedPaths = new Set<string>();
+  return plans.filter(({ path, targetPath, damagedFile }) => {
+    const paths = [path, targetPath, damagedFile?.path ?? path];
+    const hasConflict = paths.some((candidate) => usedPaths.has(candidate));
+    paths.forEach((usedPath) => usedPaths.add(usedPath));
+    return !hasConflict;
+  });
+}
+
+/** Precedes the writes, so that a crash neither restores a version twice nor lets a damaged file be copied. */
+function savePlans(
+  { database, platform }: RecoveryContext,
+  plans: readonly RestorePlan[],
+): Promise<void> {
+  const now = platform.clock.getWallTime();
+  const damagedRecords = plans.flatMap(({ damagedFile }) =>
+    damagedFile ? { ...createRecord(damagedFile.path, 'ciphertext', now), ...damagedFile } : [],
   );
-  return path;
-}
-
-async function isRestored({ platform }: RecoveryContext, item: QueuedRestore): Promise<boolean> {
-  const path = item.targetPath ?? item.path;
-  const [hash] = await platform.files.hashFiles([path]);
-  return hash !== undefined && 'sha256' in hash && hash.sha256 === item.sha256;
-}
-
-/** The file appears whole and verified, or not at all. Safe to repeat after a crash at any step. */
-async function restoreVersion(
-  context: RecoveryContext,
-  item: QueuedRestore,
-): Promise<RestoreState> {
-  const { files, recoveryStorage } = context.platform;
-  const directory = getParentDirectory(item.path);
-  const temporaryPath = joinPath(directory, `.parapet-recovery-${item.versionId}.tmp`);
-  const copyPath = getCopyPath(context.platform, item.sha256);
-  if (await isRestored(context, item)) {
-    return 'restored';
-  }
-  await recoveryStorage.createDirectories(directory);
-  await files.deleteFile(temporaryPath);
-  try {
-    await copyAndVerify(files, copyPath, temporaryPath, item.sha256);
-    await files.renameFile(temporaryPath, await prepareTargetPath(context, item));
-    return 'restored';
-  } catch (error) {
-    await files.deleteFile(temporaryPath);
-    if ((await compareContent(files, copyPath, item.sha256)) !== 'unchanged') {
-      return 'copy_damaged';
-    }
-    throw error;
-  }
-}
-
-async function attemptRestore(
-  context: RecoveryContext,
-  item: QueuedRestore,
-): Promise<RestoreState> {
-  try {
-    return await restoreVersion(context, item);
-  } catch (error) {
-    if (!(error instanceof FileError) || error.code === 'io_error') {
-      context.platform.logger.logError(`Cannot restore version ${item.versionId}`, error);
-    }
-    return getStorageFailure(error);
-  }
+  return database.runTransaction(async (transaction) => {
+    await saveRecords(transaction, damagedRecords);
+    await transaction.query(
+      `UPDATE recovery_restores SET target_path = value ->> 1 FROM json_each(?) WHERE version_id = value ->> 0`,
+      [JSON.stringify(plans.map(({ versionId, targetPath }) => [versionId, targetPath]))],
+    );
+  });
 }
 
 /** Returns false if the queue is empty. */
 async function restoreBatch(context: RecoveryContext): Promise<boolean> {
   const { database } = context;
-  const queuedItems = await database.query<QueuedRestore>(
-    `SELECT version_id AS versionId, path, sha256, status = 'damaged' AS isDamaged, target_path AS targetPath
-     FROM recovery_restores JOIN recovery_versions ON id = version_id JOIN recovery_files USING (path)
+  const items = await database.query<QueuedRestore>(
+    `SELECT version_id AS versionId, path, sha256, version.size_bytes AS sizeBytes,
+            status = 'damaged' AS isDamaged, target_path AS targetPath
+     FROM recovery_restores JOIN recovery_versions AS version ON id = version_id JOIN recovery_files USING (path)
      WHERE state = 'queued' LIMIT ${BATCH_FILE_COUNT}`,
   );
-  // Two versions of one file would compete for a name, so the second waits for the next batch.
-  const items = [...new Map(queuedItems.map((item) => [item.path, item])).values()];
   if (items.length === 0) {
     return false;
   }
   const volumes = await listReadableVolumes(context.platform);
-  const results = await mapConcurrently(items, async (item) => ({
-    ...item,
-    state: isInDirectories(volumes, item.path)
-      ? await attemptRestore(context, item)
-      : ('volume_unavailable' satisfies RestoreState),
-  }));
-  const restoredPaths = results.filter(({ state }) => state === 'restored').map(({ path }) => path);
-  await inspectBatch(context, restoredPaths, volumes);
+  const outcomes = await mapConcurrently(limitBatchSize(items), (item) =>
+    prepareItem(context, item, volumes),
+  );
+  const plans = omitConflicts(outcomes.filter((outcome) => 'versionId' in outcome));
+  await savePlans(context, plans);
+  const writeResults = await mapConcurrently(plans, (item) =>
+    writeVersion(context, item).then(
+      (state): RestoreResult => ({ item, state }),
+      (error: unknown) => reportFailure(context, item, error),
+    ),
+  );
+
+  const results = [...outcomes.filter((outcome) => 'state' in outcome), ...writeResults];
+  const restoredPaths = results.flatMap(({ item, state }) =>
+    state === 'restored' ? item.path : [],
+  );
+  // Inspecting these removes the record of a damaged file that was not renamed after all.
+  const damagedPaths = plans.flatMap(({ damagedFile }) => damagedFile?.path ?? []);
+  await inspectBatch(context, [...new Set([...restoredPaths, ...damagedPaths])], volumes);
   await database.query(
-    `UPDATE recovery_restores SET state = value ->> 'state' FROM json_each(?)
-     WHERE version_id = value ->> 'versionId'`,
-    [JSON.stringify(results)],
+    `UPDATE recovery_restores SET state = value ->> 1 FROM json_each(?) WHERE version_id = value ->> 0`,
+    [JSON.stringify(results.map(({ item, state }) => [item.versionId, state]))],
   );
   context.changes.publishChange('file-recovery');
   return true;

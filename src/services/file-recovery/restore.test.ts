@@ -63,6 +63,28 @@ it('restores only the selected files, into a directory that was deleted', async 
   expect(readDocuments(app)).toEqual({ [path]: contents.get(path) });
 });
 
+it('restores damaged files whose long names have the same end', async () => {
+  const paths = ['a', 'b'].map((start) => `${DOCUMENTS_PATH}/${start}${'x'.repeat(80)}.jpg`);
+  const contents = new Map(paths.map((path) => [path, createPhotoBytes(path)]));
+  const app = await createCoveredApp(contents);
+  await attackFiles(app, paths, 'in_place');
+
+  await restoreGroup(app, 'damaged');
+
+  expect(readContents(app, paths)).toEqual(contents);
+});
+
+it('restores two versions of one file under different names', async () => {
+  const { app } = await createEditedApp();
+  const current = createPhotoBytes('current', 12_000);
+  app.device.files.writeFile(PATH, current);
+  await applyChanges(app);
+
+  await restoreGroup(app, 'earlier');
+
+  expect(Object.values(readDocuments(app))).toEqual([ORIGINAL, EDITED, current]);
+});
+
 it('writes nothing from a copy that no longer has its hash', async () => {
   const { app, subject: ciphertext } = await createAttackedApp();
   app.device.files.writeFile(listCopyPaths(app)[0], EDITED);
