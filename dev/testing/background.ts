@@ -57,3 +57,15 @@ export function writeThreats({ device }: TestApp, fileCount: number) {
     device.files.writeFile(`${DOWNLOADS_PATH}/threats/${index}.com`, createEicarBytes());
   }
 }
+
+/** The scan takes over a minute, and real-time protection is off. */
+export async function startSlowScan(app: TestApp, type: 'quick' | 'full' = 'full') {
+  await app.services.protection.settings.updateSettings({ isRealtimeEnabled: false });
+  for (let index = 0; index < 40; index += 1) {
+    app.device.files.writeFile(`${DOWNLOADS_PATH}/${index}.txt`, `content ${index}`);
+  }
+  app.device.files.setHashDelay(2000);
+  const scan = app.services.scanner.startScan({ type });
+  await app.device.clock.advance(1000);
+  return scan;
+}

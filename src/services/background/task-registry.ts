@@ -1,11 +1,10 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { TaskPayload } from '../../platform/background-tasks';
 import type { Platform } from '../../platform/platform';
 
 const KEEP_AWAKE_TASK = 'keep-awake';
 const KEEP_AWAKE_TIMEOUT_MS = 6 * millisecondsInHour;
-const TASK_TIMEOUT_MS = 10 * millisecondsInMinute;
 
 export type TaskHandler = (payload: TaskPayload) => Promise<void>;
 
@@ -13,7 +12,6 @@ export type TaskHandler = (payload: TaskPayload) => Promise<void>;
 export interface TaskRegistry {
   /** Call from a feature's factory, not from its `start`. A task runs all its handlers, and logs their errors. */
   addHandler(name: string, handler: TaskHandler): void;
-  startTask(name: string): void;
   /** Keeps the device awake and timers running until `work` settles. Errors of `work` are left to the caller. */
   keepAwake(work: Promise<unknown>): void;
   /** Waits for the services, runs `handler` and logs its error. Never rejects. */
@@ -52,7 +50,6 @@ export function createTaskRegistry(
         });
       }
     },
-    startTask: (name) => backgroundTasks.startTask(name, {}, TASK_TIMEOUT_MS),
     keepAwake(work) {
       pendingWork.push(Promise.allSettled([work]));
       backgroundTasks.startTask(KEEP_AWAKE_TASK, {}, KEEP_AWAKE_TIMEOUT_MS);

@@ -29,8 +29,6 @@ export class ExclusionRefusedError extends Error {
   }
 }
 
-export type { ExclusionMatcher };
-
 export interface Exclusions {
   /** Newest first. */
   listExclusions(): Promise<Exclusion[]>;

@@ -40,7 +40,7 @@ interface Dependencies {
   updater: Updater;
 }
 
-/** Keeps the foreground service, its notification and the widget in step with the app's state. */
+/** Keeps the foreground service, its notification and the widget consistent with the app's state. */
 export function createServiceController(
   { platform, changes, database, tasks }: ServiceContext,
   { checkMonitor, scanner, settings, updater }: Dependencies,

@@ -32,15 +32,18 @@ export async function reindexItems(
      FROM quarantine_items AS item JOIN detections ON detections.id = detection_id
      WHERE original_path LIKE '/%' AND threat_name IS NOT NULL AND verdict IN ('malware', 'suspicious')`,
   );
+  const salvagedItemsById = new Map(salvagedItems.map((item) => [item.id, item]));
+  const hashes = await files.hashFiles(storedFiles.map(({ path }) => path));
   const downloadsDirectory = await sharedStorage.getDownloadsDirectory();
   const now = clock.getWallTime();
 
-  for (const { path: storedPath, sizeBytes } of storedFiles) {
+  for (const [index, { path: storedPath, sizeBytes }] of storedFiles.entries()) {
     const itemId = getFileName(storedPath);
     // One unreadable file must not keep the database from opening. Its restore reports a damaged copy.
-    const [hash] = await files.hashFiles([storedPath]);
+    const hash = hashes[index];
     const sha256 = hash !== undefined && 'sha256' in hash ? hash.sha256 : '';
-    const salvaged = salvagedItems.find((item) => item.id === itemId && item.sha256 === sha256);
+    const candidate = salvagedItemsById.get(itemId);
+    const salvaged = candidate?.sha256 === sha256 ? candidate : null;
     const { path, threatName, verdict } = salvaged ?? {
       path: joinPath(downloadsDirectory, `quarantined-${itemId.slice(0, 8)}`),
       threatName: i18n.t('storageDamage.unknownThreat'),

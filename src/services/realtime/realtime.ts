@@ -11,19 +11,18 @@ import type { InstantCheck } from '../scanner/instant-check';
 import type { ServiceContext } from '../service-context';
 import { NoThreatDatabaseError, type ThreatDatabase } from '../threat-db/threat-database';
 import { type BatchQueue, createBatchQueue } from './batch-queue';
-import { createCheckLanes } from './check-lanes';
+import { createCheckQueues } from './check-queues';
 import { createDeferredChecks } from './deferred-checks';
 import { listEventPaths } from './event-paths';
 
-export type EventListener<Event> = (events: readonly Event[]) => Promise<void>;
+type FileListener = (events: readonly FileEvent[]) => Promise<void>;
 
 /**
  * Checks files and apps as they change. Listeners run in the same headless task, beside the check. They also get the
  * events of excluded paths and of Parapet's own writes, and get a batch again if the process ends while handling it.
  */
 export interface Realtime extends Pick<BatchQueue, 'hasFailedBatches' | 'retryBatches'> {
-  addFileListener(listener: EventListener<FileEvent>): void;
-  addPackageListener(listener: EventListener<PackageEvent>): void;
+  addFileListener(listener: FileListener): void;
 }
 
 export interface RealtimeDependencies {
@@ -47,10 +46,9 @@ export function createRealtime(
   const { files } = platform;
   const { instantCheck, quarantine, threatActions } = dependencies;
   const deferredChecks = createDeferredChecks(context, dependencies);
-  const liveLanes = createCheckLanes(files);
-  const sweepLanes = createCheckLanes(files);
+  const liveQueues = createCheckQueues(files);
+  const sweepQueues = createCheckQueues(files);
   const fileListeners = [resolveChangedThreats];
-  const packageListeners = [resolveReplacedApps];
 
   function resolveChangedThreats(events: readonly FileEvent[]): Promise<void> {
     return threatActions.resolveStaleDetections(listEventPaths(events));
@@ -80,7 +78,7 @@ export function createRealtime(
       (entry): entry is FileInfo => 'type' in entry && entry.type === 'file',
     );
     try {
-      await (isSweep ? sweepLanes : liveLanes).checkFiles(changedFiles, (batchPaths) =>
+      await (isSweep ? sweepQueues : liveQueues).checkFiles(changedFiles, (batchPaths) =>
         instantCheck.checkPaths(batchPaths, undefined, { useCache: isSweep }),
       );
     } catch (error) {
@@ -100,13 +98,12 @@ export function createRealtime(
     }
   }
 
-  function notifyListeners<Event>(
-    listeners: EventListener<Event>[],
-    events: Event[],
-  ): Promise<void>[] {
+  function notifyListeners(events: readonly FileEvent[]): Promise<void>[] {
     return events.length === 0
       ? []
-      : listeners.map((listener) => tasks.runHandler(DEVICE_EVENTS_TASK, () => listener(events)));
+      : fileListeners.map((listener) =>
+          tasks.runHandler(DEVICE_EVENTS_TASK, () => listener(events)),
+        );
   }
 
   async function handleEvents(events: EventBatch['events']): Promise<void> {
@@ -118,8 +115,8 @@ export function createRealtime(
       ...packageEvents.filter(({ type }) => type !== 'removed').map(checkApp),
       checkFiles(liveEvents, false),
       checkFiles(sweepEvents, true),
-      ...notifyListeners(fileListeners, fileEvents),
-      ...notifyListeners(packageListeners, packageEvents),
+      ...notifyListeners(fileEvents),
+      tasks.runHandler(DEVICE_EVENTS_TASK, () => resolveReplacedApps(packageEvents)),
     ]);
   }
 
@@ -133,7 +130,6 @@ export function createRealtime(
     hasFailedBatches,
     retryBatches,
     addFileListener: (listener) => void fileListeners.push(listener),
-    addPackageListener: (listener) => void packageListeners.push(listener),
     start() {
       changes.subscribe((topic) => topic === 'threat-db' && deferredChecks.retry.request());
       deferredChecks.retry.request();

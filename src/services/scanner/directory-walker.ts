@@ -1,6 +1,6 @@
 import type { FileInfo, FileSystem, PathFailure } from '../../platform/file-system';
 import type { DetectionSubject } from '../detections/detection';
-import type { ExclusionMatcher } from '../exclusions/exclusions';
+import type { ExclusionMatcher } from '../exclusions/exclusion-matcher';
 import { createSkippedFile, type ScanTarget, type SkippedFile } from './scan';
 import type { ResolvedRoot } from './scan-roots';
 

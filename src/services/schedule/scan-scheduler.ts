@@ -1,7 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as z from 'zod';
 
 import { DEVICE_STATE_TASK } from '../../platform/protection-service';
 import { createSerialJob } from '../background/serial-job';
+import { hasStoragePermission } from '../permissions/storage-access';
 import type { Scanner } from '../scanner/scanner';
 import type { ServiceContext } from '../service-context';
 import type { Settings } from '../settings/settings';
@@ -10,7 +12,7 @@ import { getLastOccurrenceDay, getNextOccurrenceTime, type ScanSchedule } from '
 
 const SCHEDULED_SCAN_TASK = 'scheduled-scan';
 /** Time zones span 26 hours. A handled day that lies further ahead means that the clock was wrong. */
-const MAX_ZONE_SHIFT_MS = 26 * 3_600_000;
+const MAX_ZONE_SHIFT_MS = 26 * millisecondsInHour;
 
 interface Dependencies {
   scanner: Scanner;
@@ -27,7 +29,7 @@ export function createScanScheduler(
   { platform, documents, changes, tasks }: ServiceContext,
   { scanner, settings, threatDb }: Dependencies,
 ): { start(): Promise<void> } {
-  const { backgroundTasks, clock, conditions, logger, permissions } = platform;
+  const { backgroundTasks, clock, conditions, logger } = platform;
   const { getUtcOffset } = conditions;
   const document = documents.openDocument({
     key: 'scheduled-scan',
@@ -67,7 +69,7 @@ export function createScanScheduler(
     });
     if (dueDay > handledDay && (await canStartScan(schedule))) {
       // Without the permission a full scan fails, whereas a quick one still checks the apps.
-      const canReadStorage = (await permissions.getStatus('storage')) === 'granted';
+      const canReadStorage = await hasStoragePermission(platform);
       // Marking first keeps a scan that crashes the process from starting again and again.
       await markHandled();
       scanner.startScan({ type: canReadStorage ? schedule.scanType : 'quick' });

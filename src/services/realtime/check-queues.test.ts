@@ -1,5 +1,5 @@
 import { createManualClock } from '../../../dev/stand-ins/clock';
-import { createCheckLanes } from './check-lanes';
+import { createCheckQueues } from './check-queues';
 
 const MEGABYTE = 1e6;
 const HASH_BYTES_PER_MS = 100_000;
@@ -16,7 +16,7 @@ async function listCheckedPaths(...batches) {
   const clock = createManualClock();
   const filesByPath = new Map(batches.flat().map((file) => [file.path, file]));
   const readRange = async (path) => Buffer.from(filesByPath.get(path).head, 'latin1');
-  const lanes = createCheckLanes({ readRange });
+  const queues = createCheckQueues({ readRange });
   const checkedPaths = [];
 
   async function checkPaths(paths) {
@@ -26,7 +26,7 @@ async function listCheckedPaths(...batches) {
   }
 
   for (const batch of batches) {
-    void lanes.checkFiles(batch, checkPaths);
+    void queues.checkFiles(batch, checkPaths);
     await clock.advance(0);
   }
   await clock.advance(5000);

@@ -7,10 +7,10 @@ const EXECUTABLE_NAME = /\.(apk|apks|apkm|xapk|dex|jar|so|sh|exe|com|dll|scr|bat
 const EXECUTABLE_SIGNATURES = ['PK', 'dex\n', '\x7fELF', 'MZ', '#!'];
 const SIGNATURE_SIZE_BYTES = 4;
 const CONCURRENT_READ_COUNT = 8;
-const CHECKS_PER_LANE = 2;
+const CHECKS_PER_QUEUE = 2;
 const SMALL_FILE_SIZE_BYTES = 256 * 1024;
 
-/** In ascending order. Each class has one lane for executables and one for other files. */
+/** In ascending order. Each class has one queue for executables and one for other files. */
 const SIZE_CLASSES = [
   { maxSizeBytes: SMALL_FILE_SIZE_BYTES, filesPerCheck: 64 },
   { maxSizeBytes: 16 * 1024 * 1024, filesPerCheck: 8 },
@@ -21,14 +21,14 @@ const SIZE_CLASSES = [
 type Check = () => Promise<unknown>;
 type CheckPaths = (paths: string[]) => Promise<unknown>;
 
-export interface CheckLanes {
+export interface CheckQueues {
   /** Resolves when all `changedFiles` are checked, or rejects with the first error. */
   checkFiles(changedFiles: readonly FileInfo[], checkPaths: CheckPaths): Promise<void>;
 }
 
 /** Starts the newest and the oldest waiting check in turn, so that neither end of a burst waits for all of it. */
-function createLane(): (check: Check) => Promise<unknown> {
-  const enqueue = pLimit(CHECKS_PER_LANE);
+function createDoubleEndedQueue(): (check: Check) => Promise<unknown> {
+  const enqueue = pLimit(CHECKS_PER_QUEUE);
   const waitingChecks: Check[] = [];
   let isTakingNewest = false;
 
@@ -44,13 +44,16 @@ function createLane(): (check: Check) => Promise<unknown> {
     });
 }
 
-/** Returns a function that checks each file in the lane of its size class. */
-function createSizeLanes(): CheckLanes['checkFiles'] {
-  const lanes = SIZE_CLASSES.map((sizeClass) => ({ ...sizeClass, addCheck: createLane() }));
+/** Returns a function that checks each file in the queue of its size class. */
+function createSizeQueues(): CheckQueues['checkFiles'] {
+  const queues = SIZE_CLASSES.map((sizeClass) => ({
+    ...sizeClass,
+    addCheck: createDoubleEndedQueue(),
+  }));
   return async (changedFiles, checkPaths) => {
     const checks: Promise<unknown>[] = [];
     let minSizeBytes = 0;
-    for (const { maxSizeBytes, filesPerCheck, addCheck } of lanes) {
+    for (const { maxSizeBytes, filesPerCheck, addCheck } of queues) {
       const paths = changedFiles
         .filter(({ sizeBytes }) => sizeBytes >= minSizeBytes && sizeBytes <= maxSizeBytes)
         .map(({ path }) => path);
@@ -76,10 +79,10 @@ async function hasExecutableSignature(files: FileSystem, path: string): Promise<
   }
 }
 
-/** Lanes run in parallel, so an APK, whatever its name, never waits behind photos, nor a document behind a video. */
-export function createCheckLanes(files: FileSystem): CheckLanes {
-  const checkExecutables = createSizeLanes();
-  const checkOtherFiles = createSizeLanes();
+/** The queues run in parallel, so an APK, whatever its name, never waits behind photos, nor a document behind a video. */
+export function createCheckQueues(files: FileSystem): CheckQueues {
+  const checkExecutables = createSizeQueues();
+  const checkOtherFiles = createSizeQueues();
 
   async function checkBySignature(
     changedFiles: readonly FileInfo[],
