@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { pressButtons, renderApp } from '../../../dev/testing/render-app';
 import { createFreshApp } from '../../../dev/testing/test-app';
+import { createRootComponent } from '../../app/create-root-component';
 
 it('asks for one permission and moves to the next when it is granted', async () => {
   const app = await createFreshApp();
@@ -21,6 +22,17 @@ it('leads to sign-in when every permission is skipped', async () => {
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
   expect(await app.services.permissions.isOnboardingComplete()).toBe(true);
+});
+
+it('cannot be skipped before its steps are known', async () => {
+  const { services } = await createFreshApp();
+  jest.spyOn(services.permissions, 'listPermissions').mockReturnValue(new Promise(() => {}));
+  const Root = createRootComponent(services);
+
+  render(<Root />);
+
+  await screen.findByRole('progressbar', { name: 'Loading' });
+  expect(screen.queryByRole('button')).toBeNull();
 });
 
 it('leaves out the permissions that the device lacks', async () => {

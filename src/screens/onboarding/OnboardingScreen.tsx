@@ -25,7 +25,9 @@ export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>): ReactEle
   const { permission, goToNextStep } = onboarding;
   const skipButton = <Button variant="text" label={t('onboarding.skip')} onPress={goToNextStep} />;
   if (permission === undefined) {
-    return <ScrollScreen query={onboarding.query} footer={skipButton} />;
+    // Until the steps are known, Skip would end onboarding and not only this step.
+    const canSkip = onboarding.query.status !== 'pending';
+    return <ScrollScreen query={onboarding.query} footer={canSkip && skipButton} />;
   }
 
   const { name } = permission;
