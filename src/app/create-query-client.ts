@@ -10,8 +10,12 @@ import type { ToastStore } from '../ui/toast-store';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** Without `showsOwnError`, a failed mutation is shown as a toast. */
-    mutationMeta: { showsOwnError?: boolean };
+    mutationMeta: {
+      /** Without it, a failed mutation is shown as a toast. */
+      showsOwnError?: boolean;
+      /** No query is refreshed until the mutation ends. For one that changes many rows, one at a time. */
+      defersRefresh?: boolean;
+    };
   }
 }
 
@@ -52,10 +56,23 @@ export function createQueryClient(services: Services, toasts: ToastStore): Query
     });
   }
 
+  const changedTopics = new Set<ChangeTopic>();
+  function refreshChangedTopics(): void {
+    if (client.isMutating({ predicate: ({ meta }) => meta?.defersRefresh === true }) > 0) {
+      return;
+    }
+    for (const topic of changedTopics) {
+      const job = refreshJobs.get(topic) ?? createRefreshJob(topic);
+      refreshJobs.set(topic, job);
+      job.request();
+    }
+    changedTopics.clear();
+  }
+
+  client.getMutationCache().subscribe(refreshChangedTopics);
   services.changes.subscribe((topic) => {
-    const job = refreshJobs.get(topic) ?? createRefreshJob(topic);
-    refreshJobs.set(topic, job);
-    job.request();
+    changedTopics.add(topic);
+    refreshChangedTopics();
   });
   return client;
 }

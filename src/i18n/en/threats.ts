@@ -25,6 +25,7 @@ export const threats = {
   moreReasons_other: '{{count}} more reasons in the details',
   quarantine: 'Quarantine',
   quarantineFiles: 'Quarantine {{count, number}} malware files',
+  quarantineProgress: 'Moving file {{fileNumber, number}} of {{count, number}}',
   filesQuarantined_one: '{{count, number}} file moved to quarantine',
   filesQuarantined_other: '{{count, number}} files moved to quarantine',
   delete: 'Delete',

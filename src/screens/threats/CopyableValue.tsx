@@ -18,7 +18,7 @@ interface CopyableValueProps {
   value: string;
 }
 
-/** Reports the outcome in place, because a toast would lie behind the sheet. */
+/** Reports the outcome in its label, because a toast would lie behind the sheet. */
 export function CopyableValue({ label, copyLabel, value }: CopyableValueProps): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = useServices().platform;

@@ -18,7 +18,7 @@ interface ThreatExplanationProps {
   onShowDetails: () => void;
 }
 
-/** Advice for known malware, and the weightiest reasons for a suspicion. */
+/** Advice for known malware, and the reasons of highest weight for a suspicion. */
 export function ThreatExplanation({
   detection,
   onShowDetails,

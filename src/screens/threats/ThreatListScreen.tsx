@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { ListScreen, type ListScreenProps } from '../../ui/screen/ListScreen';
 import { useQuarantineItems } from '../quarantine/useQuarantine';
 import { useStackNavigation } from '../routes';
+import { BulkQuarantineButton } from './BulkQuarantineButton';
 import { DeleteFileSheet } from './DeleteFileSheet';
 import { ThreatCard } from './ThreatCard';
 import { ThreatDetailsSheet } from './ThreatDetailsSheet';
@@ -20,7 +21,7 @@ type ThreatListScreenProps = Omit<
 export function ThreatListScreen(props: ThreatListScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { runAction, isBusy, quarantineFiles, isQuarantiningFiles } = useThreatActions();
+  const { runAction, isBusy } = useThreatActions();
   const hasQuarantineItems = Boolean(useQuarantineItems().data?.length);
   const [sheet, setSheet] = useState<{ type: 'delete' | 'details'; detection: Detection }>();
   const closeSheet = (): void => setSheet(undefined);
@@ -29,14 +30,7 @@ export function ThreatListScreen(props: ThreatListScreenProps): ReactElement {
     ({ action, subject, verdict }) =>
       action === 'pending' && subject.type === 'file' && verdict === 'malware',
   );
-  const bulkButton = malwareFiles.length > 1 && (
-    <Button
-      variant="tonal"
-      label={t('threats.quarantineFiles', { count: malwareFiles.length })}
-      isBusy={isQuarantiningFiles}
-      onPress={() => quarantineFiles(malwareFiles)}
-    />
-  );
+  const bulkButton = malwareFiles.length > 1 && <BulkQuarantineButton detections={malwareFiles} />;
   const quarantineButton = hasQuarantineItems && (
     <Button
       variant="text"

@@ -149,6 +149,22 @@ it('quarantines every malware file with one press, but no suspicious file', asyn
   ]);
 });
 
+it('reads the list once, not once per file, when several files are quarantined', async () => {
+  const app = await createProtectedApp();
+  for (const name of ['a', 'b', 'c']) {
+    await detectThreat(app, `${DOWNLOADS_PATH}/${name}.com`);
+  }
+  await renderApp(app);
+  await pressButtons('Review threats');
+  await screen.findByText('3 need your decision');
+  const listSpy = jest.spyOn(app.services.quarantine, 'listItems');
+
+  await pressButtons('Quarantine 3 malware files');
+
+  await screen.findByText('Nothing to review');
+  expect(listSpy).toHaveBeenCalledTimes(1);
+});
+
 it('says why a file looks suspicious', async () => {
   await openFileThreat(buildSample('impersonator'));
 

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Detection } from '../../services/detections/detection';
@@ -13,9 +12,6 @@ export type ThreatAction = 'quarantine' | 'delete' | 'ignore' | 'uninstall';
 interface ThreatActions {
   runAction: (action: ThreatAction, detection: Detection) => void;
   isBusy: (detection: Detection) => boolean;
-  /** Stops at the first storage error. The files before it stay in quarantine. */
-  quarantineFiles: (detections: readonly Detection[]) => void;
-  isQuarantiningFiles: boolean;
 }
 
 export function useThreatActions(): ThreatActions {
@@ -28,17 +24,6 @@ export function useThreatActions(): ThreatActions {
   async function undoQuarantine(itemId: string): Promise<void> {
     showToast(describeRestoreResult(await quarantine.undoQuarantine(itemId), formatPath));
   }
-
-  const bulkQuarantine = useMutation({
-    async mutationFn(detections: readonly Detection[]) {
-      let count = 0;
-      for (const { id } of detections) {
-        const result = await quarantine.quarantineFile(id);
-        count += Number(result.type === 'quarantined');
-      }
-      showToast({ message: t('threats.filesQuarantined', { count }) });
-    },
-  });
 
   const operations: Record<ThreatAction, (detection: Detection) => Promise<void>> = {
     async quarantine({ id }) {
@@ -72,7 +57,5 @@ export function useThreatActions(): ThreatActions {
     runAction: (action, detection) =>
       runOperation(detection.id, () => operations[action](detection)),
     isBusy: (detection) => isRunning(detection.id),
-    quarantineFiles: bulkQuarantine.mutate,
-    isQuarantiningFiles: bulkQuarantine.isPending,
   };
 }
