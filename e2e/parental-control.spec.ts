@@ -74,7 +74,7 @@ test('a code from the server schedules a PIN reset', async ({ app, screens, pane
   const ownMail = panel.getSection('Mail').getByRole('listitem').filter({ hasText: email });
   await expect(ownMail.first()).toContainText('PIN');
 
-  await app.getByLabel('6-digit code').fill(await panel.readSignInCode(email));
+  await app.getByLabel('Code from the e-mail').fill(await panel.readSignInCode(email));
   await screens.pressButton('Continue');
   await enterPin(screens, '7777');
   await expect(screens.getText('Enter it again')).toBeVisible();

@@ -4,7 +4,7 @@ import { RemoteControl } from './support/remote-control';
 /** Each screen, the control on Home that opens it, and the control on which its focus starts. */
 const SCREENS = [
   { opener: /^Scanner/, initialFocus: /^Quick scan/ },
-  { opener: /^URL filter/, initialFocus: /^Filter websites/ },
+  { opener: /^URL filter/, initialFocus: /^Check a link/ },
   { opener: /^Parental control/, initialFocus: /^Set PIN/ },
   { opener: /^Security auditor/, initialFocus: /^Fix/ },
   { opener: /^Quarantine/, initialFocus: /^Restore/ },
@@ -49,7 +49,7 @@ test.describe('a remote control', { tag: '@tv' }, () => {
     await remote.expectFocus(app.getByLabel('E-mail address'));
     await page.keyboard.type(email);
     await remote.selectButton('Send code');
-    await remote.expectFocus(app.getByLabel('6-digit code'));
+    await remote.expectFocus(app.getByLabel('Code from the e-mail'));
     await page.keyboard.type(await panel.readSignInCode(email));
     await remote.selectButton('Sign in');
     await remote.expectFocus(remote.getButton('Quick scan'));

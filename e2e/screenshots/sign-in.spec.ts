@@ -11,7 +11,7 @@ test('e-mail and code', async ({ camera, page }) => {
   await page.getByLabel('E-mail address').fill(TEST_EMAIL);
   await camera.pressButtons('Send code');
   await camera.capturePhone('sign-in--code', 'Check your e-mail');
-  await page.getByLabel('6-digit code').fill('000 000');
+  await page.getByLabel('Code from the e-mail').fill('000 000');
   await camera.pressButtons('Sign in');
   await camera.capturePhone('sign-in--wrong-code', 'That code is wrong');
 });
@@ -27,7 +27,7 @@ test('device limit', async ({ app, camera, email, page, panel }) => {
   await app.getByRole('button', { name: 'Sign in' }).click();
   await app.getByLabel('E-mail address').fill(email);
   await app.getByRole('button', { name: 'Send code' }).click();
-  await app.getByLabel('6-digit code').fill(await panel.readSignInCode(email));
+  await app.getByLabel('Code from the e-mail').fill(await panel.readSignInCode(email));
   await app.getByRole('button', { name: 'Sign in' }).click();
   await expect(app.getByText('Device limit reached')).toBeVisible();
   for (const colorScheme of ['light', 'dark'] as const) {

@@ -27,7 +27,7 @@ async function listSmallControls(page: Page) {
     .map(({ name, size }) => `target-size: "${name}" is ${size} dp`);
 }
 
-/** Returns the current screen's WCAG A and AA violations, and its controls that are too small for a thumb. */
+/** Returns the current screen's WCAG A and AA violations, and its controls that are smaller than `SIZES.touchTarget`. */
 export async function listAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

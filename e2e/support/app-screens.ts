@@ -46,7 +46,7 @@ export class AppScreens {
   }
 
   async submitCode(code: string) {
-    await this.frame.getByLabel('6-digit code').fill(code);
+    await this.frame.getByLabel('Code from the e-mail').fill(code);
     await this.pressButton('Sign in');
   }
 

@@ -7,7 +7,7 @@ import { type Hue, SIZES, SPACING } from './tokens';
 
 const HUES: Hue[] = ['scanner', 'urlFilter', 'firewall', 'parentalControl', 'auditor', 'recovery'];
 
-/** Takes the place of an app's icon. One `name` always has the same hue. */
+/** The fallback for an app's icon. One `name` always has the same hue. */
 export function LetterTile({ name }: { name: string }): ReactElement {
   const colors = useColors();
   const letter = /[\p{L}\p{N}]/u.exec(name)?.[0] ?? '?';

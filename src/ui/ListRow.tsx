@@ -21,7 +21,7 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** A separate icon-sized control at the end of the row. */
   control?: ReactNode;
-  /** A labelled button in place of `control`. It moves below the texts when they need the width. */
+  /** A labelled button instead of `control`. It moves below the texts when they need the width. */
   button?: ReactNode;
   onPress?: () => void;
   /** Makes the whole row a checkbox or a switch, whose picture is `trailing`. */

@@ -15,7 +15,7 @@ export function createToastStore(): ToastStore {
 
 export const ToastContext = createContext(createToastStore());
 
-/** Returns a function that shows a toast in place of the current one. It outlives navigation. */
+/** Returns a function that shows a toast, replacing the current one. It outlives navigation. */
 export function useToast(): (toast: Toast) => void {
   const store = use(ToastContext);
   return (toast) => store.setState({ toast });

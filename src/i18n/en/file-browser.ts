@@ -10,6 +10,6 @@ export const fileBrowser = {
   pickSummary: 'Cloud storage, mail and more',
   emptyTitle: 'This folder is empty',
   noVolumesTitle: 'No storage is connected',
-  folderMissing: 'The folder has been moved or deleted.',
-  folderProtected: 'Android does not let other apps open this folder.',
+  directoryMissing: 'The folder has been moved or deleted.',
+  directoryProtected: 'Android does not let other apps open this folder.',
 } as const;

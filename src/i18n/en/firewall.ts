@@ -217,7 +217,6 @@ export const firewall = {
     all: 'All',
     filter: 'Filter',
     clearFilters: 'Clear filters',
-    showMore: 'Show older connections',
     noLiveTitle: 'No open connections',
     noLiveMessage: 'Connections appear here while apps use the network.',
     noHistoryTitle: 'No connections yet',

@@ -119,7 +119,6 @@ export const urlFilter = {
     search: 'Search blocked visits',
     emptyTitle: 'No blocked visits',
     emptyMessage: 'Each visit that the filter stops is listed here.',
-    showMore: 'Show older visits',
   },
   browsers: {
     title: 'Browsers that cannot be filtered',

@@ -24,10 +24,10 @@ import { useFileBrowser } from './useFileBrowser';
 
 export function describeListingError(error: unknown): string | undefined {
   if (isFileError(error, 'not_found')) {
-    return i18n.t('fileBrowser.folderMissing');
+    return i18n.t('fileBrowser.directoryMissing');
   }
   return isFileError(error, 'permission_denied')
-    ? i18n.t('fileBrowser.folderProtected')
+    ? i18n.t('fileBrowser.directoryProtected')
     : undefined;
 }
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/Button';
-import { StatusCard } from '../../ui/StatusCard';
+import { QueryFallback } from '../../ui/screen/QueryFallback';
+import { StatusCard, StatusCardSkeleton } from '../../ui/StatusCard';
 import type { Status } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
 import { useServiceQuery } from '../shared/useServiceQuery';
@@ -53,12 +54,12 @@ function AttackCard({ damagedCount }: { damagedCount: number }): ReactElement {
   );
 }
 
-/** Shows the alert in place of `children`, so that no status card claims safety during an attack. */
+/** Shows the alert instead of `children`, so that no status card claims safety during an attack. */
 export function AttackAlertBoundary({ children }: PropsWithChildren): ReactNode {
-  const status = useRecoveryStatus().data;
-  return status === undefined || status.alertRaisedAt === null ? (
-    children
-  ) : (
-    <AttackCard damagedCount={status.damagedCount} />
-  );
+  const query = useRecoveryStatus();
+  if (!query.isSuccess) {
+    return <QueryFallback query={query} skeleton={<StatusCardSkeleton />} />;
+  }
+  const { alertRaisedAt, damagedCount } = query.data;
+  return alertRaisedAt === null ? children : <AttackCard damagedCount={damagedCount} />;
 }

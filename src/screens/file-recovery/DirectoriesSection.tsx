@@ -12,28 +12,28 @@ import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { useStackNavigation } from '../routes';
+import { useServiceAction } from '../shared/useServiceAction';
 import { usePathFormatter } from '../shared/useVolumes';
-import { useRecoveryAction } from './useFileRecovery';
 
 export function DirectoriesSection({ status }: { status: RecoveryStatus }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const formatPath = usePathFormatter();
-  const runAction = useRecoveryAction();
+  const runAction = useServiceAction('fileRecovery');
   const [pathToRemove, setPathToRemove] = useState<string>();
   const formatName = (path: string): string => replaceControlCharacters(formatPath(path));
   const removeDirectory = (path: string): void =>
     runAction((fileRecovery) => fileRecovery.removeDirectory(path));
   return (
     <>
-      <ListGroup title={t('fileRecovery.folders')}>
+      <ListGroup title={t('fileRecovery.directories')}>
         {status.directories.map(({ path, isAvailable }) => (
           <ListRow
             key={path}
             leading={<IconTile icon={Folder} tone={isAvailable ? 'recovery' : 'muted'} />}
             title={formatPath(path)}
             untrusted="title"
-            subtitle={isAvailable ? undefined : t('fileRecovery.folderUnavailable')}
+            subtitle={isAvailable ? undefined : t('fileRecovery.directoryUnavailable')}
             control={
               <IconButton
                 icon={X}
@@ -45,14 +45,14 @@ export function DirectoriesSection({ status }: { status: RecoveryStatus }): Reac
         ))}
         <ListRow
           leading={<IconTile icon={FolderPlus} tone="muted" />}
-          title={t('fileRecovery.addFolder')}
+          title={t('fileRecovery.addDirectory')}
           onPress={() => navigation.navigate('RecoveryDirectoryPicker')}
         />
       </ListGroup>
       {pathToRemove !== undefined && (
         <ConfirmationSheet
-          question={t('fileRecovery.removeFolderQuestion', { name: formatName(pathToRemove) })}
-          consequence={t('fileRecovery.removeFolderConsequence')}
+          question={t('fileRecovery.removeDirectoryQuestion', { name: formatName(pathToRemove) })}
+          consequence={t('fileRecovery.removeDirectoryConsequence')}
           confirmLabel={t('common.remove')}
           onConfirm={() => removeDirectory(pathToRemove)}
           onClose={() => setPathToRemove(undefined)}

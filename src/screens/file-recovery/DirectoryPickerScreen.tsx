@@ -12,16 +12,16 @@ import { ListScreen } from '../../ui/screen/ListScreen';
 import { describeListingError } from '../file-browser/FileBrowserScreen';
 import { useDirectoryStack } from '../file-browser/useFileBrowser';
 import { useStackNavigation } from '../routes';
-import { useRecoveryAction } from './useFileRecovery';
+import { useServiceAction } from '../shared/useServiceAction';
 
 export function DirectoryPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const runAction = useRecoveryAction();
+  const runAction = useServiceAction('fileRecovery');
   const { directory, query, openDirectory } = useDirectoryStack();
   return (
     <ListScreen
-      title={directory ? replaceControlCharacters(directory.name) : t('fileRecovery.addFolder')}
+      title={directory ? replaceControlCharacters(directory.name) : t('fileRecovery.addDirectory')}
       subtitle={t('fileRecovery.picker.subtitle')}
       listKey={directory?.path}
       query={query}

@@ -32,6 +32,16 @@ it('offers File recovery after the first scan, until it is declined', async () =
   expect((await app.services.fileRecovery.getStatus()).isOfferDismissed).toBe(true);
 });
 
+it('does not say Protected on Home while it cannot tell whether there is an attack', async () => {
+  const app = await createProtectedApp();
+  jest.spyOn(app.services.fileRecovery, 'getStatus').mockRejectedValue(new Error('Cannot read'));
+
+  await renderApp(app);
+
+  expect(await screen.findByText('This could not be loaded')).toBeOnTheScreen();
+  expect(screen.queryByText('Protected')).toBeNull();
+});
+
 it('copies a directory that the user picks', async () => {
   const app = await createProtectedApp();
   app.device.files.writeFile(`${INTERNAL_STORAGE_PATH}/DCIM/a.jpg`, 'photo');
@@ -50,6 +60,16 @@ it('shows the alert on Home instead of the protection status', async () => {
 
   expect(await screen.findByText('Possible ransomware')).toBeOnTheScreen();
   expect(screen.queryByText('Protected')).toBeNull();
+});
+
+it('does not offer to delete copies during an attack', async () => {
+  const { app } = await createAttackedApp();
+  await renderApp(app);
+
+  await pressButtons('Review attack', 'Choose files');
+
+  await screen.findByRole('checkbox', { name: /11\.jpg/ });
+  expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
 });
 
 it('restores only the file that the user finds and selects', async () => {

@@ -22,9 +22,10 @@ import { useStackNavigation } from '../routes';
 import { ChoiceGrid } from '../settings/ChoiceGrid';
 import { useRealtimeFix, useRealtimeState } from '../settings/useRealtime';
 import { StoragePermissionNotice } from '../shared/PermissionNotice';
+import { useServiceAction } from '../shared/useServiceAction';
 import { DirectoriesSection } from './DirectoriesSection';
 import { SummaryCard } from './SummaryCard';
-import { useRecoveryAction, useRecoveryStatus } from './useFileRecovery';
+import { useRecoveryStatus } from './useFileRecovery';
 
 function RealtimeNotice(): ReactElement | null {
   const { t } = useTranslation();
@@ -66,7 +67,7 @@ function RecoverySection({ status }: { status: RecoveryStatus }): ReactElement {
 
 function RecoveryContent({ status }: { status: RecoveryStatus }): ReactElement {
   const { t } = useTranslation();
-  const runAction = useRecoveryAction();
+  const runAction = useServiceAction('fileRecovery');
   const showToast = useToast();
   const [isDeleting, setIsDeleting] = useState(false);
   const { isEnabled, usedBytes, budgetBytes } = status;
@@ -125,7 +126,7 @@ function RecoveryContent({ status }: { status: RecoveryStatus }): ReactElement {
 export function FileRecoveryScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useRecoveryStatus();
-  const runAction = useRecoveryAction();
+  const runAction = useServiceAction('fileRecovery');
   const status = query.data;
   return (
     <ScrollScreen

@@ -12,14 +12,14 @@ import { ListRow } from '../../ui/ListRow';
 import { useStackNavigation } from '../routes';
 import { AppIcon } from '../shared/AppIcon';
 import { useCurrentTime } from '../shared/useCurrentTime';
+import { useServiceAction } from '../shared/useServiceAction';
 import { useServiceQuery } from '../shared/useServiceQuery';
-import { useRecoveryAction } from './useFileRecovery';
 
 export function LikelyApps(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const now = useCurrentTime();
-  const runAction = useRecoveryAction();
+  const runAction = useServiceAction('fileRecovery');
   const { data: apps } = useServiceQuery(['file-recovery', 'likely-apps'], ({ fileRecovery }) =>
     fileRecovery.listLikelyApps(),
   );

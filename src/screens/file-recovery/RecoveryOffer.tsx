@@ -7,13 +7,14 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Notice } from '../../ui/Notice';
 import { useStackNavigation } from '../routes';
 import { findLastCompletedScan, useFinishedScans } from '../scanner/useScanner';
-import { useRecoveryAction, useRecoveryStatus } from './useFileRecovery';
+import { useServiceAction } from '../shared/useServiceAction';
+import { useRecoveryStatus } from './useFileRecovery';
 
 /** Shown on Home from the first completed scan until it is answered. */
 export function RecoveryOffer(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const runAction = useRecoveryAction();
+  const runAction = useServiceAction('fileRecovery');
   const status = useRecoveryStatus().data;
   const lastScan = findLastCompletedScan(useFinishedScans().data ?? []);
   if (status === undefined || status.isOfferDismissed || lastScan === undefined) {

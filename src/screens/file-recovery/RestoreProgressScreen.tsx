@@ -12,9 +12,10 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { combineQueries } from '../../ui/screen/combine-queries';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { useStackNavigation } from '../routes';
+import { useServiceAction } from '../shared/useServiceAction';
 import { useServiceQuery } from '../shared/useServiceQuery';
 import { FileRow } from './FileRow';
-import { useRecoveryAction, useRecoveryStatus, useRestoreStart } from './useFileRecovery';
+import { useRecoveryStatus, useRestoreStart } from './useFileRecovery';
 
 interface ProgressCardProps extends RestoreProgress {
   onRetry: () => void;
@@ -54,7 +55,7 @@ function ProgressCard(props: ProgressCardProps): ReactElement {
 export function RestoreProgressScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const runAction = useRecoveryAction();
+  const runAction = useServiceAction('fileRecovery');
   const startRestore = useRestoreStart();
   const status = useRecoveryStatus();
   const failures = useServiceQuery(['file-recovery', 'failed-restores'], ({ fileRecovery }) =>

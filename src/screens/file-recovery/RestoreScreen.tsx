@@ -14,14 +14,15 @@ import { ListScreen } from '../../ui/screen/ListScreen';
 import { SearchField } from '../../ui/SearchField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useCurrentTime } from '../shared/useCurrentTime';
+import { useServiceAction } from '../shared/useServiceAction';
 import { FileRow } from './FileRow';
-import { useRecoveryAction, useRecoveryStatus, useRestoreStart } from './useFileRecovery';
+import { useRecoveryStatus, useRestoreStart } from './useFileRecovery';
 import { useVersionSelection } from './useVersionSelection';
 
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const runAction = useRecoveryAction();
+  const runAction = useServiceAction('fileRecovery');
   const startRestore = useRestoreStart();
   const selection = useVersionSelection();
   const { group, query, search, listedVersions, targetVersions, hasSelection } = selection;

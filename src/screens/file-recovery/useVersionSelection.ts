@@ -5,6 +5,7 @@ import type {
   RestorableVersion,
   VersionGroup,
 } from '../../services/file-recovery/recovery-queries';
+import { normalizeSearchText } from '../shared/normalize-search-text';
 import { usePathFormatter } from '../shared/useVolumes';
 import { useVersions } from './useFileRecovery';
 
@@ -23,19 +24,19 @@ interface VersionSelection {
   toggleVersion: (id: number) => void;
 }
 
-const normalizeText = (text: string): string => text.normalize('NFC').toLowerCase();
-
 export function useVersionSelection(): VersionSelection {
   const [group, setGroup] = useState<VersionGroup>('damaged');
   const [search, setSearch] = useState('');
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<number>>(new Set());
   const formatPath = usePathFormatter();
   const query = useVersions(group);
-  const searchText = normalizeText(search.trim());
+  const searchText = normalizeSearchText(search);
   const listedVersions =
     searchText === ''
       ? query.data
-      : query.data?.filter(({ path }) => normalizeText(formatPath(path)).includes(searchText));
+      : query.data?.filter(({ path }) =>
+          normalizeSearchText(formatPath(path)).includes(searchText),
+        );
   const selectedVersions = query.data?.filter(({ id }) => selectedIds.has(id)) ?? [];
   const hasSelection = selectedVersions.length > 0;
   return {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/Button';
+import { ChoiceField } from '../../ui/ChoiceField';
 import { Sheet } from '../../ui/Sheet';
 import { APP_KINDS, APP_ORDERS, type AppListOptions } from './arrange-apps';
-import { ChoiceField } from './controls';
 
 interface AppOptionsSheetProps {
   options: AppListOptions;

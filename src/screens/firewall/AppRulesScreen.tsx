@@ -14,16 +14,11 @@ import { Notice } from '../../ui/Notice';
 import { SwitchRow } from '../../ui/Switch';
 import type { ScreenProps } from '../routes';
 import { AppIcon } from '../shared/AppIcon';
-import { useServices } from '../shared/services-context';
+import { useServiceAction } from '../shared/useServiceAction';
 import { getGroupTraffic } from './arrange-apps';
 import { describeAppTraffic, getGroupLabel } from './describe-firewall';
 import { RuleListView } from './RuleListView';
-import {
-  useAppLookup,
-  useChangeRunner,
-  useFirewallSettings,
-  useTrafficSummary,
-} from './useFirewall';
+import { useAppLookup, useFirewallSettings, useTrafficSummary } from './useFirewall';
 
 const NETWORK_ICONS = { wifi: Wifi, mobile: Signal };
 
@@ -32,8 +27,7 @@ export function AppRulesScreen({
   navigation,
 }: ScreenProps<'FirewallAppRules'>): ReactElement {
   const { t } = useTranslation();
-  const { firewall } = useServices();
-  const runChange = useChangeRunner();
+  const runAction = useServiceAction('firewall');
   const group = useAppLookup()(route.params.packageName);
   const switches = useFirewallSettings().data?.switches ?? [];
   const traffic = getGroupTraffic(group, useTrafficSummary().data);
@@ -60,7 +54,7 @@ export function AppRulesScreen({
                   subtitle={t(isAllowed ? 'firewall.app.allowed' : 'firewall.app.blocked')}
                   isOn={isAllowed}
                   onChange={(isOn) =>
-                    runChange(() => firewall.setNetworkAllowed(packageNames, network, isOn))
+                    runAction((firewall) => firewall.setNetworkAllowed(packageNames, network, isOn))
                   }
                 />
               );

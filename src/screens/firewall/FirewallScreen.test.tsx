@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButtons, renderApp } from '../../../dev/testing/render-app';
 import { corruptDocumentAndBackup } from '../../../dev/testing/storage-faults';
@@ -31,6 +32,7 @@ async function addTwoRules({ services }) {
   await services.firewall.saveRule(createRule('10.0.0.0/8'));
 }
 
+const getList = () => screen.UNSAFE_getAllByType(FlashList).at(-1);
 const listRuleIds = ({ device }) => device.firewall.record.configuration.rules.map(({ id }) => id);
 const listAppLabels = () =>
   screen.getAllByText(/^(Browser|Maps)$/).map(({ props }) => props.children);
@@ -207,6 +209,22 @@ describe('traffic', () => {
     await pressButtons('Open rule R1');
 
     expect(await screen.findByText('This rule was deleted')).toBeOnTheScreen();
+  });
+
+  it('reads older rows when the end of the history comes into view', async () => {
+    await openFirewall(async (app) => {
+      for (let index = 0; index < 101; index += 1) {
+        app.device.firewall.openConnection({ packageName: MAPS, remoteAddress: `10.0.0.${index}` });
+      }
+      await app.services.firewall.drainJournal();
+    });
+    await pressButtons('Traffic');
+    await pressControl('radio', 'History');
+    await waitFor(() => expect(getList().props.data).toHaveLength(100));
+
+    fireEvent(getList(), 'endReached');
+
+    await waitFor(() => expect(getList().props.data).toHaveLength(101));
   });
 
   it('reads no live data in the background, and catches up on return', async () => {

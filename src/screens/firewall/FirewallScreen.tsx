@@ -5,16 +5,17 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionBar } from '../../ui/ActionBar';
 import { MessageCard } from '../../ui/MessageCard';
 import { combineQueries } from '../../ui/screen/combine-queries';
 import { ListScreen } from '../../ui/screen/ListScreen';
+import { SearchBar } from '../../ui/SearchBar';
 import { Switch } from '../../ui/Switch';
 import type { ScreenProps } from '../routes';
-import { useServices } from '../shared/services-context';
+import { useServiceAction } from '../shared/useServiceAction';
 import { AppOptionsSheet } from './AppOptionsSheet';
 import { AppRow } from './AppRow';
 import { getGroupTraffic, searchApps } from './arrange-apps';
-import { ActionBar, SearchBar } from './controls';
 import { describeState } from './describe-firewall';
 import { StateNotice } from './StateNotice';
 import { TodayCard } from './TodayCard';
@@ -22,7 +23,6 @@ import { UnreadableRulesView } from './UnreadableRulesView';
 import { useAppList } from './useAppList';
 import {
   useAppGroups,
-  useChangeRunner,
   useFirewallSettings,
   useFirewallState,
   useTrafficSummary,
@@ -30,8 +30,7 @@ import {
 
 export function FirewallScreen({ navigation }: ScreenProps<'Firewall'>): ReactElement {
   const { t } = useTranslation();
-  const { firewall } = useServices();
-  const runChange = useChangeRunner();
+  const runAction = useServiceAction('firewall');
   const settingsQuery = useFirewallSettings();
   const appsQuery = useAppGroups();
   const state = useFirewallState().data;
@@ -57,14 +56,14 @@ export function FirewallScreen({ navigation }: ScreenProps<'Firewall'>): ReactEl
             <Switch
               label={t('firewall.title')}
               isOn={settings.isEnabled}
-              onChange={(isOn) => runChange(() => firewall.setEnabled(isOn))}
+              onChange={(isOn) => runAction((firewall) => firewall.setEnabled(isOn))}
             />
           )
         }
         query={combineQueries(settingsQuery, appsQuery)}
         beforeItems={
           <>
-            {/* A search needs the room above the keyboard for its results. */}
+            {/* A search needs the height above the keyboard for its results. */}
             {searchText === '' && (
               <>
                 <StateNotice />
@@ -111,7 +110,7 @@ export function FirewallScreen({ navigation }: ScreenProps<'Firewall'>): ReactEl
               navigation.navigate('FirewallAppRules', { packageName: row.group.packageName })
             }
             onSwitch={(network, isAllowed) =>
-              runChange(() =>
+              runAction((firewall) =>
                 firewall.setNetworkAllowed(row.group.packageNames, network, isAllowed),
               )
             }

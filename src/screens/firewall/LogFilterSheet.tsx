@@ -5,11 +5,11 @@ import type { AppGroup } from '../../services/firewall/app-groups';
 import { NETWORK_TYPES } from '../../services/firewall/rules';
 import type { LogFilter } from '../../services/firewall/traffic-log';
 import { Button } from '../../ui/Button';
+import { ChoiceField } from '../../ui/ChoiceField';
 import { ListGroup } from '../../ui/ListGroup';
 import { Sheet } from '../../ui/Sheet';
 import { useStackNavigation } from '../routes';
 import { AppChoiceRow } from './AppChoiceRow';
-import { ChoiceField } from './controls';
 
 const VERDICTS = [undefined, 'blocked', 'allowed'] as const;
 

@@ -1,13 +1,12 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RULE_ACTIONS, RULE_DIRECTIONS } from '../../services/firewall/rules';
 import { Button } from '../../ui/Button';
-import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
+import { ChoiceField } from '../../ui/ChoiceField';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
@@ -19,8 +18,8 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
+import { DiscardGuard } from '../shared/DiscardGuard';
 import { AppChoiceRow } from './AppChoiceRow';
-import { ChoiceField } from './controls';
 import { summarizeRule } from './describe-firewall';
 import { type RuleFormOptions, useRuleForm } from './useRuleForm';
 
@@ -30,8 +29,6 @@ export function RuleForm(options: RuleFormOptions): ReactElement {
   const form = useRuleForm(options);
   const { fields, setFields, hidingRule, isFinished } = form;
   const { id } = options.initialRule;
-  const [pendingExit, setPendingExit] = useState<NavigationAction | null>(null);
-  usePreventRemove(form.hasChanges && !isFinished, ({ data }) => setPendingExit(data.action));
   useEffect(() => {
     if (isFinished) {
       navigation.goBack();
@@ -128,15 +125,12 @@ export function RuleForm(options: RuleFormOptions): ReactElement {
           {t(`firewall.form.directionHints.${fields.direction}`)}
         </Text>
       </ScrollScreen>
-      {pendingExit && (
-        <ConfirmationSheet
-          question={t('firewall.form.discardQuestion')}
-          consequence={t('firewall.form.discardConsequence')}
-          confirmLabel={t('firewall.form.discard')}
-          onConfirm={() => navigation.dispatch(pendingExit)}
-          onClose={() => setPendingExit(null)}
-        />
-      )}
+      <DiscardGuard
+        hasChanges={form.hasChanges && !isFinished}
+        question={t('firewall.form.discardQuestion')}
+        consequence={t('firewall.form.discardConsequence')}
+        confirmLabel={t('firewall.form.discard')}
+      />
     </>
   );
 }

@@ -14,10 +14,10 @@ import type { ScreenHeaderProps } from '../../ui/screen/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
-import { useServices } from '../shared/services-context';
+import { useServiceAction } from '../shared/useServiceAction';
 import { RuleRow } from './RuleRow';
 import { StateNotice } from './StateNotice';
-import { useAppGroups, useAppLookup, useChangeRunner, useFirewallSettings } from './useFirewall';
+import { useAppGroups, useAppLookup, useFirewallSettings } from './useFirewall';
 
 interface RuleListViewProps extends ScreenHeaderProps {
   /** Lists this app's rules and those for all apps. Without it, lists every rule. */
@@ -32,8 +32,7 @@ export function RuleListView({
 }: RuleListViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { firewall } = useServices();
-  const runChange = useChangeRunner();
+  const runAction = useServiceAction('firewall');
   const settingsQuery = useFirewallSettings();
   const appsQuery = useAppGroups();
   const findGroup = useAppLookup();
@@ -75,7 +74,7 @@ export function RuleListView({
           group={rule.packageName === null ? null : findGroup(rule.packageName)}
           isReordering={isReordering && rules.length > 1}
           onOpen={() => navigation.navigate('FirewallRule', { ruleId: rule.id })}
-          onMove={(neighborId) => runChange(() => firewall.moveRule(rule.id, neighborId))}
+          onMove={(neighborId) => runAction((firewall) => firewall.moveRule(rule.id, neighborId))}
         />
       )}
       empty={

@@ -3,9 +3,9 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionBar } from '../../ui/ActionBar';
 import { useServices } from '../shared/services-context';
 import { useKeyedMutation } from '../shared/useKeyedMutation';
-import { ActionBar } from './controls';
 import { RuleListView } from './RuleListView';
 import { useFirewallSettings } from './useFirewall';
 import { useRuleImport } from './useRuleImport';

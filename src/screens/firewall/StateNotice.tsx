@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../ui/Notice';
 import { PERMISSION_ICONS } from '../shared/permission-icons';
-import { useServices } from '../shared/services-context';
-import { useChangeRunner, useFirewallState } from './useFirewall';
+import { useServiceAction } from '../shared/useServiceAction';
+import { useFirewallState } from './useFirewall';
 
 const ICONS = {
   off: BrickWall,
@@ -19,8 +19,7 @@ const ICONS = {
 /** Renders nothing while the firewall filters traffic. */
 export function StateNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { firewall } = useServices();
-  const runChange = useChangeRunner();
+  const runAction = useServiceAction('firewall');
   const status = useFirewallState().data?.status;
   if (status === undefined || status === 'running' || status === 'starting') {
     return null;
@@ -34,7 +33,7 @@ export function StateNotice(): ReactElement | null {
       action={{
         label: t(`firewall.notices.${status}.action`),
         onPress: () =>
-          runChange(() =>
+          runAction((firewall) =>
             status === 'off' ? firewall.setEnabled(true) : firewall.resumeFirewall(),
           ),
       }}

@@ -12,12 +12,12 @@ import type { Connection } from '../../platform/firewall';
 import { Button } from '../../ui/Button';
 import { MessageCard } from '../../ui/MessageCard';
 import { ListScreen } from '../../ui/screen/ListScreen';
+import { SearchBar } from '../../ui/SearchBar';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import type { ScreenProps } from '../routes';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { ConnectionRow } from './ConnectionRow';
 import { ConnectionSheet } from './ConnectionSheet';
-import { SearchBar } from './controls';
 import { getGroupLabel } from './describe-firewall';
 import { LogFilterSheet } from './LogFilterSheet';
 import { StateNotice } from './StateNotice';
@@ -33,7 +33,7 @@ export function TrafficScreen({ route, navigation }: ScreenProps<'FirewallTraffi
   const group = route.params.packageName === null ? null : findGroup(route.params.packageName);
   const [view, setView] = useState<(typeof VIEWS)[number]>(route.params.initialView ?? 'live');
   const isLive = view === 'live';
-  const { query, connections, filter, setFilter, showMore } = useTraffic(isLive, group);
+  const { query, connections, filter, setFilter, loadOlderRows } = useTraffic(isLive, group);
   const [selectedConnection, setSelectedConnection] = useState<Connection>();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 
@@ -109,11 +109,7 @@ export function TrafficScreen({ route, navigation }: ScreenProps<'FirewallTraffi
             onPress={() => setSelectedConnection(connection)}
           />
         )}
-        afterItems={
-          showMore && (
-            <Button variant="tonal" label={t('firewall.traffic.showMore')} onPress={showMore} />
-          )
-        }
+        onEndReached={loadOlderRows}
         empty={
           isNarrowed ? (
             <MessageCard

@@ -6,15 +6,13 @@ import { Button } from '../../ui/Button';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { MessageCard } from '../../ui/MessageCard';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
-import { useServices } from '../shared/services-context';
+import { useServiceAction } from '../shared/useServiceAction';
 import { StateNotice } from './StateNotice';
-import { useChangeRunner } from './useFirewall';
 import { useRuleImport } from './useRuleImport';
 
 export function UnreadableRulesView({ subtitle }: { subtitle: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { firewall } = useServices();
-  const runChange = useChangeRunner();
+  const runAction = useServiceAction('firewall');
   const { startImport, isBusy, sheet } = useRuleImport();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -41,7 +39,7 @@ export function UnreadableRulesView({ subtitle }: { subtitle: string | undefined
           consequence={t('firewall.unreadable.consequence')}
           confirmLabel={t('firewall.unreadable.startOver')}
           onConfirm={() =>
-            runChange(() => firewall.importRules({ rules: [], switches: [] }, 'replace'))
+            runAction((firewall) => firewall.importRules({ rules: [], switches: [] }, 'replace'))
           }
           onClose={() => setIsConfirming(false)}
         />

@@ -1,5 +1,6 @@
 import type { AppGroup } from '../../services/firewall/app-groups';
 import { sumTraffic, type Traffic, type TrafficSummary } from '../../services/firewall/traffic-log';
+import { normalizeSearchText } from '../shared/normalize-search-text';
 
 export const APP_ORDERS = ['traffic', 'blocked', 'name'] as const;
 export const APP_KINDS = ['all', 'installed', 'system'] as const;
@@ -9,27 +10,16 @@ export interface AppListOptions {
   kind: (typeof APP_KINDS)[number];
 }
 
-const collator = new Intl.Collator();
-
 export function getGroupTraffic(group: AppGroup, summary: TrafficSummary | undefined): Traffic {
   return sumTraffic(group.packageNames.map((name) => summary?.todayByPackage.get(name)));
 }
 
-/** Ignores case and accents. */
-function normalizeName(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
-
 export function searchApps(groups: AppGroup[], searchText: string): AppGroup[] {
-  const term = normalizeName(searchText);
+  const term = normalizeSearchText(searchText);
   return term === ''
     ? groups
     : groups.filter(({ labels, packageNames }) =>
-        [...labels, ...packageNames].some((name) => normalizeName(name).includes(term)),
+        [...labels, ...packageNames].some((name) => normalizeSearchText(name).includes(term)),
       );
 }
 
@@ -47,14 +37,15 @@ export function arrangeApps(
         group,
         weight: weights[order],
         blockedCount: order === 'name' ? 0 : blockedCount,
-        label: group.labels.join(),
+        // A precomputed key: on Hermes, each `Intl.Collator` comparison is a JNI call.
+        sortKey: normalizeSearchText(group.labels.join()),
       };
     })
     .sort(
       (left, right) =>
         right.weight - left.weight ||
         right.blockedCount - left.blockedCount ||
-        collator.compare(left.label, right.label),
+        (left.sortKey < right.sortKey ? -1 : 1),
     )
     .map(({ group }) => group);
 }

@@ -10,7 +10,7 @@ interface AppList {
   setOptions: (options: AppListOptions) => void;
 }
 
-/** Sorts by the traffic at the time of sorting, so that no row moves away under a finger that aims at its switch. */
+/** Sorts by the traffic at the time of sorting, so that no row moves just before its switch is pressed. */
 export function useAppList(
   allGroups: AppGroup[] | undefined,
   summary: TrafficSummary | undefined,

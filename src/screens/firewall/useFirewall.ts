@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { use, useMemo, useSyncExternalStore } from 'react';
 
 import type { Connection, FirewallState } from '../../platform/firewall';
@@ -14,6 +9,7 @@ import { getDayKey } from '../../services/statistics/daily-counters';
 import { ScreenContext } from '../../ui/screen/screen-context';
 import { useServices } from '../shared/services-context';
 import { useCurrentTime } from '../shared/useCurrentTime';
+import { type LogRows, useLogRows } from '../shared/useLogRows';
 import { useServiceQuery } from '../shared/useServiceQuery';
 
 const LIVE_REFRESH_MS = 1000;
@@ -77,21 +73,11 @@ export function useLiveConnections(isShown: boolean): UseQueryResult<Connection[
   });
 }
 
-export function useHistory(
-  isShown: boolean,
-  filter: LogFilter,
-  maxRowCount: number,
-): UseQueryResult<Connection[]> {
+export function useHistory(isShown: boolean, filter: LogFilter): LogRows<Connection> {
   const { firewall } = useServices();
-  return useQuery({
-    queryKey: ['firewall-log', 'history', filter, maxRowCount],
-    queryFn: () => firewall.listHistory(filter, maxRowCount),
-    subscribed: useIsVisible() && isShown,
-    placeholderData: keepPreviousData,
+  return useLogRows({
+    queryKey: ['firewall-log', 'history', filter],
+    readNewestRows: (rowLimit) => firewall.listHistory(filter, rowLimit),
+    isSubscribed: useIsVisible() && isShown,
   });
-}
-
-/** Returns a function that runs a change and shows its failure as a toast. */
-export function useChangeRunner(): (runChange: () => Promise<void>) => void {
-  return useMutation({ mutationFn: (runChange: () => Promise<void>) => runChange() }).mutate;
 }

@@ -9,8 +9,8 @@ import { findHidingRule, type Rule, type RuleContent } from '../../services/fire
 import { formatTarget, parseTarget } from '../../services/firewall/target';
 import { useToast } from '../../ui/toast-store';
 import { useServices } from '../shared/services-context';
+import { useServiceAction } from '../shared/useServiceAction';
 import { describeRange, describeRuleError } from './describe-firewall';
-import { useChangeRunner } from './useFirewall';
 
 interface RuleFields extends Pick<RuleContent, 'action' | 'direction'> {
   target: string;
@@ -46,7 +46,7 @@ export function useRuleForm({ rules, initialRule, packageName, group }: RuleForm
   const { t } = useTranslation();
   const { firewall } = useServices();
   const showToast = useToast();
-  const runChange = useChangeRunner();
+  const runAction = useServiceAction('firewall');
   const [initialValues] = useState(() => ({
     packageName,
     fields: {
@@ -124,7 +124,7 @@ export function useRuleForm({ rules, initialRule, packageName, group }: RuleForm
           await firewall.deleteRule(storedRule.id);
           showToast({
             message: t('firewall.rules.deleted', { id: storedRule.id }),
-            onUndo: () => runChange(() => firewall.saveRule(storedRule, rules[index + 1]?.id)),
+            onUndo: () => runAction(() => firewall.saveRule(storedRule, rules[index + 1]?.id)),
           });
         });
       }

@@ -23,11 +23,11 @@ export function useRuleImport(): RuleImport {
   const { firewall } = useServices();
   const showToast = useToast();
   const settings = useFirewallSettings().data;
-  const pick = useMutation({
+  const fileChoice = useMutation({
     mutationFn: () => firewall.pickRuleFile(),
     meta: { showsOwnError: true },
   });
-  const apply = useMutation({
+  const ruleImport = useMutation({
     mutationFn: ({ ruleSet, mode }: { ruleSet: RuleSet; mode: ImportMode }) =>
       firewall.importRules(ruleSet, mode),
     onSuccess: () => showToast({ message: t('firewall.file.imported') }),
@@ -35,16 +35,16 @@ export function useRuleImport(): RuleImport {
   });
 
   function closeSheet(): void {
-    pick.reset();
-    apply.reset();
+    fileChoice.reset();
+    ruleImport.reset();
   }
 
   function renderQuestion(ruleSet: RuleSet): ReactElement {
     const hasOwnRules =
       settings !== undefined && settings.rules.length + settings.switches.length > 0;
     function applyImport(mode: ImportMode): void {
-      pick.reset();
-      apply.mutate({ ruleSet, mode });
+      fileChoice.reset();
+      ruleImport.mutate({ ruleSet, mode });
     }
     return (
       <Sheet title={t('firewall.file.question')} onClose={closeSheet}>
@@ -72,7 +72,7 @@ export function useRuleImport(): RuleImport {
     );
   }
 
-  const error = pick.error ?? apply.error;
+  const error = fileChoice.error ?? ruleImport.error;
   const errorSheet = error && (
     <Sheet title={t('firewall.file.refused')} onClose={closeSheet}>
       <Text>{describeRuleError(error)}</Text>
@@ -80,8 +80,8 @@ export function useRuleImport(): RuleImport {
     </Sheet>
   );
   return {
-    startImport: () => pick.mutate(),
-    isBusy: pick.isPending || apply.isPending,
-    sheet: pick.data ? renderQuestion(pick.data) : errorSheet,
+    startImport: () => fileChoice.mutate(),
+    isBusy: fileChoice.isPending || ruleImport.isPending,
+    sheet: fileChoice.data ? renderQuestion(fileChoice.data) : errorSheet,
   };
 }

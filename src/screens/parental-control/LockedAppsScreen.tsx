@@ -8,14 +8,10 @@ import { ListScreen } from '../../ui/screen/ListScreen';
 import { SearchField } from '../../ui/SearchField';
 import { SwitchRow } from '../../ui/Switch';
 import { AppIcon } from '../shared/AppIcon';
+import { normalizeSearchText } from '../shared/normalize-search-text';
 import { useServices } from '../shared/services-context';
 import { useKeyedMutation } from '../shared/useKeyedMutation';
 import { useLockableApps } from './useParentalControl';
-
-/** "pokemon" finds "Pokémon". */
-function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim();
-}
 
 export function LockedAppsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,13 +19,13 @@ export function LockedAppsScreen(): ReactElement {
   const { runOperation } = useKeyedMutation();
   const [searchText, setSearchText] = useState('');
   const { query, apps, lockedCount: count } = useLockableApps();
-  const searchTerm = foldText(searchText);
+  const searchTerm = normalizeSearchText(searchText);
   return (
     <ListScreen
       title={t('parentalControl.lockedApps')}
       subtitle={count === undefined ? '' : t('parentalControl.lockedAppCount', { count })}
       query={query}
-      items={apps?.filter(({ label }) => foldText(label).includes(searchTerm))}
+      items={apps?.filter(({ label }) => normalizeSearchText(label).includes(searchTerm))}
       getKey={({ packageName }) => packageName}
       renderItem={({ packageName, label, isLocked }) => (
         <SwitchRow

@@ -25,18 +25,36 @@ async function pressSwitch(name: string | RegExp) {
 }
 
 describe('setup', () => {
-  it('takes the PIN twice, shows the recovery code and locks an app', async () => {
+  async function setPin() {
     const app = await createFamilyApp();
     await renderApp(app);
-
     await pressButtons(TILE, 'Set PIN');
     await enterPin(PIN);
     await screen.findByText('Enter it again');
     await enterPin(PIN);
+    return app;
+  }
+
+  it('shows the recovery code once the PIN is entered twice', async () => {
+    await setPin();
+
     expect(await screen.findByText(/^(\w{4}-){3}\w{4}$/)).toBeOnTheScreen();
+  });
+
+  it('finds an app by its name in any case and with any accents', async () => {
+    await setPin();
     await pressButtons('I wrote it down', /Locked apps/);
+
     await fillField('Search apps', ' NÖT ');
+
+    expect(await screen.findByText('Notes')).toBeOnTheScreen();
     expect(screen.queryByText('Calculator')).toBeNull();
+  });
+
+  it('locks an app with its switch', async () => {
+    const app = await setPin();
+    await pressButtons('I wrote it down', /Locked apps/);
+
     await pressSwitch(/Notes/);
 
     await screen.findByRole('switch', { name: /Notes/, checked: true });
@@ -69,9 +87,14 @@ describe('over a locked app', () => {
     return app;
   }
 
-  it('replaces the native cover, and opens the app with the PIN', async () => {
+  it('replaces the native cover', async () => {
     const { device } = await openCalculator();
+
     expect(device.overlay.isCoverShown()).toBe(false);
+  });
+
+  it('opens the app with the PIN', async () => {
+    const { device } = await openCalculator();
 
     await enterPin(PIN);
 
@@ -185,7 +208,7 @@ describe('inside Parapet', () => {
     expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('');
   });
 
-  it('says calmly that nothing changed, and logs no error', async () => {
+  it('treats a cancelled prompt as no change, not as an error', async () => {
     const app = await openApp();
     await pressButtons(TILE);
     await enterPin(PIN);
@@ -213,7 +236,7 @@ describe('inside Parapet', () => {
     const { api } = await openApp();
     await pressButtons('Settings', 'Forgot PIN?', /Get a code by e-mail/, 'Send code');
     await screen.findByText(/A code is on its way/);
-    await fillField('6-digit code', api.getLatestCode(TEST_EMAIL));
+    await fillField('Code from the e-mail', api.getLatestCode(TEST_EMAIL));
     await pressButtons('Continue');
     await enterPin('7777');
     await enterPin('7777');

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', gap: 2 * SPACING.xxl, paddingTop: SPACING.lg },
   question: { alignItems: 'center', gap: SPACING.xs, flexShrink: 1, width: '100%', maxWidth: 360 },
   picture: { marginBottom: SPACING.md },
-  // Reserved, so that the keys do not move under the finger when an error appears.
+  // Reserved, so that the keys do not move when an error appears.
   status: { minHeight: 2 * TYPOGRAPHY.body.lineHeight },
   keys: { alignItems: 'center', gap: SPACING.md },
   footer: { minHeight: SIZES.button },

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { APPEARANCES } from '../../services/settings/settings';
-import { SectionTitle } from '../../ui/SectionTitle';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { SPACING } from '../../ui/tokens';
+import { ChoiceField } from '../../ui/ChoiceField';
 import { useServices } from '../shared/services-context';
 import { useSettings, useSettingsUpdate } from './useSettings';
 
@@ -19,16 +16,12 @@ export function AppearanceSection(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.section}>
-      <SectionTitle>{t('settings.appearance')}</SectionTitle>
-      <SegmentedControl
-        label={t('settings.appearance')}
-        options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
-        value={appearance}
-        onChange={(value) => updateSettings({ appearance: value })}
-      />
-    </View>
+    <ChoiceField
+      label={t('settings.appearance')}
+      values={APPEARANCES}
+      value={appearance}
+      getLabel={(value) => t(`settings.appearances.${value}`)}
+      onChange={(value) => updateSettings({ appearance: value })}
+    />
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: SPACING.sm } });

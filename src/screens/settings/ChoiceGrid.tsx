@@ -19,13 +19,14 @@ interface ChoiceGridProps {
   onChange: (value: number) => void;
 }
 
-/** One choice among more options than a segmented control has room for. */
+/** One choice among more options than fit in a segmented control. */
 export function ChoiceGrid(props: ChoiceGridProps): ReactElement {
   const colors = useColors();
   const { hasLargeText } = useLayout();
   const { width } = useWindowDimensions();
-  const hasRoom = !hasLargeText && width >= props.columnCount * MIN_CELL_WIDTH + 2 * SPACING.xl;
-  const columnCount = hasRoom ? props.columnCount : NARROW_COLUMN_COUNT;
+  const fitsAllColumns =
+    !hasLargeText && width >= props.columnCount * MIN_CELL_WIDTH + 2 * SPACING.xl;
+  const columnCount = fitsAllColumns ? props.columnCount : NARROW_COLUMN_COUNT;
   return (
     <View style={styles.group}>
       <SectionTitle>{props.label}</SectionTitle>

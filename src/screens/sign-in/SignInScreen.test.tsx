@@ -19,7 +19,7 @@ async function submitEmail(email = TEST_EMAIL) {
 }
 
 async function submitCode(code) {
-  await fillField('6-digit code', code);
+  await fillField('Code from the e-mail', code);
   await pressButtons('Sign in');
 }
 

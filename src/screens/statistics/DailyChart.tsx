@@ -27,7 +27,7 @@ export function DailyChart({ days, metric, now }: DailyChartProps): ReactElement
   }));
   const { startTime = now, value = 0 } = values[selectedIndex] ?? {};
 
-  /** A bar of a month is too narrow for a thumb, and out of reach for a remote control. */
+  /** A bar of a month is narrower than a touch target, and is no D-pad focus target. */
   function moveSelection(offset: number): void {
     setSelectedIndex((selectedIndex + offset + days.length) % days.length);
   }

@@ -29,7 +29,7 @@ interface AssistantFrameProps extends PropsWithChildren {
   query?: ScreenQuery;
 }
 
-/** What every step shares: the summary, the way out and, until the app is gone, the Safe Mode steps. */
+/** What every step shares: the summary, the Close button and, until the app is uninstalled, the Safe Mode steps. */
 export function AssistantFrame({
   step,
   status,

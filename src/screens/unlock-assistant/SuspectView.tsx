@@ -29,11 +29,11 @@ export function SuspectView({ step }: { step: AppStep }): ReactElement {
     ['unlock-assistant', 'admin', app.packageName],
     () => unlockAssistant.isDeviceAdmin(app.packageName),
   );
-  const proceed = useMutation({
+  const removal = useMutation({
     mutationFn: () =>
       isAdmin ? unlockAssistant.openAdminSettings(step) : unlockAssistant.removeApp(step),
   });
-  const decline = useMutation({
+  const refusal = useMutation({
     mutationFn: () =>
       evidence === null
         ? unlockAssistant.showStep({ type: 'list', frontPackage: null })
@@ -51,16 +51,16 @@ export function SuspectView({ step }: { step: AppStep }): ReactElement {
           primary={
             <Button
               label={t(isAdmin ? 'unlockAssistant.admin.open' : 'unlockAssistant.removeApp')}
-              isBusy={proceed.isPending}
-              onPress={() => proceed.mutate()}
+              isBusy={removal.isPending}
+              onPress={() => removal.mutate()}
             />
           }
         >
           <Button
             variant="text"
             label={t(evidence === null ? 'common.back' : 'unlockAssistant.trustApp')}
-            isBusy={decline.isPending}
-            onPress={() => decline.mutate()}
+            isBusy={refusal.isPending}
+            onPress={() => refusal.mutate()}
           />
         </ButtonRow>
       }

@@ -1,4 +1,3 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import History from 'lucide-react-native/icons/history';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -9,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { formatDayAndTime, joinFacts } from '../../i18n/format';
 import type { BlockEvent } from '../../services/url-filter/block-history';
 import { describeBlockReason } from '../../services/url-filter/describe-block';
-import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { MessageCard } from '../../ui/MessageCard';
@@ -17,10 +15,9 @@ import { ListScreen } from '../../ui/screen/ListScreen';
 import { SearchField } from '../../ui/SearchField';
 import { useServices } from '../shared/services-context';
 import { useCurrentTime } from '../shared/useCurrentTime';
+import { useLogRows } from '../shared/useLogRows';
 import { CATEGORY_ICONS } from './CategoriesSection';
 import { normalizeSearch } from './search-hosts';
-
-const PAGE_ROW_COUNT = 500;
 
 function EventRow({ event, now }: { event: BlockEvent; now: number }): ReactElement {
   const { host, reason, category, at } = event;
@@ -45,12 +42,10 @@ export function BlockHistoryScreen(): ReactElement {
   const { blockHistory } = useServices();
   const now = useCurrentTime();
   const [search, setSearch] = useState('');
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const term = normalizeSearch(search);
-  const query = useQuery({
-    queryKey: ['blocked-sites', 'list', term, rowCount],
-    queryFn: () => blockHistory.listEvents(term, rowCount),
-    placeholderData: keepPreviousData,
+  const { query, loadOlderRows } = useLogRows({
+    queryKey: ['blocked-sites', 'list', term],
+    readNewestRows: (rowLimit) => blockHistory.listEvents(term, rowLimit),
   });
   return (
     <ListScreen
@@ -69,15 +64,7 @@ export function BlockHistoryScreen(): ReactElement {
           />
         )
       }
-      afterItems={
-        query.data?.length === rowCount && (
-          <Button
-            variant="tonal"
-            label={t('urlFilter.history.showMore')}
-            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-          />
-        )
-      }
+      onEndReached={loadOlderRows}
       empty={
         search === '' ? (
           <MessageCard

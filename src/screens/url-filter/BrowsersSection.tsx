@@ -11,12 +11,12 @@ import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/Switch';
 import { AppIcon } from '../shared/AppIcon';
 import { useIsPermissionDenied } from '../shared/usePermissions';
+import { useServiceAction } from '../shared/useServiceAction';
 import { useServiceQuery } from '../shared/useServiceQuery';
-import { useFilterChange } from './useUrlFilter';
 
 export function BrowsersSection({ settings }: { settings: EffectiveSettings }): ReactElement {
   const { t } = useTranslation();
-  const changeFilter = useFilterChange();
+  const changeFilter = useServiceAction('urlFilter');
   const isDenied = useIsPermissionDenied('accessibility');
   // This topic changes on each return from another app, such as the store.
   const { data: browsers } = useServiceQuery(['permissions', 'unsupported-browsers'], (services) =>

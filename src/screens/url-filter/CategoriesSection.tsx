@@ -15,8 +15,8 @@ import { ListGroup } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
 import { SwitchRow } from '../../ui/Switch';
 import { useStackNavigation } from '../routes';
+import { useServiceAction } from '../shared/useServiceAction';
 import { useServiceQuery } from '../shared/useServiceQuery';
-import { useFilterChange } from './useUrlFilter';
 
 export const CATEGORY_ICONS: Record<Category, LucideIcon> = {
   malware: Bug,
@@ -34,7 +34,7 @@ interface CategoriesSectionProps {
 export function CategoriesSection({ blockedCategories }: CategoriesSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const changeFilter = useFilterChange();
+  const changeFilter = useServiceAction('urlFilter');
   const { data: counts, isError } = useServiceQuery(
     ['threat-db', 'category-counts'],
     ({ urlFilter }) => urlFilter.getCategoryCounts(),

@@ -11,8 +11,9 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { useToast } from '../../ui/toast-store';
+import { useServiceAction } from '../shared/useServiceAction';
 import { describeRejection } from './describe-rejection';
-import { useFilterChange, useFilterSettings } from './useUrlFilter';
+import { useFilterSettings } from './useUrlFilter';
 
 interface ImportReportViewProps {
   list: ListName;
@@ -24,7 +25,7 @@ interface ImportReportViewProps {
 
 function RejectionRow({ list, rejection }: { list: ListName; rejection: Rejection }): ReactElement {
   const { t } = useTranslation();
-  const changeFilter = useFilterChange();
+  const changeFilter = useServiceAction('urlFilter');
   const showToast = useToast();
   const { host, lineNumber, reason, text } = rejection;
 

@@ -12,14 +12,14 @@ import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
 import { useStackNavigation } from '../routes';
-import { useFilterChange } from './useUrlFilter';
+import { useServiceAction } from '../shared/useServiceAction';
 
 export const LIST_ICONS = { allow: Check, block: Ban };
 
 export function ListsSection({ settings }: { settings: FilterSettings }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const changeFilter = useFilterChange();
+  const changeFilter = useServiceAction('urlFilter');
   const { lists, isAllowListOnly } = settings;
   const blocksEverySite = isAllowListOnly && lists.allow.length === 0;
   return (

@@ -1,15 +1,14 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdditionReport } from '../../services/url-filter/site-lists';
 import { Button } from '../../ui/Button';
-import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { ScrollScreen } from '../../ui/screen/ScrollScreen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import type { ScreenProps } from '../routes';
+import { DiscardGuard } from '../shared/DiscardGuard';
 import { useServices } from '../shared/services-context';
 import { describeAdditionError } from './describe-rejection';
 import { ImportReportView } from './ImportReportView';
@@ -21,7 +20,6 @@ export function SiteImportScreen({ route, navigation }: ScreenProps<'SiteImport'
   const { t } = useTranslation();
   const { urlFilter } = useServices();
   const [input, setInput] = useState(route.params.text ?? '');
-  const [pendingExit, setPendingExit] = useState<NavigationAction | null>(null);
   const addition = useMutation({
     async mutationFn(source: 'field' | 'file'): Promise<AdditionReport | null> {
       const text = source === 'field' ? input : await urlFilter.pickListText();
@@ -32,7 +30,6 @@ export function SiteImportScreen({ route, navigation }: ScreenProps<'SiteImport'
   const report = addition.data;
   const hasReport = report ? report.addedHosts.length + report.rejections.length > 0 : false;
   const isInputAdded = hasReport && addition.variables === 'field';
-  usePreventRemove(input.trim() !== '' && !isInputAdded, ({ data }) => setPendingExit(data.action));
 
   const emptyMessage = report ? t('urlFilter.import.nothingFound') : undefined;
   const isBusy = (source: string): boolean => addition.isPending && addition.variables === source;
@@ -84,15 +81,12 @@ export function SiteImportScreen({ route, navigation }: ScreenProps<'SiteImport'
           />
         </ScrollScreen>
       )}
-      {pendingExit && (
-        <ConfirmationSheet
-          question={t('urlFilter.import.discardQuestion')}
-          consequence={t('urlFilter.import.discardConsequence')}
-          confirmLabel={t('urlFilter.import.discard')}
-          onConfirm={() => navigation.dispatch(pendingExit)}
-          onClose={() => setPendingExit(null)}
-        />
-      )}
+      <DiscardGuard
+        hasChanges={input.trim() !== '' && !isInputAdded}
+        question={t('urlFilter.import.discardQuestion')}
+        consequence={t('urlFilter.import.discardConsequence')}
+        confirmLabel={t('urlFilter.import.discard')}
+      />
     </>
   );
 }

@@ -13,16 +13,17 @@ import { ListScreen } from '../../ui/screen/ListScreen';
 import { SearchField } from '../../ui/SearchField';
 import { useToast } from '../../ui/toast-store';
 import type { ScreenProps } from '../routes';
+import { useServiceAction } from '../shared/useServiceAction';
 import { AddSiteForm } from './AddSiteForm';
 import { describeRejection } from './describe-rejection';
 import { LIST_ICONS } from './ListsSection';
 import { searchHosts } from './search-hosts';
 import { SiteRow } from './SiteRow';
-import { useFilterChange, useFilterSettings } from './useUrlFilter';
+import { useFilterSettings } from './useUrlFilter';
 
 function useSiteRemoval(list: ListName): (host: string) => void {
   const { t } = useTranslation();
-  const changeFilter = useFilterChange();
+  const changeFilter = useServiceAction('urlFilter');
   const showToast = useToast();
 
   function restoreSite(host: string): void {

@@ -26,15 +26,17 @@ describe('the overview', () => {
     expect(screen.getByRole('switch', { name: 'Malware' })).toHaveTextContent(/1 site/);
   });
 
-  it('says what is off without the permission and the database', async () => {
+  it.each([
+    ['permission', /cannot see or block sites/],
+    ['database', 'Categories are not working'],
+  ])('says what is off without the %s', async (_name, expectedText) => {
     const app = await createFreshApp();
     await app.services.permissions.completeOnboarding();
     await renderApp(app);
 
     await pressButtons(/^URL filter/);
 
-    expect(await screen.findByText(/cannot see or block sites/)).toBeOnTheScreen();
-    expect(await screen.findByText('Categories are not working')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('names a browser whose address bar cannot be read, also on Home', async () => {

@@ -12,17 +12,18 @@ import { SwitchRow } from '../../ui/Switch';
 import { useStackNavigation } from '../routes';
 import { PermissionNotice } from '../shared/PermissionNotice';
 import { useIsPermissionDenied } from '../shared/usePermissions';
+import { useServiceAction } from '../shared/useServiceAction';
 import { BrowsersSection } from './BrowsersSection';
 import { CategoriesSection } from './CategoriesSection';
 import { ListsSection } from './ListsSection';
 import { UnreadableBrowserNotices } from './UnreadableBrowserNotices';
-import { useFilterChange, useFilterSettings } from './useUrlFilter';
+import { useFilterSettings } from './useUrlFilter';
 
 export function UrlFilterScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const query = useFilterSettings();
-  const changeFilter = useFilterChange();
+  const changeFilter = useServiceAction('urlFilter');
   const isDenied = useIsPermissionDenied('accessibility');
   const settings = query.data;
   const onSubtitle = isDenied ? t('urlFilter.tile.permissionNeeded') : t('urlFilter.masterOn');
@@ -42,6 +43,8 @@ export function UrlFilterScreen(): ReactElement {
               title={t('urlFilter.master')}
               subtitle={settings.isEnabled ? onSubtitle : t('urlFilter.masterOff')}
               isOn={settings.isEnabled}
+              // A repeated Select must not turn off the module that it has just opened.
+              focusPriority="secondary"
               onChange={(isOn) => changeFilter((filter) => filter.setEnabled(isOn))}
             />
             <ListRow

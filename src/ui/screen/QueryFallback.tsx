@@ -17,7 +17,7 @@ export interface QueryFallbackProps {
   skeleton?: ReactElement;
 }
 
-/** Takes the place of content whose query has failed or is still loading. */
+/** Replaces content whose query has failed or is still loading. */
 export function QueryFallback({ query, errorMessage, skeleton }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
   if (query.status !== 'error') {
