@@ -8,6 +8,7 @@ import { createRootComponent } from '../../src/app/create-root-component';
 import { installLargeText } from './large-text';
 import { parseOptions } from './options';
 import { Panel } from './panel/Panel';
+import { PERFORMANCE_MARKS } from './performance-marks';
 import { connectRemoteControl } from './remote/remote-control';
 import { startSession } from './session';
 import { PANEL_ELEMENT_ID, Shell } from './Shell';
@@ -24,6 +25,7 @@ function renderInto(container: Element, element: ReactElement): void {
  * the panel into the outer page.
  */
 async function startPreview(): Promise<void> {
+  performance.mark(PERFORMANCE_MARKS.modulesLoaded);
   const options = parseOptions(window.location.search);
   const panelElement = window.frameElement?.ownerDocument.getElementById(PANEL_ELEMENT_ID);
   if (options.hasPanel && !panelElement) {

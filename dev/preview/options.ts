@@ -5,6 +5,8 @@ export interface PreviewOptions {
   scenarioName: string | null;
   hasPanel: boolean;
   hasLargeText: boolean;
+  /** Opens the saved device, also a scenario's, and saves no change to it. */
+  isReadOnly: boolean;
   /** The development server's address, or null to use the API stand-in. */
   serverUrl: string | null;
 }
@@ -23,6 +25,7 @@ export function parseOptions(query: string): PreviewOptions {
     scenarioName,
     hasPanel: parameters.get('panel') !== '0',
     hasLargeText: parameters.get('text') === 'large',
+    isReadOnly: parameters.get('save') === '0',
     serverUrl: scenarioName === null ? process.env.EXPO_PUBLIC_API_URL || null : null,
   };
 }

@@ -17,11 +17,13 @@ function getStorageKey({ profile, scenarioName, serverUrl }: PreviewOptions): st
   return JSON.stringify([profile.id, scenarioName, serverUrl]);
 }
 
-/** A scenario starts anew on each page load, except after `markRestart`. */
+/** A scenario starts anew on each page load, except after `markRestart` or with `isReadOnly`. */
 export async function loadSession(options: PreviewOptions): Promise<SavedSession | undefined> {
   const isRestart = sessionStorage.getItem(RESTART_FLAG) !== null;
   sessionStorage.removeItem(RESTART_FLAG);
-  return options.scenarioName === null || isRestart ? get(getStorageKey(options)) : undefined;
+  return options.scenarioName === null || options.isReadOnly || isRestart
+    ? get(getStorageKey(options))
+    : undefined;
 }
 
 export function markRestart(): void {

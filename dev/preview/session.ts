@@ -7,6 +7,7 @@ import { createSimulatedDevice, type SimulatedDevice } from '../stand-ins/simula
 import { standardTransport } from '../stand-ins/standard-transport';
 import { addInitialContent } from './initial-content';
 import type { PreviewOptions } from './options';
+import { PERFORMANCE_MARKS } from './performance-marks';
 import { deleteSession, loadSession, markRestart, saveSession } from './saved-session';
 import { runScenario } from './scenarios';
 
@@ -44,6 +45,7 @@ export async function startSession(options: PreviewOptions): Promise<PreviewSess
   if (!saved) {
     addInitialContent(device);
   }
+  performance.mark(PERFORMANCE_MARKS.deviceReady);
   const services = createServices(device);
   if (!saved && scenarioName !== null) {
     await runScenario(scenarioName, { device, api, services });
@@ -53,9 +55,10 @@ export async function startSession(options: PreviewOptions): Promise<PreviewSess
   let batchTimer: number | undefined;
   let isStopped = false;
 
-  function saveState(): Promise<void> {
+  async function saveState(): Promise<void> {
     const clockOffsetMs = clock.getWallTime() - Date.now();
-    return saveSession(options, { device: device.getState(), api: api.state, clockOffsetMs });
+    await saveSession(options, { device: device.getState(), api: api.state, clockOffsetMs });
+    performance.mark(PERFORMANCE_MARKS.stateSaved);
   }
 
   function notifyChange(): void {
@@ -63,7 +66,9 @@ export async function startSession(options: PreviewOptions): Promise<PreviewSess
       batchTimer = undefined;
       if (!isStopped) {
         changes.emit();
-        void saveState();
+        if (!options.isReadOnly) {
+          void saveState();
+        }
       }
     }, CHANGE_BATCH_MS);
   }

@@ -17,3 +17,10 @@ test('5,000 threats', async ({ camera }) => {
   await camera.pressButtons('Review threats');
   await camera.capturePhone('threats--many', /^5,000 need/);
 });
+
+test('50,000 log rows', async ({ camera, page }) => {
+  await camera.openScenario('full-traffic-log');
+  await camera.pressButtons(/^Firewall/, 'Traffic');
+  await page.getByRole('radio', { name: 'History' }).click();
+  await camera.capturePhone('firewall-traffic--full', 'cdn49999.example.test');
+});

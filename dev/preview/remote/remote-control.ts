@@ -105,7 +105,11 @@ function keepFocusInTopWindow(): void {
   function restoreFocus(): void {
     const topWindow = findTopWindow();
     const { activeElement } = document;
-    if (activeElement && topWindow.contains(activeElement) && activeElement.checkVisibility()) {
+    if (
+      activeElement &&
+      topWindow.contains(activeElement) &&
+      activeElement.checkVisibility({ visibilityProperty: true })
+    ) {
       focusByWindow.set(topWindow, activeElement);
     } else if (document.hasFocus()) {
       const focusables = listFocusables(topWindow);

@@ -3,7 +3,7 @@ import { combineSteps, type Scenario, type ScenarioContext } from './scenario';
 import { runQuickScan, setUpDevice } from './steps';
 
 /** A fingerprint on the simulated device has a resolution of one millisecond. */
-async function synchronize({ device, services }: ScenarioContext): Promise<void> {
+async function synchronizeCopies({ device, services }: ScenarioContext): Promise<void> {
   await services.fileRecovery.synchronize();
   device.clock.skipTime(1);
 }
@@ -12,13 +12,13 @@ const turnOn = combineSteps(
   setUpDevice,
   runQuickScan,
   ({ services }) => services.fileRecovery.setEnabled(true),
-  synchronize,
+  synchronizeCopies,
 );
 
 const attack = combineSteps(
   turnOn,
   async ({ device }) => simulateAttack(device, 'rename'),
-  synchronize,
+  synchronizeCopies,
 );
 
 export const fileRecoveryScenarios: Record<string, Scenario> = {
@@ -31,12 +31,12 @@ export const fileRecoveryScenarios: Record<string, Scenario> = {
         device.files.writeFile(`${DOCUMENTS_PATH}/${name}`, name),
       );
     },
-    synchronize,
+    synchronizeCopies,
   ),
   'recovery-deleted-files': combineSteps(
     turnOn,
     async ({ device }) => device.files.removePath(`${DOCUMENTS_PATH}/Household budget.xlsx`),
-    synchronize,
+    synchronizeCopies,
   ),
   'recovery-attack': attack,
   'recovery-attack-disk-full': combineSteps(attack, async ({ device }) =>

@@ -11,6 +11,7 @@ import { protectionScenarios } from './protection';
 import { scannerScenarios } from './scanner';
 import type { Scenario, ScenarioContext } from './scenario';
 import { screenStateScenarios } from './screen-states';
+import { sizedDeviceScenarios } from './sized-device';
 import { statisticsScenarios } from './statistics';
 import { tvScenarios } from './tv';
 import { unlockAssistantScenarios } from './unlock-assistant';
@@ -30,6 +31,7 @@ const SCENARIOS = new Map<string, Scenario>(
     ...protectionScenarios,
     ...scannerScenarios,
     ...screenStateScenarios,
+    ...sizedDeviceScenarios,
     ...statisticsScenarios,
     ...tvScenarios,
     ...unlockAssistantScenarios,

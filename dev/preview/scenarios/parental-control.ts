@@ -1,9 +1,8 @@
 import { SETTINGS_PACKAGE } from '../../stand-ins/accessibility/windows';
 import { TEST_EMAIL } from '../../stand-ins/test-login';
 import { combineSteps, type Scenario, type ScenarioContext } from './scenario';
-import { setUpDevice } from './steps';
+import { setUpDevice, TEST_PIN } from './steps';
 
-const TEST_PIN = '2580';
 const CALCULATOR_PACKAGE = 'test.parapet.calculator';
 
 async function turnOn({ device, services }: ScenarioContext): Promise<void> {

@@ -4,6 +4,8 @@ import { DOWNLOADS_PATH } from '../../stand-ins/simulated-device';
 import { TEST_EMAIL } from '../../stand-ins/test-login';
 import { combineSteps, type ScenarioContext } from './scenario';
 
+export const TEST_PIN = '2580';
+
 export async function completeOnboarding({ device, services }: ScenarioContext): Promise<void> {
   PERMISSION_NAMES.forEach((name) => device.permissions.setStatus(name, 'granted'));
   await services.permissions.completeOnboarding();

@@ -86,3 +86,12 @@
   font-size: 22px;
   line-height: 52px;
 }
+
+/*
+ * A screen lower in the stack keeps its layout, as on Android. Without a height, each row of its virtualized list
+ * would count as visible and be rendered.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
