@@ -27,6 +27,8 @@ const transformOptions = {
 
 module.exports = {
   testTimeout: 30_000,
+  // A worker's heap grows with each test file. Jest gives a worker 500 ms to exit, and freeing gigabytes takes longer.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       ...transformOptions,
