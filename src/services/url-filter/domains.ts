@@ -7,8 +7,8 @@ const NORMALIZED_HOST_OPTIONS = { extractHostname: false, allowPrivateDomains: f
 /** Returns `host` and its parents, longest first, down to the registrable domain. An IP address has no parents. */
 export function listParentDomains(host: string): string[] {
   const { domain } = parse(host, NORMALIZED_HOST_OPTIONS);
-  const parentCount = domain === null ? 0 : host.split('.').length - domain.split('.').length;
   const labels = host.split('.');
+  const parentCount = domain === null ? 0 : labels.length - domain.split('.').length;
   return Array.from({ length: parentCount + 1 }, (_, index) => labels.slice(index).join('.'));
 }
 

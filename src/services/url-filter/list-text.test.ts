@@ -29,6 +29,17 @@ it('reads several IP addresses on a line as sites', () => {
   expect(importText('203.0.113.5 203.0.113.6').addedHosts).toEqual(['203.0.113.5', '203.0.113.6']);
 });
 
+it('reads a public IP address with a note after a tab as a site', () => {
+  expect(importText('203.0.113.5\tserver').addedHosts).toEqual(['203.0.113.5']);
+});
+
+it.each(['127.0.1.1\tlaptop', '192.168.1.5\tprinter'])(
+  'adds nothing for the hosts line %j',
+  (line) => {
+    expect(importText(line).addedHosts).toEqual([]);
+  },
+);
+
 it.each([
   ['never open a.test', 'not_a_site'],
   ['@@||a.test^', 'unsupported_rule'],

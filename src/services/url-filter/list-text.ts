@@ -14,13 +14,15 @@ export interface ListItem {
 const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
 const COMMENT = /^(?:[#!]|\/\/\s|\[adblock|sep=.$).*|\s#.*/i;
 const LIST_MARKER = /^(?:[-*•–]|\d+[.)])\s+/;
-const QUOTES = /^["'“”‘’„<(]+|["'“”‘’>)]+$/g;
+/** The bound keeps the time linear on a long run of quotation marks. */
+const QUOTES = /^["'“”‘’„<(]+|["'“”‘’>)]{1,8}$/g;
 const ADBLOCK_SITE_RULE = /^\|\|([^/^$*|]+)\^?(?:\$(?:all|doc|document|important))?$/;
 const ADBLOCK_OTHER_RULE = /^(?:@@|\|)|^[^\s/]*#[@?$%]?#/;
 /** Within a URL's path, a comma or semicolon separates only after a slash or before a space, a quote or a URL. */
 const FIELD = /(?:[^,;\t/]|\/(?:[^,;\s]|(?<!\/)[,;](?![\s"]|https?:|$))*)+/gi;
 /** The lines that every hosts file starts with. */
 const LOCAL_NAME = /^(?:localhost(?:\.localdomain)?|local|broadcasthost|ip6-\w+|0\.0\.0\.0)$/i;
+const LOCAL_ADDRESS_RANGES = ['unspecified', 'loopback', 'private', 'uniqueLocal'];
 
 function isIpAddress(text: string): boolean {
   return ipaddr.IPv4.isValidFourPartDecimal(text) || ipaddr.IPv6.isValid(text);
@@ -34,8 +36,15 @@ function removeQuotes(text: string): string {
 function parseHostsLine(line: string): string[] | null {
   const [address = '', ...names] = line.replace(/#.*/, '').trim().split(/\s+/);
   const siteNames = names.filter((name) => !LOCAL_NAME.test(name));
-  const isHostsLine = names.length > 0 && isIpAddress(address) && !siteNames.some(isIpAddress);
-  return isHostsLine ? siteNames : null;
+  if (names.length === 0 || !isIpAddress(address) || siteNames.some(isIpAddress)) {
+    return null;
+  }
+  // A public address with a note, as in a tab-separated table, is itself the site.
+  const isTableRow =
+    !LOCAL_ADDRESS_RANGES.includes(ipaddr.parse(address).range()) &&
+    siteNames.length > 0 &&
+    siteNames.every((name) => normalizeHost(name) === null);
+  return isTableRow ? null : siteNames;
 }
 
 /** A sentence that mentions a site stays whole, so that it is rejected and not added. */

@@ -83,11 +83,16 @@ export function extractHost(text: string): string | null {
     : parseHostText(hostText, scheme !== '');
 }
 
+/** `host` is a result of `extractHost`. A name of one label is a search word. */
+export function isSiteHost(host: string): boolean {
+  return /[.:]/.test(host);
+}
+
 /**
  * Returns the lower-case ASCII domain or the canonical IP address of a typed entry or a visited address, or null for
  * search words and a browser's own pages. It does not use `URL`, because the phone's implementation has no IDNA.
  */
 export function normalizeHost(text: string): string | null {
   const host = extractHost(text);
-  return host !== null && /[.:]/.test(host) ? host : null;
+  return host !== null && isSiteHost(host) ? host : null;
 }

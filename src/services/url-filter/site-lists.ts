@@ -1,7 +1,7 @@
 import { isPublicSuffix } from './domains';
 import type { ListName, SiteLists } from './filter-settings';
 import type { ListItem } from './list-text';
-import { extractHost, normalizeHost } from './normalize-host';
+import { extractHost, isSiteHost } from './normalize-host';
 
 export const MAX_LIST_ENTRY_COUNT = 1000;
 
@@ -46,7 +46,7 @@ export function addItems(
     if (isPublicSuffix(host)) {
       return 'public_suffix';
     }
-    if (normalizeHost(host) === null) {
+    if (!isSiteHost(host)) {
       return 'not_a_site';
     }
     if (entries.has(host)) {
