@@ -1,3 +1,6 @@
+/** OWASP's recommendation for PBKDF2-HMAC-SHA-256. */
+export const PBKDF2_ITERATION_COUNT = 600_000;
+
 /** Hashes PINs and recovery codes. Salts and hashes are hexadecimal. */
 export interface SecretHasher {
   /** The work factor for new hashes. */

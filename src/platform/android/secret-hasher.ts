@@ -1,12 +1,11 @@
 import { Buffer, pbkdf2, randomBytes, timingSafeEqual } from 'react-native-quick-crypto';
 
-import type { SecretHasher } from '../secret-hasher';
+import { PBKDF2_ITERATION_COUNT, type SecretHasher } from '../secret-hasher';
 
 const HASH_BYTE_COUNT = 32;
 
 export const secretHasher: SecretHasher = {
-  // OWASP's recommendation for PBKDF2-HMAC-SHA-256.
-  iterationCount: 600_000,
+  iterationCount: PBKDF2_ITERATION_COUNT,
   generateRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
   deriveHash: (secret, salt, iterationCount) =>
     new Promise((resolve, reject) => {
