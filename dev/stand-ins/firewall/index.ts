@@ -94,7 +94,7 @@ export function createFirewall({
     onChange();
   }
 
-  function judgeConnection({
+  function evaluateConnection({
     packageName,
     remoteAddress,
     remotePort,
@@ -120,7 +120,7 @@ export function createFirewall({
       state.status === 'running'
         ? record.openConnections.map((connection) => ({
             ...connection,
-            ...judgeConnection(connection),
+            ...evaluateConnection(connection),
           }))
         : [];
     record.openConnections = connections.filter(({ verdict }) => verdict === 'allowed');
@@ -167,7 +167,7 @@ export function createFirewall({
       }
       const { packageName, remotePort = 443, startedAt = clock.getWallTime() } = request;
       const remoteAddress = formatAddress(encodeAddress(request.remoteAddress));
-      const decision = judgeConnection({ packageName, remoteAddress, remotePort });
+      const decision = evaluateConnection({ packageName, remoteAddress, remotePort });
       const isAllowed = decision.verdict === 'allowed';
       const { bytesIn = 0, bytesOut = 0 } = isAllowed ? request : {};
       const connection: Connection = {

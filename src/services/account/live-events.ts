@@ -21,17 +21,17 @@ export function startLiveEvents(
 ): void {
   const { clock, lifecycle, logger } = platform;
   let failureCount = 0;
-  let disconnect: (() => void) | null = null;
+  let closeConnection: (() => void) | null = null;
 
   function handleEvent(event: ServerEvent): void {
     failureCount = 0;
     onEvent(event);
   }
 
-  function connect(): void {
+  function openConnection(): void {
     const controller = new AbortController();
     const { signal } = controller;
-    disconnect = () => controller.abort();
+    closeConnection = () => controller.abort();
     session
       .runAuthorized((token) => listenForEvents(platform, { token, signal, onEvent: handleEvent }))
       .catch((error: unknown) => {
@@ -39,18 +39,18 @@ export function startLiveEvents(
           logger.logError('Cannot listen for server events', error);
         }
         if (!signal.aborted) {
-          disconnect = clock.startTimer(getReconnectDelay(failureCount), connect);
+          closeConnection = clock.startTimer(getReconnectDelay(failureCount), openConnection);
           failureCount += 1;
         }
       });
   }
 
   function updateConnection(isInForeground: boolean): void {
-    disconnect?.();
-    disconnect = null;
+    closeConnection?.();
+    closeConnection = null;
     failureCount = 0;
     if (isInForeground && session.state.getState().status === 'signed_in') {
-      connect();
+      openConnection();
     }
   }
 

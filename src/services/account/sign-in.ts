@@ -28,7 +28,7 @@ export function createSignIn(
   api: ApiClient,
   session: Session,
 ): SignIn {
-  let verified: VerifiedSession | null = null;
+  let verifiedSession: VerifiedSession | null = null;
 
   async function activateDevice({
     token,
@@ -51,7 +51,7 @@ export function createSignIn(
       }
       throw error;
     }
-    verified = null;
+    verifiedSession = null;
     return { type: 'signed_in' };
   }
 
@@ -63,21 +63,21 @@ export function createSignIn(
     },
 
     async verifyCode(email, code) {
-      // A code is single use, so a retry after a failed activation reuses the token that the code bought.
-      if (verified?.email !== email || verified.code !== code) {
+      // A code is single use, so a retry after a failed activation reuses the token that the code returned.
+      if (verifiedSession?.email !== email || verifiedSession.code !== code) {
         const { token, account } = await api.request(null, (client, options) =>
           client.POST('/auth/verify', { ...options, body: { email, code } }),
         );
-        verified = { token, accountId: account.id, email, code };
+        verifiedSession = { token, accountId: account.id, email, code };
       }
-      return activateDevice(verified);
+      return activateDevice(verifiedSession);
     },
 
     async replaceDevice(deviceId) {
-      if (verified === null) {
+      if (verifiedSession === null) {
         throw new ApiError('unauthorized');
       }
-      const pendingSession = verified;
+      const pendingSession = verifiedSession;
       await guard.requireSettingsAccess();
       await deleteDevice(api, pendingSession.token, deviceId);
       return activateDevice(pendingSession);

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createProtectedApp, restartApp } from '../../../dev/testing/test-app';
+import { PERMISSION_NAMES } from '../../platform/permissions';
 
 const USER_APP = 'test.user';
 const SYSTEM_APP = 'test.system';
@@ -73,10 +74,18 @@ it('reports an outdated threat database', async () => {
   expect(await findIssue('database')).toBeDefined();
 });
 
-it('reports a denied permission, but not one that the device lacks', async () => {
+it.each(PERMISSION_NAMES)('reports the %s permission while it is revoked', async (name) => {
+  app.device.permissions.setStatus(name, 'denied');
+  expect(await findIssue(`permission_${name}`)).toBeDefined();
+
+  app.device.permissions.setStatus(name, 'granted');
+
+  expect(await findIssue(`permission_${name}`)).toBeUndefined();
+});
+
+it('does not report a permission that the device lacks', async () => {
   app.device.permissions.setStatus('vpn', 'unavailable');
 
-  expect(await findIssue('permission_notifications')).toBeDefined();
   expect(await findIssue('permission_vpn')).toBeUndefined();
 });
 

@@ -86,12 +86,12 @@ export function createAuditor(context: ServiceContext, dependencies: Dependencie
       const [checks, evidenceByCode] = await Promise.all([runChecks(), ignoredEvidence.read()]);
       const isIgnored = ({ code, evidence }: AuditCheck): boolean =>
         evidence.every((item) => evidenceByCode[code]?.includes(item));
-      const found = SEVERITY_ORDER.flatMap((severity) =>
+      const issues = SEVERITY_ORDER.flatMap((severity) =>
         checks.filter((check) => check.result === 'issue' && check.severity === severity),
       );
       return {
-        issues: found.filter((check) => !isIgnored(check)),
-        ignored: found.filter(isIgnored),
+        issues: issues.filter((check) => !isIgnored(check)),
+        ignored: issues.filter(isIgnored),
         unverified: checks.filter(({ result }) => result === 'unknown'),
         passedCount: checks.filter(({ result }) => result === 'clear').length,
       };

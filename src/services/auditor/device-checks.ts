@@ -78,7 +78,7 @@ function checkSpecialAccess({ facts, apps }: DeviceState): AuditCheck[] {
     checkHolders('accessibility', 'high', facts.accessibilityPackages, userApps),
     checkHolders('device_admins', 'medium', facts.deviceAdminPackages, userApps),
     checkHolders('notification_listeners', 'medium', facts.notificationListenerPackages, userApps),
-    // A preinstalled browser that may install apps is the usual way in, so system apps count here.
+    // A preinstalled browser that may install apps is the usual source of malware, so system apps count here.
     checkHolders('unknown_sources', 'medium', facts.installerPackages, apps),
   ];
 }

@@ -1,5 +1,5 @@
 import type { PortRange } from '../../platform/firewall';
-import { accept, normalizeRangeText, type ParseResult, reject } from './typed-range';
+import { acceptValue, normalizeRangeText, type ParseResult, rejectInput } from './typed-range';
 
 export type PortsProblem = 'malformed' | 'several_ports' | 'too_low' | 'too_high' | 'reversed';
 
@@ -10,21 +10,21 @@ export const MAX_PORT = 65_535;
 export function parsePorts(input: string): ParseResult<PortRange | null, PortsProblem> {
   const text = normalizeRangeText(input);
   if (text === '') {
-    return accept(null);
+    return acceptValue(null);
   }
   const match = /^(-?\d+)(?:-(\d+))?$/.exec(text);
   if (match === null) {
-    return reject(/\d[ ,;]+\d/.test(text) ? 'several_ports' : 'malformed');
+    return rejectInput(/\d[ ,;]+\d/.test(text) ? 'several_ports' : 'malformed');
   }
   const first = Number(match[1]);
   const last = Number(match[2] ?? first);
   if (Math.min(first, last) < MIN_PORT) {
-    return reject('too_low');
+    return rejectInput('too_low');
   }
   if (Math.max(first, last) > MAX_PORT) {
-    return reject('too_high');
+    return rejectInput('too_high');
   }
-  return first > last ? reject('reversed') : accept({ first, last });
+  return first > last ? rejectInput('reversed') : acceptValue({ first, last });
 }
 
 export function formatPorts(ports: PortRange | null): string {

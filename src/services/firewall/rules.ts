@@ -132,10 +132,10 @@ export function importRuleSet(
   const importedRules = [...new Map(ruleSet.rules.map((rule) => [getContentKey(rule), rule]))].map(
     ([key, rule]) => existingRules.get(key) ?? rule,
   );
-  const kept = mode === 'add' ? settings : { rules: [], switches: [] };
+  const keptSettings = mode === 'add' ? settings : { rules: [], switches: [] };
   return setRules(
-    { ...settings, switches: mergeSwitches([...kept.switches, ...ruleSet.switches]) },
-    [...new Set([...kept.rules, ...importedRules])],
+    { ...settings, switches: mergeSwitches([...keptSettings.switches, ...ruleSet.switches]) },
+    [...new Set([...keptSettings.rules, ...importedRules])],
   );
 }
 

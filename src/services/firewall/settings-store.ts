@@ -34,7 +34,7 @@ const settingsSchema: z.ZodType<FirewallSettings> = z.object({
 });
 
 export interface SettingsSnapshot extends FirewallSettings {
-  /** The document is gone, and native code still enforces its own copy. `rules` and `switches` are then empty. */
+  /** The document is missing or corrupt, and native code still enforces its own copy. `rules` and `switches` are then empty. */
   isUnreadable: boolean;
 }
 
@@ -45,14 +45,14 @@ export class UnreadableSettingsError extends Error {
 export interface SettingsStore {
   readSettings(): Promise<SettingsSnapshot>;
   /**
-   * Stores the result of `transform` and hands it to native code, or does neither. While the settings are unreadable,
+   * Stores the result of `transform` and sends it to native code, or does neither. While the settings are unreadable,
    * rejects with `UnreadableSettingsError` unless `replacesUnreadable` is set.
    */
   updateSettings(
     transform: (settings: FirewallSettings) => FirewallSettings,
     options?: { replacesUnreadable: boolean },
   ): Promise<void>;
-  /** Repairs a crash between storing the settings and handing them over. */
+  /** Repairs a crash between storing the settings and sending them. */
   syncConfiguration(): Promise<void>;
 }
 

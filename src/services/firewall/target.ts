@@ -1,7 +1,7 @@
 import ipaddr from 'ipaddr.js';
 
 import type { AddressRange } from '../../platform/firewall';
-import { accept, normalizeRangeText, type ParseResult, reject } from './typed-range';
+import { acceptValue, normalizeRangeText, type ParseResult, rejectInput } from './typed-range';
 
 export type TargetProblem =
   | 'empty'
@@ -37,21 +37,23 @@ function encodeHex(bytes: number[]): string {
 function parseIpv4(text: string): ParseResult<string, TargetProblem> {
   const octets = text.replace(/\.$/, '').split('.');
   if (octets.length > 4 || !octets.every((octet) => /^\d+$/.test(octet))) {
-    return reject('malformed');
+    return rejectInput('malformed');
   }
   if (octets.length < 4) {
-    return reject('short_ipv4');
+    return rejectInput('short_ipv4');
   }
   if (octets.some((octet) => /^0\d/.test(octet))) {
-    return reject('leading_zero');
+    return rejectInput('leading_zero');
   }
   const bytes = octets.map(Number);
-  return bytes.some((byte) => byte > 255) ? reject('octet_too_large') : accept(encodeHex(bytes));
+  return bytes.some((byte) => byte > 255)
+    ? rejectInput('octet_too_large')
+    : acceptValue(encodeHex(bytes));
 }
 
 function parseIpv6(text: string): ParseResult<string, TargetProblem> {
   if (text.includes('%')) {
-    return reject('has_zone');
+    return rejectInput('has_zone');
   }
   const tailIndex = text.lastIndexOf(':') + 1;
   if (text.includes('.', tailIndex)) {
@@ -62,14 +64,14 @@ function parseIpv6(text: string): ParseResult<string, TargetProblem> {
   }
   // ipaddr.js also accepts groups of five digits, and a single colon at either end.
   return /[^:]{5}|:::|^:[^:]|[^:]:$/.test(text) || !ipaddr.IPv6.isValid(text)
-    ? reject('malformed_ipv6')
-    : accept(encodeHex(ipaddr.IPv6.parse(text).toByteArray()));
+    ? rejectInput('malformed_ipv6')
+    : acceptValue(encodeHex(ipaddr.IPv6.parse(text).toByteArray()));
 }
 
 /** Returns the address in the form of an `AddressRange` bound. */
 export function parseAddress(text: string): ParseResult<string, TargetProblem> {
   if (ADDRESS_WITH_PORT.test(text)) {
-    return reject('has_port');
+    return rejectInput('has_port');
   }
   return text.includes(':') ? parseIpv6(text.replace(/^\[(.+)\]$/, '$1')) : parseIpv4(text);
 }
@@ -87,19 +89,19 @@ function parseBlock(text: string, slashIndex: number): ParseResult<AddressRange,
   const prefixText = text.slice(slashIndex + 1);
   const hostBitCount = hexLength * BITS_PER_HEX_DIGIT - Number(prefixText);
   if (!/^\d+$/.test(prefixText) || hostBitCount < 0) {
-    return reject(isIpv4(address.value) ? 'ipv4_prefix' : 'ipv6_prefix');
+    return rejectInput(isIpv4(address.value) ? 'ipv4_prefix' : 'ipv6_prefix');
   }
   const hostMask = (1n << BigInt(hostBitCount)) - 1n;
   const last = BigInt(`0x${address.value}`) | hostMask;
   const encodeBound = (bound: bigint): string => bound.toString(16).padStart(hexLength, '0');
-  return accept({ first: encodeBound(last - hostMask), last: encodeBound(last) });
+  return acceptValue({ first: encodeBound(last - hostMask), last: encodeBound(last) });
 }
 
 /** A single address is a range with equal bounds. */
 function parseRange(text: string): ParseResult<AddressRange, TargetProblem> {
   const [firstText = '', lastText = firstText, ...extraParts] = text.split('-');
   if (firstText === '' || lastText === '' || extraParts.length > 0) {
-    return reject('incomplete_range');
+    return rejectInput('incomplete_range');
   }
   const first = parseAddress(firstText);
   if (!first.isValid) {
@@ -110,11 +112,11 @@ function parseRange(text: string): ParseResult<AddressRange, TargetProblem> {
     return last;
   }
   if (first.value.length !== last.value.length) {
-    return reject('mixed_families');
+    return rejectInput('mixed_families');
   }
   return first.value > last.value
-    ? reject('reversed_range')
-    : accept({ first: first.value, last: last.value });
+    ? rejectInput('reversed_range')
+    : acceptValue({ first: first.value, last: last.value });
 }
 
 /** An IPv4 flow matches only IPv4 ranges, so a range of IPv4-mapped addresses becomes one. */
@@ -128,20 +130,20 @@ function unmapRange({ first, last }: AddressRange): AddressRange {
 export function parseTarget(input: string): ParseResult<AddressRange, TargetProblem> {
   const text = normalizeRangeText(input);
   if (text === '') {
-    return reject('empty');
+    return rejectInput('empty');
   }
   if (text.length > MAX_TARGET_LENGTH) {
-    return reject('malformed');
+    return rejectInput('malformed');
   }
   if (text.split(/[ ,;]/).filter((part) => /[.:].*[.:]/.test(part)).length > 1) {
-    return reject('several_targets');
+    return rejectInput('several_targets');
   }
   if (HOST_NAME.test(text)) {
-    return reject('host_name');
+    return rejectInput('host_name');
   }
   const slashIndex = text.indexOf('/');
   const result = slashIndex < 0 ? parseRange(text) : parseBlock(text, slashIndex);
-  return result.isValid ? accept(unmapRange(result.value)) : result;
+  return result.isValid ? acceptValue(unmapRange(result.value)) : result;
 }
 
 export function formatAddress(addressHex: string): string {

@@ -2,11 +2,11 @@ export type ParseResult<Value, Problem> =
   | { isValid: true; value: Value }
   | { isValid: false; problem: Problem };
 
-export function accept<Value>(value: Value): { isValid: true; value: Value } {
+export function acceptValue<Value>(value: Value): { isValid: true; value: Value } {
   return { isValid: true, value };
 }
 
-export function reject<const Problem>(problem: Problem): { isValid: false; problem: Problem } {
+export function rejectInput<const Problem>(problem: Problem): { isValid: false; problem: Problem } {
   return { isValid: false, problem };
 }
 

@@ -91,10 +91,15 @@ describe('purchase', () => {
 });
 
 describe('updates', () => {
-  it('stop when the trial ends, while scans go on', async () => {
+  it('stop when the trial ends', async () => {
     await skipDays(30);
 
     expect(await checkForUpdate()).toBe('license_required');
+  });
+
+  it('are not needed for scans after the trial', async () => {
+    await skipDays(30);
+
     expect(await detectThreat(app)).toMatchObject({ action: 'pending' });
   });
 
@@ -106,7 +111,7 @@ describe('updates', () => {
     expect(await checkForUpdate()).toBe('current');
   });
 
-  it('stop after a revocation that the device had not heard of', async () => {
+  it('stop after a revocation that the device had not received', async () => {
     app.api.revokeLicense(TEST_EMAIL);
 
     expect(await checkForUpdate()).toBe('license_required');

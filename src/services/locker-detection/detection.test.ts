@@ -22,7 +22,7 @@ let app;
 let device;
 let screen;
 
-// OTHER is sideloaded, so only its behavior can excuse it.
+// OTHER is sideloaded, so only its behavior can exempt it.
 beforeEach(async () => {
   app = await createFamilyApp();
   ({ device } = app);

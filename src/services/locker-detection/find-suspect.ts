@@ -84,10 +84,10 @@ export function findSuspect(
   if (packageName === null) {
     return null;
   }
-  // Some alarm clocks and call screens insist on being answered.
-  const isExcused = report.isCallOrAlarmActive || report.isKeyguardLocked;
+  // Some alarm clocks and call screens stay in front until they are answered.
+  const isExempt = report.isCallOrAlarmActive || report.isKeyguardLocked;
   const returnCount = countReturns(report, packageName, now);
-  if (returnCount >= FORCED_RETURN_COUNT && !isExcused) {
+  if (returnCount >= FORCED_RETURN_COUNT && !isExempt) {
     return { packageName, evidence: 'forces_front' };
   }
   if (window?.type !== 'system') {
@@ -97,5 +97,5 @@ export function findSuspect(
     report.events.filter((event) => event.type === 'windows').at(-1)?.windows ?? [];
   const hasSurvived =
     report.trigger === 'home' && findFrontWindow(windowsBeforeHome)?.packageName === packageName;
-  return { packageName, evidence: hasSurvived && !isExcused ? 'survives_home' : 'covers_screen' };
+  return { packageName, evidence: hasSurvived && !isExempt ? 'survives_home' : 'covers_screen' };
 }

@@ -191,14 +191,20 @@ describe('with parental control', () => {
     expect(device.apps.uninstallRequests).toEqual([]);
   });
 
-  it('needs the PIN to trust an app or to open Settings', async () => {
+  it('needs the PIN to trust an app', async () => {
     const { app, assistant, step } = await lockScreen(createParentalApp);
     answerPrompts(app, null);
 
     await expect(assistant.trustApp(step.app)).rejects.toThrow(SettingsLockedError);
-    await expect(assistant.openAdminSettings(step)).rejects.toThrow(SettingsLockedError);
 
     expect(await assistant.listTrustedApps()).toEqual([]);
+  });
+
+  it('needs the PIN to open Settings', async () => {
+    const { app, assistant, step } = await lockScreen(createParentalApp);
+    answerPrompts(app, null);
+
+    await expect(assistant.openAdminSettings(step)).rejects.toThrow(SettingsLockedError);
   });
 
   it('uncovers Settings after the PIN', async () => {

@@ -8,18 +8,19 @@ import {
   type LockerConfiguration,
   type LockerReport,
 } from '../../platform/locker-monitor';
+import { waitForDelay } from '../background/wait-for-delay';
 import { isFromStore } from '../heuristics/app-stores';
 import type { ParentalControl } from '../parental-control/parental-control';
 import type { ServiceContext } from '../service-context';
 import { type AppStep, type AssistantStep, createRequest } from './assistant-request';
+import { evaluateReport } from './evaluate-report';
 import { findFrontWindow, isLockerBehavior } from './find-suspect';
-import { judgeReport } from './judge-report';
 import { createTrustedApps, type TrustedApps } from './trusted-apps';
 
 /** How long a harmless overlay, such as another app lock, may take to close after Home. */
 export const HOME_SETTLE_MS = 2000;
 export const POLL_INTERVAL_MS = 1000;
-/** How long the user's progress in a system screen is followed. */
+/** How long the user's progress in a system screen is polled. */
 export const STEP_TIMEOUT_MS = 60_000;
 const MAX_CANDIDATE_COUNT = 10;
 
@@ -33,7 +34,7 @@ export interface UnlockAssistant extends Pick<TrustedApps, 'listTrustedApps' | '
   isDeviceAdmin(packageName: string): Promise<boolean>;
   /** Needs the PIN. Closes the assistant, and opens it again once the rights are off. */
   openAdminSettings(step: AppStep): Promise<void>;
-  /** Needs the PIN unless the app is a locker. Closes the assistant, and opens it again once the app is gone. */
+  /** Needs the PIN unless the app is a locker. Closes the assistant, and opens it again once the app is uninstalled. */
   removeApp(step: AppStep): Promise<void>;
   /** Needs the PIN. */
   trustApp(app: InstalledApp): Promise<void>;
@@ -50,9 +51,6 @@ export function createUnlockAssistant(
   const trustedApps = createTrustedApps(context);
   let lastStep: AssistantStep | null = null;
 
-  const waitForDelay = (delayMs: number): Promise<void> =>
-    new Promise((resolve) => clock.startTimer(delayMs, resolve));
-
   async function showStep(step: AssistantStep): Promise<void> {
     lastStep = step;
     changes.publishChange('unlock-assistant');
@@ -65,13 +63,13 @@ export function createUnlockAssistant(
   }
 
   /** Android reports no result from its screens. Shows `nextStep` once `isDone`, or `step` if the app still blocks. */
-  async function followStep(
+  async function pollStep(
     step: AppStep,
     isDone: () => Promise<boolean>,
     nextStep: AssistantStep,
   ): Promise<void> {
     for (let waitedMs = 0; waitedMs < STEP_TIMEOUT_MS; waitedMs += POLL_INTERVAL_MS) {
-      await waitForDelay(POLL_INTERVAL_MS);
+      await waitForDelay(clock, POLL_INTERVAL_MS);
       if (await isDone()) {
         return showStep(nextStep);
       }
@@ -94,9 +92,9 @@ export function createUnlockAssistant(
   tasks.addHandler(LOCKER_REPORT_TASK, async (payload) => {
     const report: LockerReport = JSON.parse(payload.report ?? '');
     if (report.trigger === 'home') {
-      await waitForDelay(HOME_SETTLE_MS);
+      await waitForDelay(clock, HOME_SETTLE_MS);
     }
-    const step = await judgeReport(report, platform, trustedApps);
+    const step = await evaluateReport(report, platform, trustedApps);
     if (step === null) {
       return;
     }
@@ -109,7 +107,7 @@ export function createUnlockAssistant(
     await showStep(isKnownLocker && lastStep ? lastStep : step);
   });
 
-  // The native cover's button starts a removal too, so it is followed from here and not from `removeApp`.
+  // The native cover's button starts a removal too, so it is polled from here and not from `removeApp`.
   tasks.addHandler(LOCKER_ACTION_TASK, async () => {
     const step = lastStep;
     if (step?.type !== 'app') {
@@ -121,8 +119,8 @@ export function createUnlockAssistant(
       await overlay.hide(APP_LOCK_FEATURE);
     }
     const { label, packageName } = step.app;
-    const isGone = async (): Promise<boolean> => (await apps.findApp(packageName)) === null;
-    await followStep(step, isGone, { type: 'removed', label });
+    const isUninstalled = async (): Promise<boolean> => (await apps.findApp(packageName)) === null;
+    await pollStep(step, isUninstalled, { type: 'removed', label });
   });
 
   return {
@@ -160,9 +158,9 @@ export function createUnlockAssistant(
       lastStep = step;
       const isDeactivated = async (): Promise<boolean> =>
         !(await isDeviceAdmin(step.app.packageName));
-      const followUp = (): Promise<void> =>
-        followStep(step, isDeactivated, { ...step, hasFailed: false });
-      tasks.keepAwake(tasks.runHandler('locker-admin', followUp));
+      const pollAdminRights = (): Promise<void> =>
+        pollStep(step, isDeactivated, { ...step, hasFailed: false });
+      tasks.keepAwake(tasks.runHandler('locker-admin', pollAdminRights));
     },
 
     async removeApp(step) {

@@ -63,7 +63,7 @@ export function createAppLocks(platform: Platform, settings: SettingsDocument): 
         const lockedPackages = lockedApps.map(({ packageName }) => packageName);
         return {
           ...value,
-          // An app that is not installed now stays in the list, so that reinstalling it gains nothing.
+          // An app that is not installed now stays in the list, so that it is still locked after a reinstall.
           lockedPackages: [...new Set([...value.lockedPackages, ...lockedPackages])],
           knownPackages: areLocked ? installedApps.map(({ packageName }) => packageName) : null,
         };

@@ -77,7 +77,7 @@ export function createParentalControl(
   async function savePin(pin: string): Promise<void> {
     const identity = await session.getIdentity();
     const { owner } = await settings.read();
-    // Signing in needs no PIN, so a change of PIN must not hand the reset to whoever has signed in since.
+    // Signing in needs no PIN, so a change of PIN must not replace `owner` with a later account.
     if (identity !== null && (owner === null || owner.email === identity.email)) {
       await updateSettings({ owner: { accountId: identity.accountId, email: identity.email } });
     }

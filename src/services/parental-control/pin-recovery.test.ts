@@ -70,7 +70,7 @@ describe('the recovery code', () => {
     await expect(resetWithCode(nextCode)).resolves.not.toBe(nextCode);
   });
 
-  it('helps after the Keystore has lost the PIN, while apps stay locked', async () => {
+  it('resets the PIN after the Keystore has lost it', async () => {
     app.device.secureStore.items.clear();
     await restartApp(app);
     expect(await tryPin(PIN)).toBe('unreadable');
@@ -109,7 +109,7 @@ describe('a reset by e-mail', () => {
     expect(await tryPin(NEW_PIN)).toBe('wrong');
   });
 
-  it('is not hastened by the date, with or without a reboot', async () => {
+  it('is not shortened by a date change, with or without a reboot', async () => {
     await resetByEmail();
     const laterTime = app.device.clock.getWallTime() + 2 * millisecondsInDay;
 

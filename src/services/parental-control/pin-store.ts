@@ -45,7 +45,7 @@ export interface PinStore {
   verifyPin(pin: string): Promise<PinResult>;
   /** Makes `pin` the PIN after `RESET_DELAY_MS`. Replaces a pending reset, whose delay starts again. */
   scheduleReset(pin: string): Promise<void>;
-  /** Stores how far a pending reset has come, which a reboot would otherwise discard. */
+  /** Stores the remaining delay of a pending reset, which a reboot would otherwise discard. */
   saveResetProgress(): Promise<void>;
   getTimers(): Promise<PinTimers>;
 }
@@ -78,7 +78,7 @@ export function createPinStore({ platform, changes }: ServiceContext): PinStore 
     });
   }
 
-  /** Operations run one at a time, each after a reset that has fallen due is applied. */
+  /** Operations run one at a time, each after a reset whose delay has elapsed is applied. */
   function runWithState<Result>(operation: (state: PinState) => Promise<Result>): Promise<Result> {
     return enqueue(async () => {
       const state = await readState();
@@ -102,7 +102,7 @@ export function createPinStore({ platform, changes }: ServiceContext): PinStore 
     if (state.pin === null) {
       return { type: 'unreadable' };
     }
-    // The attempt counts as a failure until it has passed, so ending the process in between gains nothing.
+    // The attempt counts as a failure until it has passed, so it still counts if the process ends in between.
     const remainingAttemptCount = MAX_FAILURE_COUNT - state.failureCount - 1;
     await writeState(
       remainingAttemptCount > 0

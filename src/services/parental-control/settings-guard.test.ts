@@ -9,6 +9,7 @@ import {
   WRONG_PIN,
 } from '../../../dev/testing/parental-app';
 import { detectThreat, quarantineThreat } from '../../../dev/testing/test-app';
+import { createRule } from '../../../dev/testing/test-firewall';
 import type { Services } from '../create-services';
 import { ACCESS_TIMEOUT_MS } from './pin-requests';
 import { SettingsLockedError } from './settings-guard';
@@ -18,40 +19,48 @@ const PATH = '/storage/emulated/0/Download';
 type Operation = (services: Services, ids: { detection: string; item: string }) => Promise<unknown>;
 
 const WEAKENING_OPERATIONS: Record<string, Operation> = {
-  'turning real-time protection off': (s) =>
-    s.protection.settings.updateSettings({ isRealtimeEnabled: false }),
-  'restricting updates to Wi-Fi': (s) => s.protection.settings.updateSettings({ isWifiOnly: true }),
-  'changing the scan schedule': (s) =>
-    s.protection.settings.updateSettings({ schedule: { frequency: 'off' } }),
-  'adding an exclusion': (s) => s.exclusions.addExclusion({ path: PATH, sha256: null }),
-  'typing an exclusion': (s) => s.exclusions.addTypedExclusion(PATH),
-  'ignoring a threat': (s, ids) => s.threatActions.ignoreDetection(ids.detection),
-  'restoring from quarantine': (s, ids) => s.quarantine.restoreItem(ids.item),
-  'undoing a quarantine': (s, ids) => s.quarantine.undoQuarantine(ids.item),
-  'clearing the logs': (s) => s.logs.clearLogs(),
-  'signing out': (s) => s.account.signOut(),
-  'removing a device': (s) => s.account.removeDevice('device'),
-  'deleting the account': (s) => s.account.deleteAccount(),
-  'turning the URL filter off': (s) => s.urlFilter.setEnabled(false),
-  'allowing a category': (s) => s.urlFilter.setCategoryBlocked('malware', false),
-  'unlocking unsupported browsers': (s) => s.urlFilter.setUnsupportedBrowsersLocked(false),
-  'allowing a site': (s) => s.urlFilter.addSites('allow', 'bad.test'),
-  'moving a site': (s) => s.urlFilter.moveSite('allow', 'bad.test'),
-  'removing a blocked site': (s) => s.urlFilter.removeSite('block', 'bad.test'),
-  'turning the firewall off': (s) => s.firewall.setEnabled(false),
-  'allowing an app a network': (s) => s.firewall.setNetworkAllowed([CALCULATOR], 'wifi', true),
-  'deleting a firewall rule': (s) => s.firewall.deleteRule('rule'),
-  'ignoring an audit issue': async (s) =>
-    s.auditor.ignoreIssue((await s.auditor.runAudit()).issues[0]),
-  'turning File recovery off': (s) => s.fileRecovery.setEnabled(false),
-  'removing a recovery directory': (s) => s.fileRecovery.removeDirectory(PATH),
-  'lowering the recovery budget': (s) => s.fileRecovery.setBudget(1),
-  'dismissing the attack alert': (s) => s.fileRecovery.dismissAlert(),
-  'deleting recovery versions': (s) => s.fileRecovery.deleteVersions([1]),
-  'deleting all recovery copies': (s) => s.fileRecovery.deleteAllCopies(),
-  'uninstalling a suspected app': (s) => s.fileRecovery.uninstallApp(CALCULATOR),
-  'dismissing a damage notice': (s) => s.dismissDamage('document'),
-  'importing firewall rules': (s) => s.firewall.importRules({ rules: [], switches: [] }, 'replace'),
+  'turning real-time protection off': (services) =>
+    services.protection.settings.updateSettings({ isRealtimeEnabled: false }),
+  'restricting updates to Wi-Fi': (services) =>
+    services.protection.settings.updateSettings({ isWifiOnly: true }),
+  'changing the scan schedule': (services) =>
+    services.protection.settings.updateSettings({ schedule: { frequency: 'off' } }),
+  'adding an exclusion': (services) =>
+    services.exclusions.addExclusion({ path: PATH, sha256: null }),
+  'typing an exclusion': (services) => services.exclusions.addTypedExclusion(PATH),
+  'ignoring a threat': (services, ids) => services.threatActions.ignoreDetection(ids.detection),
+  'restoring from quarantine': (services, ids) => services.quarantine.restoreItem(ids.item),
+  'undoing a quarantine': (services, ids) => services.quarantine.undoQuarantine(ids.item),
+  'clearing the logs': (services) => services.logs.clearLogs(),
+  'signing out': (services) => services.account.signOut(),
+  'removing a device': (services) => services.account.removeDevice('device'),
+  'deleting the account': (services) => services.account.deleteAccount(),
+  'turning the URL filter off': (services) => services.urlFilter.setEnabled(false),
+  'turning "Allow list only" off': (services) => services.urlFilter.setAllowListOnly(false),
+  'allowing a category': (services) => services.urlFilter.setCategoryBlocked('malware', false),
+  'unlocking unsupported browsers': (services) =>
+    services.urlFilter.setUnsupportedBrowsersLocked(false),
+  'allowing a site': (services) => services.urlFilter.addSites('allow', 'bad.test'),
+  'moving a site': (services) => services.urlFilter.moveSite('allow', 'bad.test'),
+  'removing a blocked site': (services) => services.urlFilter.removeSite('block', 'bad.test'),
+  'turning the firewall off': (services) => services.firewall.setEnabled(false),
+  'allowing an app a network': (services) =>
+    services.firewall.setNetworkAllowed([CALCULATOR], 'wifi', true),
+  'saving a firewall rule': (services) => services.firewall.saveRule(createRule('10.0.0.1')),
+  'moving a firewall rule': (services) => services.firewall.moveRule('R1', 'R2'),
+  'deleting a firewall rule': (services) => services.firewall.deleteRule('rule'),
+  'ignoring an audit issue': async (services) =>
+    services.auditor.ignoreIssue((await services.auditor.runAudit()).issues[0]),
+  'turning File recovery off': (services) => services.fileRecovery.setEnabled(false),
+  'removing a recovery directory': (services) => services.fileRecovery.removeDirectory(PATH),
+  'lowering the recovery budget': (services) => services.fileRecovery.setBudget(1),
+  'dismissing the attack alert': (services) => services.fileRecovery.dismissAlert(),
+  'deleting recovery versions': (services) => services.fileRecovery.deleteVersions([1]),
+  'deleting all recovery copies': (services) => services.fileRecovery.deleteAllCopies(),
+  'uninstalling a suspected app': (services) => services.fileRecovery.uninstallApp(CALCULATOR),
+  'dismissing a damage notice': (services) => services.dismissDamage('document'),
+  'importing firewall rules': (services) =>
+    services.firewall.importRules({ rules: [], switches: [] }, 'replace'),
 };
 
 const PARENTAL_OPERATIONS: Record<string, (control) => Promise<unknown>> = {
@@ -59,7 +68,7 @@ const PARENTAL_OPERATIONS: Record<string, (control) => Promise<unknown>> = {
   'setting a PIN over the current one': (control) => control.turnOn(WRONG_PIN),
   'changing the PIN': (control) => control.changePin(WRONG_PIN),
   'getting a new recovery code': (control) => control.renewRecoveryCode(),
-  'unlocking an app for good': (control) => control.setAppLocked(CALCULATOR, false),
+  'unlocking an app permanently': (control) => control.setAppLocked(CALCULATOR, false),
   'allowing new apps': (control) => control.setNewAppsLocked(false),
   'changing "Lock app settings"': (control) => control.setSettingsLocked(true),
 };

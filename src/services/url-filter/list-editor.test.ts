@@ -75,12 +75,20 @@ it('changes nothing if the write fails', async () => {
   expect((await getLists()).block).toEqual([]);
 });
 
-it('reads a file and deletes its copy', async () => {
+it('reads a UTF-8 file with a byte order mark', async () => {
   const { app, urlFilter } = await createFilter();
   const bytes = '\uFEFFbücher.test';
   app.device.documentPicker.setNextDocuments([{ name: 'sites.txt', bytes }]);
 
   expect(await urlFilter.pickListText()).toBe('bücher.test');
+});
+
+it("deletes the picker's copy of a file", async () => {
+  const { app, urlFilter } = await createFilter();
+  app.device.documentPicker.setNextDocuments([{ name: 'sites.txt', bytes: 'a.test' }]);
+
+  await urlFilter.pickListText();
+
   expect(
     await app.device.files.listDirectories([`${PRIVATE_DIRECTORIES.cache}/DocumentPicker`]),
   ).toMatchObject([{ entries: [] }]);

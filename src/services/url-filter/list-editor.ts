@@ -12,7 +12,7 @@ export class ImportError extends Error {
   readonly code: 'too_large' | 'not_text';
 
   constructor(code: ImportError['code']) {
-    super(`The list cannot be imported: ${code}`);
+    super(`The list import failed with code "${code}"`);
     this.code = code;
   }
 }
@@ -39,11 +39,11 @@ export function createListEditor(
   }
 
   async function applyAddition(
-    add: (lists: SiteLists) => ReturnType<typeof addItems>,
+    addToLists: (lists: SiteLists) => ReturnType<typeof addItems>,
   ): Promise<AdditionReport> {
     let report: AdditionReport = { addedHosts: [], rejections: [] };
     await updateLists((lists) => {
-      const result = add(lists);
+      const result = addToLists(lists);
       report = result.report;
       return report.addedHosts.length > 0 ? result.lists : lists;
     });

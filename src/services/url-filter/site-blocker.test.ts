@@ -70,7 +70,7 @@ describe('the Block Page', () => {
     expect(device.overlay.getCurrent()).toBeNull();
   });
 
-  it('gives way to a blank page for a picture-in-picture window', async () => {
+  it('is replaced by a blank page for a picture-in-picture window', async () => {
     device.screen.openApp(CHROME_PACKAGE, { mode: 'picture_in_picture' });
 
     await visitSites(app, 'bad.test');
@@ -91,7 +91,7 @@ describe('Back', () => {
     expect(device.overlay.getCurrent()).toBeNull();
   });
 
-  it('opens a blank page if the site holds on to its history', async () => {
+  it('opens a blank page if the site traps Back in its history', async () => {
     device.browsers.setQuirks({ ignoresBack: true });
     await visitSites(app, 'bad.test');
 

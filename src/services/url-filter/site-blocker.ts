@@ -7,6 +7,7 @@ import {
   type BrowserWindow,
 } from '../../platform/browsers';
 import type { OverlayRequest } from '../../platform/overlay';
+import { waitForDelay } from '../background/wait-for-delay';
 import type { ServiceContext } from '../service-context';
 import { isSupportedBrowser } from './address-bars';
 import type { BlockHistory } from './block-history';
@@ -69,9 +70,9 @@ export function addSiteBlocker(
 
   async function updateBlockPage(
     windows: BrowserWindow[],
-    blocked: BlockedWindow[],
+    blockedWindows: BlockedWindow[],
   ): Promise<void> {
-    const site = blocked.find(({ window }) => !window.isPictureInPicture);
+    const site = blockedWindows.find(({ window }) => !window.isPictureInPicture);
     const unsupportedWindow = windows.find(
       (window) => !isSupportedBrowser(window.packageName) && !window.isPictureInPicture,
     );
@@ -91,24 +92,24 @@ export function addSiteBlocker(
     }
   }
 
-  async function waitAndFindSite({ packageName, host }: ShownSite): Promise<boolean> {
-    await new Promise<void>((resolve) => clock.startTimer(NAVIGATION_TIMEOUT_MS, resolve));
+  async function isSiteOpenAfterTimeout({ packageName, host }: ShownSite): Promise<boolean> {
+    await waitForDelay(clock, NAVIGATION_TIMEOUT_MS);
     return (await findBlockedWindows(latestWindows)).some(
       ({ window, decision }) => window.packageName === packageName && decision.host === host,
     );
   }
 
   /**
-   * Native code has already sent Back to the browser. If the site holds on to its history, or the previous page
+   * Native code has already sent Back to the browser. If the site traps Back in its history, or the previous page
    * redirects to it, a blank page follows, and then the home screen.
    */
   async function leaveSite(site: ShownSite): Promise<void> {
     leaveTimesByHost.set(site.host, clock.getElapsedTime());
-    const isStillOpen = await waitAndFindSite(site);
+    const isStillOpen = await isSiteOpenAfterTimeout(site);
     const isBrowserOpen = latestWindows.some(({ packageName }) => packageName === site.packageName);
     if (isStillOpen || (site.isRedirectTarget && isBrowserOpen)) {
       const isOpening = await browsers.openBlankPage(site.packageName);
-      if (!isOpening || (await waitAndFindSite(site))) {
+      if (!isOpening || (await isSiteOpenAfterTimeout(site))) {
         await accessibility.performGlobalAction('home');
       }
     }
@@ -120,9 +121,9 @@ export function addSiteBlocker(
       await leaveSite(shownSite);
     }
     const windows = latestWindows;
-    const blocked = await findBlockedWindows(windows);
-    await updateBlockPage(windows, blocked);
-    const newVisits = visits.updateVisits(windows, blocked);
+    const blockedWindows = await findBlockedWindows(windows);
+    await updateBlockPage(windows, blockedWindows);
+    const newVisits = visits.updateVisits(windows, blockedWindows);
     // A Block Page cannot close a picture-in-picture window, but opening a page in its browser does.
     for (const { window } of newVisits.filter((visit) => visit.window.isPictureInPicture)) {
       await browsers.openBlankPage(window.packageName);

@@ -47,14 +47,14 @@ export function createUrlFilter(
         platform.accessibility.configureFeature(ADDRESS_BAR_FEATURE, configuration),
     },
   );
-  let compiled: { settings: FilterSettings; rules: FilterRules } | null = null;
+  let rulesCache: { settings: FilterSettings; rules: FilterRules } | null = null;
 
   async function getRules(): Promise<FilterRules> {
     const settings = await document.read();
-    if (compiled?.settings !== settings) {
-      compiled = { settings, rules: compileRules(settings) };
+    if (rulesCache?.settings !== settings) {
+      rulesCache = { settings, rules: compileRules(settings) };
     }
-    return compiled.rules;
+    return rulesCache.rules;
   }
 
   async function findCategoryBits(hosts: string[]): Promise<Map<string, number> | null> {

@@ -31,7 +31,7 @@ async function verifyEvidence(
 }
 
 /** Returns the step that `report` opens the Unlock Assistant on, or null if it stays closed. */
-export async function judgeReport(
+export async function evaluateReport(
   report: LockerReport,
   platform: Platform,
   trustedApps: TrustedApps,
