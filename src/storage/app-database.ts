@@ -18,10 +18,10 @@ export const CORRUPT_DATABASE_NAME = 'parapet-corrupt.db';
 
 /**
  * Quarantine removes an original only after its record is on disk, so each commit syncs: once with WAL, and four times
- * with a rollback journal. The exclusive lock avoids WAL's shared-memory file, which a full disk could not hold.
+ * with a rollback journal. The lock is not exclusive, because a React reload leaves the old connection open.
  */
-const CONNECTION_PRAGMAS = `
-  PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON`;
+const CONNECTION_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON';
 
 export interface RebuildContext {
   transaction: SqlExecutor;
