@@ -1,5 +1,5 @@
 import { createSqlite } from '../../dev/stand-ins/sqlite';
-import { migrateDatabase } from './app-database';
+import { createAppDatabase, migrateDatabase } from './app-database';
 import { createDatabase, getSchemaVersion } from './database';
 
 const CREATE_TABLE = 'CREATE TABLE numbers (value)';
@@ -43,4 +43,11 @@ it('leaves no trace of a failed migration', async () => {
 
 it('refuses a database from a newer release', async () => {
   await expect(migrateDatabase(database, [])).rejects.toThrow('Schema version 1 is newer');
+});
+
+it("syncs each commit of the app's database, on which quarantine relies", async () => {
+  const appDatabase = createAppDatabase(await createSqlite(new Map(), () => {}));
+
+  // 2 is FULL.
+  expect(await appDatabase.query('PRAGMA synchronous')).toEqual([{ synchronous: 2 }]);
 });

@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 import { useToast } from '../../ui/toast-store';
 import { useServices } from '../shared/services-context';
 
-/** Quarantines the files one by one, and stops at the first storage error. Its progress renders only this button again. */
+/** Quarantines every file that it can, and reports the first storage error. Its progress renders only this button again. */
 export function BulkQuarantineButton({
   detections,
 }: {
@@ -19,11 +19,13 @@ export function BulkQuarantineButton({
   const [fileNumber, setFileNumber] = useState(1);
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      let quarantinedCount = 0;
-      for (const [index, { id }] of detections.entries()) {
-        setFileNumber(index + 1);
-        const result = await quarantine.quarantineFile(id);
-        quarantinedCount += Number(result.type === 'quarantined');
+      setFileNumber(1);
+      const { quarantinedCount, errors } = await quarantine.quarantineFiles(
+        detections,
+        setFileNumber,
+      );
+      if (errors.length > 0) {
+        throw errors[0];
       }
       showToast({ message: t('threats.filesQuarantined', { count: quarantinedCount }) });
     },

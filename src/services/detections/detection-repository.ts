@@ -42,7 +42,10 @@ export interface DetectionRepository {
   getPendingSummary(): Promise<PendingSummary>;
   /** Includes the detections that have been resolved since. */
   listScanDetections(scanId: string): Promise<Detection[]>;
-  setAction(detectionId: string, action: Exclude<DetectionAction, 'pending'>): Promise<void>;
+  setAction(
+    detectionIds: readonly string[],
+    action: Exclude<DetectionAction, 'pending'>,
+  ): Promise<void>;
   /** Leaves the detections that are no longer pending as they are. */
   dismissDetections(detectionIds: readonly string[], action: 'gone' | 'withdrawn'): Promise<void>;
   /** Replaces the threats of pending detections. */
@@ -161,8 +164,11 @@ export function createDetectionRepository(context: ServiceContext): DetectionRep
         [scanId],
       ),
 
-    setAction: (detectionId, action) =>
-      changeDetections('UPDATE detections SET action = ? WHERE id = ?', [action, detectionId]),
+    setAction: (detectionIds, action) =>
+      changeDetections(`UPDATE detections SET action = ? WHERE ${HAS_LISTED_ID}`, [
+        action,
+        JSON.stringify(detectionIds),
+      ]),
 
     async dismissDetections(detectionIds, action) {
       if (detectionIds.length > 0) {

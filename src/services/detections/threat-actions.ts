@@ -87,7 +87,7 @@ export function createThreatActions(
           return refusalReason;
         }
         await files.deleteFile(detection.path);
-        await detections.setAction(detectionId, 'deleted');
+        await detections.setAction([detectionId], 'deleted');
         return 'deleted';
       }),
 
@@ -101,7 +101,7 @@ export function createThreatActions(
         if (detection.subject.type !== 'document') {
           await exclusions.addExclusion(detection);
         }
-        await detections.setAction(detectionId, 'ignored');
+        await detections.setAction([detectionId], 'ignored');
       });
     },
 
@@ -125,7 +125,7 @@ export function createThreatActions(
       if ((await apps.findApp(subject.packageName)) !== null) {
         return 'still_installed';
       }
-      await enqueueAction(() => detections.setAction(detectionId, 'deleted'));
+      await enqueueAction(() => detections.setAction([detectionId], 'deleted'));
       // Detections in the app's other APKs went with it.
       await resolveStaleDetections();
       return 'uninstalled';

@@ -24,6 +24,6 @@ export async function verifyDetectedFile(
   if (contentState === 'unchanged') {
     return null;
   }
-  await detections.setAction(id, 'gone');
+  await detections.setAction([id], 'gone');
   return contentState === 'changed' ? 'file_changed' : 'file_missing';
 }

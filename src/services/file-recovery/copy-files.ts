@@ -1,18 +1,12 @@
 import { FileError, type FileHash, isFileError } from '../../platform/file-system';
 import type { SqlExecutor } from '../../storage/database';
+import { BATCH_FILE_COUNT, limitBatchSize, mapConcurrently } from '../background/file-batches';
 import { compareContent, copyAndVerify, findFile, unwrapResult } from '../files/file-checks';
 import { BURST_WINDOW_MS, findAlertTime } from './attack-alert';
 import { type FileRecord, getUsedBytes, saveRecords, selectRecords } from './file-records';
 import { type ChangeVerdict, judgeChange } from './judge-change';
-import { deleteCopyIfUnused, thinVersions } from './prune-copies';
-import {
-  BATCH_FILE_COUNT,
-  getCopyPath,
-  limitBatchSize,
-  listActiveDirectories,
-  mapConcurrently,
-  type RecoveryContext,
-} from './recovery-context';
+import { deleteCopyIfUnused, deleteIntermediateVersions } from './prune-copies';
+import { getCopyPath, listActiveDirectories, type RecoveryContext } from './recovery-context';
 
 /** Twice the level at which Android reports that storage is running out. */
 export const RESERVED_FREE_BYTES = 1e9;
@@ -136,7 +130,7 @@ async function addVersions(
   );
   const displacedHashes: string[] = [];
   for (const { path } of versions.filter(({ isFirst }) => !isFirst)) {
-    displacedHashes.push(...(await thinVersions(transaction, path)));
+    displacedHashes.push(...(await deleteIntermediateVersions(transaction, path)));
   }
   return displacedHashes;
 }

@@ -1,4 +1,5 @@
 import { FileError, type FileInfo } from '../../platform/file-system';
+import { BATCH_FILE_COUNT, mapConcurrently } from '../background/file-batches';
 import { compareContent } from '../files/file-checks';
 import { MIN_FINGERPRINT_AGE_MS } from '../scanner/file-reader';
 import { showAlertNotification, updateAlert } from './attack-alert';
@@ -12,11 +13,9 @@ import {
 import { findReplacements } from './find-replacements';
 import { judgeChange, readIsOpaque } from './judge-change';
 import {
-  BATCH_FILE_COUNT,
   getCopyPath,
   isInDirectories,
   listActiveDirectories,
-  mapConcurrently,
   type RecoveryContext,
 } from './recovery-context';
 

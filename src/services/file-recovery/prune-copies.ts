@@ -31,7 +31,10 @@ const DELETE_REINDEXED_FILES_SQL = `DELETE FROM recovery_files AS file WHERE sta
  * Keeps the first and the last of the earlier versions of `path`, so that repeated writes can neither fill the budget
  * nor displace the version from before them. Returns the hashes of the deleted versions.
  */
-export async function thinVersions(transaction: SqlExecutor, path: string): Promise<string[]> {
+export async function deleteIntermediateVersions(
+  transaction: SqlExecutor,
+  path: string,
+): Promise<string[]> {
   const rows = await transaction.query<{ sha256: string }>(
     `DELETE FROM recovery_versions AS version WHERE path = ?1 AND ${IS_PRUNABLE}
      AND id > (SELECT min(id) FROM recovery_versions WHERE path = ?1)

@@ -1,4 +1,4 @@
-import pLimit, { type LimitFunction } from 'p-limit';
+import type { LimitFunction } from 'p-limit';
 
 import type { Platform } from '../../platform/platform';
 import type { StoredDocument } from '../../storage/document-store';
@@ -6,10 +6,6 @@ import { containsPath, joinPath } from '../files/paths';
 import { hasStoragePermission } from '../permissions/storage-access';
 import type { ServiceContext } from '../service-context';
 import type { RecoverySettings } from './recovery-settings';
-
-export const BATCH_FILE_COUNT = 64;
-const BATCH_SIZE_BYTES = 32e6;
-const CONCURRENT_FILE_COUNT = 8;
 
 export interface RecoveryContext extends ServiceContext {
   settings: StoredDocument<RecoverySettings>;
@@ -41,21 +37,4 @@ export async function listActiveDirectories(context: RecoveryContext): Promise<s
   }
   const volumes = await listReadableVolumes(context.platform);
   return (directories ?? []).filter((directory) => isInDirectories(volumes, directory));
-}
-
-/** Returns the leading `files` that fit in one batch, and at least the first. */
-export function limitBatchSize<File extends { sizeBytes: number }>(files: readonly File[]): File[] {
-  let batchSizeBytes = 0;
-  return files.filter(({ sizeBytes }, index) => {
-    batchSizeBytes += sizeBytes;
-    return index === 0 || batchSizeBytes <= BATCH_SIZE_BYTES;
-  });
-}
-
-/** Overlaps the I/O of several files. If `operation` writes, it must not reject: others would outlive the caller's lock. */
-export function mapConcurrently<Item, Result>(
-  items: readonly Item[],
-  operation: (item: Item) => Promise<Result>,
-): Promise<Result[]> {
-  return pLimit(CONCURRENT_FILE_COUNT).map(items, operation);
 }

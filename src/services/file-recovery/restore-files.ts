@@ -1,15 +1,9 @@
 import { FileError } from '../../platform/file-system';
+import { BATCH_FILE_COUNT, limitBatchSize, mapConcurrently } from '../background/file-batches';
 import { getStorageFailure, type StorageFailure } from '../files/storage-failure';
 import { createRecord, saveRecords } from './file-records';
 import { inspectBatch } from './inspect-files';
-import {
-  BATCH_FILE_COUNT,
-  isInDirectories,
-  limitBatchSize,
-  listReadableVolumes,
-  mapConcurrently,
-  type RecoveryContext,
-} from './recovery-context';
+import { isInDirectories, listReadableVolumes, type RecoveryContext } from './recovery-context';
 import { planRestore, type QueuedRestore, type RestorePlan, writeVersion } from './restore-version';
 
 export type RestoreFailure = StorageFailure | 'copy_damaged' | 'volume_unavailable';

@@ -122,20 +122,27 @@ export function createThreatNotifications(
     return job.run();
   }
 
-  async function quarantineFiles(detectionIds: string[]): Promise<void> {
+  function reportFailure(error: unknown): void {
+    platform.logger.logError('Cannot quarantine a file from its notification', error);
+    notifications.show({
+      ...THREAT_DEFAULTS,
+      id: FAILURE_ID,
+      title: i18n.t('notifications.quarantineFailed'),
+      text: i18n.t(`errors.storage.${getStorageFailure(error)}`),
+      buttons: [],
+    });
+  }
+
+  async function quarantineFiles(isSelected: (detection: Detection) => boolean): Promise<void> {
     notifications.cancel(FAILURE_ID);
-    for (const detectionId of detectionIds) {
-      await quarantine.quarantineFile(detectionId).catch((error: unknown) => {
-        platform.logger.logError(`Cannot quarantine detection "${detectionId}"`, error);
-        notifications.show({
-          ...THREAT_DEFAULTS,
-          id: FAILURE_ID,
-          title: i18n.t('notifications.quarantineFailed'),
-          text: i18n.t(`errors.storage.${getStorageFailure(error)}`),
-          buttons: [],
-          isQuietUpdate: true,
-        });
-      });
+    try {
+      const pending = await detections.listPendingDetections();
+      const { errors } = await quarantine.quarantineFiles(pending.filter(isSelected));
+      if (errors.length > 0) {
+        reportFailure(errors[0]);
+      }
+    } catch (error) {
+      reportFailure(error);
     }
     await job.run();
   }
@@ -147,13 +154,10 @@ export function createThreatNotifications(
       tasks.keepAwake(announceThreats(newDetections));
     }
   });
-  notifications.addActionHandler(QUARANTINE_ACTION, ({ detectionId = '' }) =>
-    quarantineFiles([detectionId]),
+  notifications.addActionHandler(QUARANTINE_ACTION, ({ detectionId }) =>
+    quarantineFiles(({ id }) => id === detectionId),
   );
-  notifications.addActionHandler(QUARANTINE_MALWARE_ACTION, async () => {
-    const pending = await detections.listPendingDetections();
-    await quarantineFiles(pending.filter(isMalwareFile).map(({ id }) => id));
-  });
+  notifications.addActionHandler(QUARANTINE_MALWARE_ACTION, () => quarantineFiles(isMalwareFile));
   notifications.addActionHandler(UNINSTALL_ACTION, async ({ detectionId = '' }) => {
     notifications.requestedScreen.setState({ name: 'Threats' }, true);
     // The system dialog needs an Activity to return to.

@@ -1,5 +1,6 @@
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
 import { DOWNLOADS_PATH, PRIVATE_DIRECTORIES } from '../../../dev/stand-ins/paths';
+import { listPendingPaths } from '../../../dev/testing/background';
 import {
   createProtectedApp,
   detectThreat,
@@ -49,6 +50,29 @@ describe.each(['crash', 'error', 'disk_full'])('after the fault %s at any write'
     });
 
     expect(writeCount).toBeGreaterThanOrEqual(5);
+  });
+
+  it('each of two files being quarantined is either pending or quarantined', async () => {
+    const writeCount = await injectFaultAtEachWrite(fault, {
+      async prepare() {
+        const app = await createProtectedApp();
+        const subject = [await detectThreat(app), await detectThreat(app, `${THREAT_PATH}.2`)];
+        return { app, subject };
+      },
+      runOperation: (app, pending) => app.services.quarantine.quarantineFiles(pending),
+      async verify(app, pending) {
+        const {
+          sharedPaths,
+          itemCount,
+          contents: allContents,
+        } = await readState(app, pending[0].id);
+        expect(await listPendingPaths(app)).toEqual(sharedPaths);
+        expect(sharedPaths.length + itemCount).toBe(2);
+        expect(allContents).toEqual([createEicarBytes(), createEicarBytes()]);
+      },
+    });
+
+    expect(writeCount).toBeGreaterThanOrEqual(8);
   });
 
   it('a file being restored is whole, and either quarantined or restored', async () => {

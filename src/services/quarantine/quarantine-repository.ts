@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { SqlValue } from '../../platform/sqlite';
-import type { Verdict } from '../detections/detection';
+import type { Detection, Verdict } from '../detections/detection';
 import { joinPath } from '../files/paths';
 import type { ServiceContext } from '../service-context';
 
@@ -36,13 +36,13 @@ export interface QuarantineItem {
 }
 
 export interface QuarantineRepository {
-  /** The new item is in the state `copying`. */
-  createItem(detectionId: string, originalPath: string): Promise<QuarantineItem>;
+  /** The new items are in the state `copying`. */
+  createItems(detections: readonly Detection[]): Promise<QuarantineItem[]>;
   findItem(itemId: string): Promise<QuarantineItem | null>;
   /** The items that have a verified private copy, newest first. */
   listItems(): Promise<QuarantineItem[]>;
   listUnfinishedItems(): Promise<QuarantineItem[]>;
-  setState(itemId: string, state: QuarantineState, restorePath?: string): Promise<void>;
+  setState(itemIds: readonly string[], state: QuarantineState, restorePath?: string): Promise<void>;
   deleteItem(itemId: string): Promise<void>;
 }
 
@@ -74,26 +74,21 @@ export function createQuarantineRepository(context: ServiceContext): QuarantineR
     listUnfinishedItems: () =>
       selectItems(`state IN ('copying', 'removing_original', 'restoring', 'discarding')`, []),
 
-    async createItem(detectionId, originalPath) {
-      const itemId = createUuid();
+    async createItems(detections) {
+      const rows = JSON.stringify(detections.map(({ id, path }) => [createUuid(), id, path]));
       await database.query(
         `INSERT INTO quarantine_items (id, detection_id, original_path, state, created_at)
-         VALUES (?, ?, ?, 'copying', ?)`,
-        [itemId, detectionId, originalPath, platform.clock.getWallTime()],
+         SELECT value ->> 0, value ->> 1, value ->> 2, 'copying', ? FROM json_each(?)`,
+        [platform.clock.getWallTime(), rows],
       );
-      const item = await findItem(itemId);
-      if (item === null) {
-        throw new Error(`Quarantine item "${itemId}" is missing after its insertion`);
-      }
-      return item;
+      return selectItems('item.id IN (SELECT value ->> 0 FROM json_each(?))', [rows]);
     },
 
-    async setState(itemId, state, restorePath) {
-      await database.query('UPDATE quarantine_items SET state = ?, restore_path = ? WHERE id = ?', [
-        state,
-        restorePath ?? null,
-        itemId,
-      ]);
+    async setState(itemIds, state, restorePath) {
+      await database.query(
+        'UPDATE quarantine_items SET state = ?, restore_path = ? WHERE id IN (SELECT value FROM json_each(?))',
+        [state, restorePath ?? null, JSON.stringify(itemIds)],
+      );
       changes.publishChange('quarantine');
     },
 

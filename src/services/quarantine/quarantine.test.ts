@@ -1,5 +1,6 @@
 import { createEicarBytes } from '../../../dev/stand-ins/eicar';
 import { DOWNLOADS_PATH, INTERNAL_STORAGE_PATH } from '../../../dev/stand-ins/paths';
+import { listPendingPaths, writeThreats } from '../../../dev/testing/background';
 import {
   createProtectedApp,
   detectThreat,
@@ -7,6 +8,7 @@ import {
   runScan,
   THREAT_PATH,
 } from '../../../dev/testing/test-app';
+import { BATCH_FILE_COUNT } from '../background/file-batches';
 
 const DOCUMENTS_PATH = `${INTERNAL_STORAGE_PATH}/Documents`;
 const DOCUMENT_PATH = `${DOCUMENTS_PATH}/report.pdf`;
@@ -93,6 +95,41 @@ describe('quarantineFile', () => {
     await Promise.all([quarantine.quarantineFile(id), quarantine.quarantineFile(id)]);
 
     expect(await quarantine.listItems()).toHaveLength(1);
+  });
+});
+
+describe('quarantineFiles', () => {
+  const getPath = (index) => `${DOWNLOADS_PATH}/threats/${index}.com`;
+  let pending;
+  beforeEach(async () => {
+    writeThreats(app, BATCH_FILE_COUNT + 1);
+    await runScan(app);
+    pending = await app.services.detections.listPendingDetections();
+  });
+
+  it('moves the files of several batches', async () => {
+    const result = await app.services.quarantine.quarantineFiles(pending);
+
+    expect(result).toEqual({ quarantinedCount: pending.length, errors: [] });
+    expect(app.device.files.listFilePaths(DOWNLOADS_PATH)).toEqual([]);
+    expect(await app.services.quarantine.listItems()).toHaveLength(pending.length);
+  });
+
+  it('continues after a file that cannot be read, which stays pending', async () => {
+    app.device.files.setPathError(getPath(0), 'permission_denied');
+
+    const { errors } = await app.services.quarantine.quarantineFiles(pending);
+
+    expect(errors).toMatchObject([{ code: 'permission_denied' }]);
+    expect(await listPendingPaths(app)).toEqual([getPath(0)]);
+  });
+
+  it('leaves a file that was ignored after the caller listed it', async () => {
+    await app.services.threatActions.ignoreDetection(pending[0].id);
+
+    await app.services.quarantine.quarantineFiles(pending);
+
+    expect(app.device.files.listFilePaths(DOWNLOADS_PATH)).toEqual([pending[0].path]);
   });
 });
 

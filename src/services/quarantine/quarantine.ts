@@ -1,5 +1,7 @@
 import type { LimitFunction } from 'p-limit';
 
+import { limitBatchSize, mapConcurrently } from '../background/file-batches';
+import type { Detection } from '../detections/detection';
 import type { DetectionRepository } from '../detections/detection-repository';
 import { type RefusalReason, verifyDetectedFile } from '../detections/verify-detected-file';
 import type { Exclusions } from '../exclusions/exclusions';
@@ -8,9 +10,15 @@ import type { ServiceContext } from '../service-context';
 import { createQuarantineRepository, type QuarantineItem } from './quarantine-repository';
 import { reindexItems } from './reindex-items';
 import { recoverRestore, restoreFile } from './restore-file';
-import { discardItem, finishStoring, storeFile } from './store-file';
+import { discardItem, finishStoring, storeFiles } from './store-file';
 
 export type QuarantineResult = { type: 'quarantined'; itemId: string } | { type: RefusalReason };
+
+export interface BulkResult {
+  quarantinedCount: number;
+  /** The storage error of each file that stays pending. */
+  errors: unknown[];
+}
 
 export type RestoreResult =
   | { type: 'restored'; detectionId: string; path: string; isOriginalPath: boolean }
@@ -24,6 +32,11 @@ export interface Quarantine {
   /** The items that an operation is changing, or that an interrupted one left. */
   listUnfinishedItems(): Promise<QuarantineItem[]>;
   quarantineFile(detectionId: string): Promise<QuarantineResult>;
+  /** Continues after a file that fails. Calls `onProgress` after each batch with the number of files handled so far. */
+  quarantineFiles(
+    pending: readonly Detection[],
+    onProgress?: (handledCount: number) => void,
+  ): Promise<BulkResult>;
   /** Puts the file back as a pending threat, without an exclusion. */
   undoQuarantine(itemId: string): Promise<RestoreResult>;
   /** Writes the file to its original path, or else to Downloads, and excludes it from scans. */
@@ -92,8 +105,32 @@ export function createQuarantine(
     if (refusalReason !== null) {
       return { type: refusalReason };
     }
-    const item = await storeFile(dependencies, detection);
+    const errors: unknown[] = [];
+    const [item] = await storeFiles(dependencies, [detection], (error) => errors.push(error));
+    if (item === undefined) {
+      throw errors[0];
+    }
     return { type: 'quarantined', itemId: item.id };
+  }
+
+  /** Returns the number of files that it has quarantined. */
+  async function quarantineBatch(
+    batch: readonly Detection[],
+    onError: (error: unknown) => void,
+  ): Promise<number> {
+    const verified = await mapConcurrently(batch, async ({ id }) => {
+      try {
+        // Read again, because another action may have resolved it since the caller listed it.
+        const detection = await detections.getDetection(id);
+        return (await verifyDetectedFile(platform, detections, detection)) === null
+          ? [detection]
+          : [];
+      } catch (error) {
+        onError(error);
+        return [];
+      }
+    });
+    return (await storeFiles(dependencies, verified.flat(), onError)).length;
   }
 
   async function restoreItem(itemId: string): Promise<RestoreResult> {
@@ -122,6 +159,20 @@ export function createQuarantine(
     quarantineFile: (detectionId) => runAfterRecovery(() => quarantineFile(detectionId)),
     restoreItem: (itemId) => runGuarded(() => restoreItem(itemId)),
 
+    async quarantineFiles(pending, onProgress) {
+      const errors: unknown[] = [];
+      let quarantinedCount = 0;
+      for (let handledCount = 0; handledCount < pending.length;) {
+        const batch = limitBatchSize(pending.slice(handledCount));
+        quarantinedCount += await runAfterRecovery(() =>
+          quarantineBatch(batch, (error) => errors.push(error)),
+        );
+        handledCount += batch.length;
+        onProgress?.(handledCount);
+      }
+      return { quarantinedCount, errors };
+    },
+
     undoQuarantine: (itemId) =>
       runGuarded(async () => {
         const result = await restoreItem(itemId);
@@ -143,7 +194,7 @@ export function createQuarantine(
       runAfterRecovery(async () => {
         const item = await items.findItem(itemId);
         if (item !== null) {
-          await detections.setAction(item.detectionId, 'deleted');
+          await detections.setAction([item.detectionId], 'deleted');
           await discardItem(dependencies, item);
         }
       }),

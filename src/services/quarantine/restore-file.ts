@@ -17,14 +17,14 @@ async function rollBackRestore(
 ): Promise<void> {
   await exclusions.removeExclusion({ path: restorePath, sha256: item.sha256 });
   await platform.files.deleteFile(getTemporaryPath(item, restorePath));
-  await items.setState(item.id, 'stored');
+  await items.setState([item.id], 'stored');
 }
 
 async function finishRestore(
   dependencies: QuarantineDependencies,
   item: QuarantineItem,
 ): Promise<void> {
-  await dependencies.detections.setAction(item.detectionId, 'restored');
+  await dependencies.detections.setAction([item.detectionId], 'restored');
   await discardItem(dependencies, item);
 }
 
@@ -36,7 +36,7 @@ async function writeFile(
 ): Promise<void> {
   const { platform, items, exclusions } = dependencies;
   const temporaryPath = getTemporaryPath(item, restorePath);
-  await items.setState(item.id, 'restoring', restorePath);
+  await items.setState([item.id], 'restoring', restorePath);
   try {
     await copyAndVerify(platform.files, item.storedPath, temporaryPath, item.sha256);
     await exclusions.addExclusion({ path: restorePath, sha256: item.sha256 });

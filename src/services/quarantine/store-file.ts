@@ -1,3 +1,4 @@
+import { mapConcurrently } from '../background/file-batches';
 import type { Detection } from '../detections/detection';
 import { copyAndVerify } from '../files/file-checks';
 import { compareSharedContent } from '../permissions/storage-access';
@@ -8,7 +9,7 @@ export async function discardItem(
   { platform, items }: QuarantineDependencies,
   item: QuarantineItem,
 ): Promise<void> {
-  await items.setState(item.id, 'discarding');
+  await items.setState([item.id], 'discarding');
   await platform.files.deleteFile(item.storedPath);
   await items.deleteItem(item.id);
 }
@@ -45,25 +46,68 @@ export async function finishStoring(
   const { action } = await detections.getDetection(item.detectionId);
   if (action !== 'ignored') {
     await removeOriginal(dependencies, item);
-    await detections.setAction(item.detectionId, 'quarantined');
+    await detections.setAction([item.detectionId], 'quarantined');
   }
-  await items.setState(item.id, 'stored');
+  await items.setState([item.id], 'stored');
 }
 
-/** Copies, syncs, verifies and records the file, and only then removes the original. */
-export async function storeFile(
+async function copyOriginal(
   dependencies: QuarantineDependencies,
-  detection: Detection,
-): Promise<QuarantineItem> {
-  const { platform, items } = dependencies;
-  const item = await items.createItem(detection.id, detection.path);
+  item: QuarantineItem,
+): Promise<void> {
   try {
-    await copyAndVerify(platform.files, item.originalPath, item.storedPath, item.sha256);
+    await copyAndVerify(
+      dependencies.platform.files,
+      item.originalPath,
+      item.storedPath,
+      item.sha256,
+    );
   } catch (error) {
     await discardItem(dependencies, item);
     throw error;
   }
-  await items.setState(item.id, 'removing_original');
-  await finishStoring(dependencies, item);
-  return item;
+}
+
+/**
+ * Copies, syncs, verifies and records the files, and only then removes the originals. Returns the stored items, and
+ * passes the error of each other file to `onError`. Rejects if the database fails.
+ */
+export async function storeFiles(
+  dependencies: QuarantineDependencies,
+  pending: readonly Detection[],
+  onError: (error: unknown) => void,
+): Promise<QuarantineItem[]> {
+  const { items, detections } = dependencies;
+
+  async function runStep(
+    stepItems: readonly QuarantineItem[],
+    step: typeof copyOriginal,
+  ): Promise<QuarantineItem[]> {
+    const results = await mapConcurrently(stepItems, (item) =>
+      step(dependencies, item).then(
+        () => [item],
+        (error: unknown) => {
+          onError(error);
+          return [];
+        },
+      ),
+    );
+    return results.flat();
+  }
+
+  const copiedItems = await runStep(await items.createItems(pending), copyOriginal);
+  await items.setState(
+    copiedItems.map(({ id }) => id),
+    'removing_original',
+  );
+  const storedItems = await runStep(copiedItems, removeOriginal);
+  await detections.setAction(
+    storedItems.map(({ detectionId }) => detectionId),
+    'quarantined',
+  );
+  await items.setState(
+    storedItems.map(({ id }) => id),
+    'stored',
+  );
+  return storedItems;
 }
