@@ -34,6 +34,7 @@ def interrupt_operation(database_proxy):
         result = operation(*arguments)
         was_interrupted = database_proxy.is_stopped
         database_proxy.start()
+        assert was_interrupted or packet_count > 0, "The operation did not use the proxy"
         return result, was_interrupted
 
     return interrupt_operation

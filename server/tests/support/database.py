@@ -17,11 +17,13 @@ def terminate_connections(engine):
 
 
 def count_rows(engine, *table_names):
+    """Counts with one statement, so that all counts are of the same transaction snapshot."""
+    counts = [
+        select(func.count()).select_from(metadata.tables[name]).scalar_subquery()
+        for name in table_names
+    ]
     with engine.connect() as connection:
-        return [
-            connection.scalar(select(func.count()).select_from(metadata.tables[name]))
-            for name in table_names
-        ]
+        return list(connection.execute(select(*counts)).one())
 
 
 def delete_rows(engine):
