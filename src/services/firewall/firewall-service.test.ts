@@ -28,6 +28,16 @@ it('keeps a pause through a change and a restart', async () => {
   expect(await app.services.firewall.getState()).toEqual({ status: 'paused' });
 });
 
+it('lets the first matching rule decide, before the switches', async () => {
+  const { device, services } = await createFirewallApp();
+
+  await services.firewall.setNetworkAllowed([BROWSER], 'wifi', false);
+  await services.firewall.saveRule(createRule('203.0.113.5', { action: 'allow' }));
+  await services.firewall.saveRule(createRule('203.0.113.0/24'));
+
+  expect(device.firewall.openConnection(BROWSER_REQUEST)).toBe(true);
+});
+
 it('applies both of two simultaneous changes', async () => {
   const { device, services } = await createFirewallApp();
 

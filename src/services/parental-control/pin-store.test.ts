@@ -12,8 +12,8 @@ import {
   WRONG_PIN,
 } from '../../../dev/testing/parental-app';
 import { restartApp, type TestApp } from '../../../dev/testing/test-app';
-import { LOCKOUT_MS } from './pin-store';
 
+const LOCKOUT_MS = 60_000;
 const LOCKED_OUT = { type: 'locked_out' };
 const CORRECT = { type: 'correct' };
 
