@@ -80,7 +80,8 @@ export const urlFilter = {
     chooseFile: 'Import a file',
     hint: 'Paste sites or links, or import a text or hosts file.',
     nothingFound: 'There is no site in this text. Enter one like example.com.',
-    too_large: 'This is too long: the limit is {{size}}. A list holds {{limit}} sites.',
+    too_large:
+      'This is too long: the limit is {{size}} or {{entryCount, number}} entries. A list holds {{limit}} sites.',
     not_text: 'This is not a UTF-8 text file. Save the list as plain UTF-8 text and try again.',
     added_zero: 'No sites added',
     added_one: '{{count, number}} site added',

@@ -1,7 +1,11 @@
 import { formatCount, formatSize } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
 import type { ListName } from '../../services/url-filter/filter-settings';
-import { ImportError, MAX_IMPORT_SIZE } from '../../services/url-filter/list-editor';
+import {
+  ImportError,
+  MAX_IMPORT_ITEM_COUNT,
+  MAX_IMPORT_SIZE,
+} from '../../services/url-filter/list-editor';
 import { MAX_LIST_ENTRY_COUNT, type Rejection } from '../../services/url-filter/site-lists';
 import { describeError } from '../shared/describe-error';
 
@@ -17,6 +21,7 @@ export function describeAdditionError(error: unknown): string {
   return error instanceof ImportError
     ? i18n.t(`urlFilter.import.${error.code}`, {
         size: formatSize(MAX_IMPORT_SIZE),
+        entryCount: MAX_IMPORT_ITEM_COUNT,
         limit: formatCount(MAX_LIST_ENTRY_COUNT),
       })
     : describeError(error);

@@ -46,6 +46,14 @@ it('refuses entry 1,001', async () => {
   expect((await getLists()).block).toHaveLength(1000);
 });
 
+it('refuses a text of more than 10,000 entries', async () => {
+  const { urlFilter } = await createFilter();
+
+  await expect(urlFilter.addSites('block', createHostLines(10_001))).rejects.toMatchObject({
+    code: 'too_large',
+  });
+});
+
 it('moves an entry from the other list', async () => {
   const { urlFilter, getLists } = await createFilter();
   await urlFilter.addSites('allow', 'a.test');

@@ -6,6 +6,8 @@ import { addItems, type AdditionReport, getOtherList, removeHost } from './site-
 
 /** In bytes for a file and in UTF-16 code units for pasted text. It holds a full list of long URLs. */
 export const MAX_IMPORT_SIZE = 250_000;
+/** Bounds the time for which an import blocks the JavaScript thread. */
+export const MAX_IMPORT_ITEM_COUNT = 10_000;
 
 export class ImportError extends Error {
   override name = 'ImportError';
@@ -18,7 +20,7 @@ export class ImportError extends Error {
 }
 
 export interface ListEditor {
-  /** Adds every site in `text`, in one write. Rejects with `ImportError` past `MAX_IMPORT_SIZE`. */
+  /** Adds every site in `text`, in one write. Rejects with `ImportError` past either import limit. */
   addSites(list: ListName, text: string): Promise<AdditionReport>;
   /** Takes `host` from the other list. If `list` refuses it, both lists stay as they are. */
   moveSite(list: ListName, host: string): Promise<AdditionReport>;
@@ -68,6 +70,9 @@ export function createListEditor(
         throw new ImportError('too_large');
       }
       const items = parseListText(text);
+      if (items.length > MAX_IMPORT_ITEM_COUNT) {
+        throw new ImportError('too_large');
+      }
       return applyAddition((lists) => addItems(lists, list, items));
     },
 
