@@ -122,7 +122,7 @@ export function TileGrid(props: ViewProps): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, gap: 2, padding: SPACING.lg, borderRadius: RADII.tile },
-  rowViewport: { marginHorizontal: -SPACING.lg },
+  rowViewport: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   row: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   dashboardTile: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.tile },
   dashboardTexts: { gap: 2 },
