@@ -5,10 +5,19 @@ import type { ScanTarget } from './scan';
 import { splitIntoBatches } from './split-into-batches';
 
 /** Keeps the hashing threads busy while earlier batches are looked up. */
-const CONCURRENT_BATCH_COUNT = 3;
+const CONCURRENT_BATCH_COUNT = 4;
+/** Reaches past a directory of several thousand thumbnails, and takes at most 3 MB. */
+const LOOKAHEAD_BATCH_COUNT = 32;
+/** Hashing this much takes about as long as looking a file up and caching it. */
+const MAX_SMALL_FILE_SIZE_BYTES = 128 * 1024;
+
+/** The files of a directory are usually alike, so the first one stands for the batch. */
+function hasSmallFiles([firstTarget]: readonly ScanTarget[]): boolean {
+  return (firstTarget?.sizeBytes ?? 0) <= MAX_SMALL_FILE_SIZE_BYTES;
+}
 
 /**
- * Passes the targets of all pages to `processBatch`, and reads a page only when at most one batch is left. Stops
+ * Passes the targets of all pages to `processBatch`, and reads pages only a few batches ahead. Stops
  * taking batches at the first failure, and rejects only after the running ones have ended.
  */
 export async function processBatches(
@@ -20,15 +29,23 @@ export async function processBatches(
   const errors: unknown[] = [];
   const batches: ScanTarget[][] = [];
   let hasMorePages = true;
+  let prefersSmallFiles = true;
+
+  /** Small files keep the JavaScript thread busy and large ones the hashing threads, so alternating uses both. */
+  function removeNextBatch(): ScanTarget[] | undefined {
+    const index = batches.findIndex((batch) => hasSmallFiles(batch) === prefersSmallFiles);
+    prefersSmallFiles = !prefersSmallFiles;
+    return batches.splice(Math.max(index, 0), 1)[0];
+  }
 
   async function takeBatch(): Promise<ScanTarget[] | undefined> {
     while (!signal.aborted && errors.length === 0) {
-      // The last batch waits for the next page, so that small directories do not each cost a native call and a lookup.
-      if (batches.length > 1 || !hasMorePages) {
-        return batches.shift();
+      if (batches.length > LOOKAHEAD_BATCH_COUNT || !hasMorePages) {
+        return removeNextBatch();
       }
       const page = await readPage();
       hasMorePages = page !== null;
+      // The last batch is filled up, so that small directories do not each cost a native call and a lookup.
       batches.push(...splitIntoBatches([...(batches.pop() ?? []), ...(page?.targets ?? [])]));
     }
     return undefined;

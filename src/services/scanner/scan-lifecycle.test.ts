@@ -70,14 +70,14 @@ describe('state', () => {
 
 describe('during a scan', () => {
   it('progress has the files checked, the estimate and the current path', async () => {
-    await startSlowScan(1000);
+    await startSlowScan(1200);
 
     await app.device.clock.advance(2700);
 
     expect(app.services.scanner.progress.getState()).toMatchObject({
-      filesChecked: 768,
-      estimatedFileCount: 1000,
-      currentPath: `${DOWNLOADS_PATH}/768.txt`,
+      filesChecked: 1024,
+      estimatedFileCount: 1200,
+      currentPath: `${DOWNLOADS_PATH}/1024.txt`,
     });
   });
 
@@ -92,13 +92,13 @@ describe('a paused scan', () => {
   let scanner, finished;
   beforeEach(async () => {
     ({ scanner } = app.services);
-    ({ finished } = await startSlowScan(1000));
+    ({ finished } = await startSlowScan(1200));
     scanner.pauseScan('low_battery');
     await app.device.clock.advance(60_000);
   });
 
   it('starts no further batch, and reports the reason', () => {
-    expect(app.device.files.hashedPaths).toHaveLength(768);
+    expect(app.device.files.hashedPaths).toHaveLength(1024);
     expect(scanner.progress.getState().pauseReason).toBe('low_battery');
   });
 
@@ -112,12 +112,12 @@ describe('a paused scan', () => {
     scanner.resumeScan();
     await app.device.clock.advance(3000);
 
-    expect(await finished).toMatchObject({ state: 'completed', filesChecked: 1000 });
+    expect(await finished).toMatchObject({ state: 'completed', filesChecked: 1200 });
   });
 
   it('can be cancelled', async () => {
     scanner.cancelScan();
 
-    expect(await finished).toMatchObject({ state: 'cancelled', filesChecked: 768 });
+    expect(await finished).toMatchObject({ state: 'cancelled', filesChecked: 1024 });
   });
 });
