@@ -66,7 +66,10 @@ function hashFile(path, abortFlag) {
   }
 }
 
-parentPort.on('message', ({ paths, abortFlag }) => {
+parentPort.on('message', ({ batchId, paths, abortFlag, claimFlag }) => {
+  if (Atomics.exchange(claimFlag, 0, 1) === 1) {
+    return;
+  }
   const results = paths.map((path) => {
     try {
       return hashFile(path, abortFlag);
@@ -74,5 +77,5 @@ parentPort.on('message', ({ paths, abortFlag }) => {
       return { path, code: error.code };
     }
   });
-  parentPort.postMessage(results);
+  parentPort.postMessage({ batchId, results });
 });
