@@ -46,6 +46,6 @@ export const fileRecoveryScenarios: Record<string, Scenario> = {
     device.files.setHashDelay(100),
   ),
   'recovery-slow-restore': combineSteps(attack, async ({ device }) =>
-    device.files.setHashDelay(100),
+    device.files.setHashDelay(1000),
   ),
 };
