@@ -1,3 +1,4 @@
+import { BATCH_FILE_COUNT } from '../../../src/services/background/file-batches';
 import { DOCUMENTS_PATH, simulateAttack } from '../../stand-ins/file-attack';
 import { combineSteps, type Scenario, type ScenarioContext } from './scenario';
 import { runQuickScan, setUpDevice } from './steps';
@@ -45,7 +46,17 @@ export const fileRecoveryScenarios: Record<string, Scenario> = {
   'recovery-slow-copies': combineSteps(setUpDevice, runQuickScan, async ({ device }) =>
     device.files.setHashDelay(100),
   ),
-  'recovery-slow-restore': combineSteps(attack, async ({ device }) =>
-    device.files.setHashDelay(1000),
+  // A restore reports progress after each batch, so this one needs more files than a batch holds.
+  'recovery-slow-restore': combineSteps(
+    async ({ device }) => {
+      for (let index = 0; index < BATCH_FILE_COUNT; index += 1) {
+        device.files.writeFile(
+          `${DOCUMENTS_PATH}/Note ${index}.txt`,
+          `Note ${index}. `.repeat(200),
+        );
+      }
+    },
+    attack,
+    async ({ device }) => device.files.setHashDelay(100),
   ),
 };
